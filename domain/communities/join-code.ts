@@ -1,0 +1,33 @@
+import { SLUG_MAX_LENGTH, SLUG_PATTERN } from './schema';
+
+const JOIN_CODE_PREFIX = 'cr-join:';
+
+export function buildJoinCode(slug: string): string {
+  return JOIN_CODE_PREFIX + slug;
+}
+
+export function buildPublicPageUrl(serverUrl: string, slug: string): string {
+  return `${serverUrl}/c/${slug}`;
+}
+
+export function buildPublicItemUrl(
+  serverUrl: string,
+  slug: string,
+  kind: 'news' | 'events' | 'alerts' | 'guidance',
+  itemId: string
+): string {
+  return `${buildPublicPageUrl(serverUrl, slug)}/${kind}/${itemId}`;
+}
+
+/** Returns the slug in `cr-join:<slug>` or in a public page URL on `serverUrl`, and null for any other text. */
+export function parseJoinCode(text: string, serverUrl: string): string | null {
+  const code = text.trim().toLowerCase();
+  // Some link handlers rewrite `cr-join:slug` as `cr-join://slug`.
+  const prefixes = [`${JOIN_CODE_PREFIX}//`, JOIN_CODE_PREFIX, buildPublicPageUrl(serverUrl.toLowerCase(), '')];
+  const prefix = prefixes.find((candidate) => code.startsWith(candidate));
+  if (!prefix) return null;
+
+  const [path = ''] = code.slice(prefix.length).split(/[?#]/, 1);
+  const slug = path.trim().replace(/\/$/, '');
+  return slug.length <= SLUG_MAX_LENGTH && SLUG_PATTERN.test(slug) ? slug : null;
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { contentItemSchema } from '../common/schema';
+
+export const GUIDANCE_KINDS = ['power_cut', 'severe_weather', 'flooding', 'other'] as const;
+export type GuidanceKind = (typeof GUIDANCE_KINDS)[number];
+
+/** Finer than `kind`, so that topics of one kind can still be told apart at a glance. */
+export const GUIDANCE_ICONS = [
+  'power',
+  'flood',
+  'storm',
+  'cold',
+  'heat',
+  'water',
+  'gas',
+  'fire',
+  'kit',
+  'general',
+] as const;
+export type GuidanceIcon = (typeof GUIDANCE_ICONS)[number];
+
+export const guidanceTopicSchema = contentItemSchema.extend({
+  kind: z.enum(GUIDANCE_KINDS),
+  icon: z.enum(GUIDANCE_ICONS),
+  title: z.string(),
+  /** Each step may start with a section prefix; see `parseGuidanceStep`. */
+  steps: z.array(z.string()),
+  sortOrder: z.int(),
+});
+
+export type GuidanceTopic = z.infer<typeof guidanceTopicSchema>;
