@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from '../common/schema';
+import { communitySchema } from '../communities/schema';
+import { MEMBER_ROLES } from '../members/schema';
+
+export const accountSchema = z.object({ id: idSchema, email: z.string(), isOperator: z.boolean() });
+export type Account = z.infer<typeof accountSchema>;
+
+export const membershipSchema = z.object({ community: communitySchema, role: z.enum(MEMBER_ROLES) });
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const profileSchema = z.object({ account: accountSchema, memberships: z.array(membershipSchema) });
+export type Profile = z.infer<typeof profileSchema>;
+
+export const sessionSchema = profileSchema.extend({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  /** Lifetime of `accessToken`. */
+  expiresInSeconds: z.int(),
+});
+
+export type Session = z.infer<typeof sessionSchema>;
+
+export const resetLinkSchema = z.object({ resetUrl: z.string(), expiresAt: timestampSchema });
+export type ResetLink = z.infer<typeof resetLinkSchema>;
+
+export const resetPreviewSchema = z.object({ email: z.string(), expiresAt: timestampSchema });
+export type ResetPreview = z.infer<typeof resetPreviewSchema>;

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+export const JSON_BODY_MAX_BYTES = 256 * 1024;
+export const SEARCH_QUERY_MAX_LENGTH = 100;
+export const MANAGER_PAGE_SIZE = 50;
+export const REORDER_MAX_IDS = 5000;
+
+const MIN_TIMESTAMP_MS = Date.UTC(2000, 0);
+const MAX_TIMESTAMP_MS = Date.UTC(2100, 0);
+
+/** Normalises line endings, and drops control characters and unpaired surrogates, which XML and UTF-8 cannot hold. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/\r\n?|[\v\f]/g, '\n')
+    .replace(/(?![\n\t])[\p{Cc}\p{Cs}\ufffe\uffff]/gu, '')
+    .trim();
+}
+
+export function buildMaxLengthMessage(maxLength: number): string {
+  return `Use ${maxLength.toLocaleString('en-GB')} characters or fewer`;
+}
+
+export function createTextSchema(maxLength: number, typeMessage = 'Enter this as text'): z.ZodString {
+  return z
+    .string(typeMessage)
+    .overwrite(cleanText)
+    .max(maxLength, { error: buildMaxLengthMessage(maxLength) });
+}
+
+export function createRequiredTextSchema(maxLength: number, requiredMessage: string): z.ZodString {
+  return createTextSchema(maxLength, requiredMessage).min(1, requiredMessage);
+}
+
+/** Missing and blank values both become null. */
+export function createOptionalTextSchema(
+  maxLength: number
+): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodString>>, z.ZodTransform<string | null, string | null | undefined>> {
+  return createTextSchema(maxLength)
+    .nullish()
+    .transform((text) => text || null);
+}
+
+export const idInputSchema = z.guid('This is not a valid ID').toLowerCase();
+
+/** Accepts any UTC offset and outputs the `toISOString` form. */
+export function createTimestampSchema(
+  requiredMessage: string
+): z.ZodPipe<z.ZodISODateTime, z.ZodTransform<string, string>> {
+  return z.iso
+    .datetime({ offset: true, error: requiredMessage })
+    .refine(
+      (timestamp) => Date.parse(timestamp) >= MIN_TIMESTAMP_MS && Date.parse(timestamp) < MAX_TIMESTAMP_MS,
+      'Choose a year between 2000 and 2099'
+    )
+    .transform((timestamp) => new Date(timestamp).toISOString());
+}
+
+const LATITUDE_MESSAGE = 'Enter a latitude between −90 and 90';
+const LONGITUDE_MESSAGE = 'Enter a longitude between −180 and 180';
+export const latitudeSchema = z.number(LATITUDE_MESSAGE).min(-90, LATITUDE_MESSAGE).max(90, LATITUDE_MESSAGE);
+export const longitudeSchema = z.number(LONGITUDE_MESSAGE).min(-180, LONGITUDE_MESSAGE).max(180, LONGITUDE_MESSAGE);
+
+/** Fields of every content input. One schema serves both POST and PUT. */
+export const itemInputSchema = z.object({
+  /** POST only. Repeating an ID returns the first item, so a retry creates no duplicate. */
+  id: idInputSchema.optional(),
+  /** PUT only: the version that the form loaded. A mismatch is refused with 409. */
+  version: z.int('This is not a valid version').optional(),
+});
+
+export type ItemInput = z.output<typeof itemInputSchema>;
+
+export const listQuerySchema = z.object({
+  q: createTextSchema(SEARCH_QUERY_MAX_LENGTH).default(''),
+  cursor: z.string().max(1000).optional(),
+});
+
+export type ListQuery = z.output<typeof listQuerySchema>;
+
+/** `ids` may be a subset: those items swap among the positions that they already hold. */
+export const reorderInputSchema = z.object({
+  ids: z
+    .array(idInputSchema, 'List the items in their new order')
+    .min(1, 'List the items in their new order')
+    .max(REORDER_MAX_IDS, `Move ${REORDER_MAX_IDS} items or fewer at a time`)
+    .refine((ids) => new Set(ids).size === ids.length, 'List each item once'),
+});
+
+export type ReorderInput = z.output<typeof reorderInputSchema>;

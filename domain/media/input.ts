@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { createOptionalTextSchema } from '../common/input';
+
+export const IMAGE_MAX_BYTES = 20 * 1024 * 1024;
+export const IMAGE_MAX_PIXELS = 70_000_000;
+export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+export const IMAGE_PURPOSES = ['news', 'logo'] as const;
+export type ImagePurpose = (typeof IMAGE_PURPOSES)[number];
+
+export const imageUploadQuerySchema = z.object({
+  purpose: z.enum(IMAGE_PURPOSES, 'Choose news or logo').default('news'),
+});
+
+export const uploadedImageSchema = z.object({ url: z.string(), width: z.int(), height: z.int() });
+export type UploadedImage = z.infer<typeof uploadedImageSchema>;
+
+/** The `url` of an upload. The server also checks that it belongs to the same community. */
+export const imageUrlSchema = createOptionalTextSchema(200).refine(
+  (url) => url === null || url.startsWith('/media/'),
+  'Upload the picture here. Pictures on other websites cannot be used'
+);
