@@ -1,0 +1,121 @@
+import type { ContactFormValues } from '@domain/contacts/input';
+
+// Every number is in a range that Ofcom reserves for drama, so a test call reaches nobody.
+export const GLENORRIN_CONTACTS: ContactFormValues[] = [
+  {
+    name: 'Resilience coordinator, Morag Sinclair',
+    category: 'Help in an emergency',
+    phone: '07700 900101',
+    web: 'https://example.org/glenorrin/resilience-plan',
+    description: 'Opens the hall and organises volunteers. If a life is in danger, call 999 first.',
+  },
+  {
+    name: 'Flood warden, Tom Okafor',
+    category: 'Help in an emergency',
+    phone: '07700 900102',
+    description: 'Sandbags, door barriers and help to move furniture.',
+  },
+  {
+    name: 'Snow wardens and 4x4 drivers',
+    category: 'Help in an emergency',
+    phone: '07700 900103',
+    description: 'Euan Forbes can arrange a cleared path, or a lift for a carer who cannot get through.',
+  },
+  {
+    name: 'Village hall keyholder',
+    category: 'Help in an emergency',
+    phone: '01632 960201',
+    web: 'https://example.org/glenorrin/hall',
+    description: 'Also takes hall bookings.',
+  },
+  {
+    name: 'Glenorrin Surgery',
+    category: 'Health and care',
+    phone: '01632 960202',
+    web: 'https://example.org/glenorrin/surgery',
+    description: '8:30am to 5:30pm on weekdays. At other times, call 111.',
+  },
+  {
+    name: 'Community nurses',
+    category: 'Health and care',
+    phone: '01632 960203',
+    description: 'Home visits, dressings and equipment.',
+  },
+  {
+    name: 'Strath Pharmacy',
+    category: 'Health and care',
+    phone: '01632 960204',
+    description: 'Delivers to the glen on Tuesdays and Fridays.',
+  },
+  {
+    name: 'Good Neighbours',
+    category: 'Health and care',
+    phone: '07700 900104',
+    description: 'Volunteers for shopping, lifts, small jobs or a chat.',
+  },
+  {
+    name: 'Community Shop and Post Office',
+    category: 'Shops and services',
+    phone: '01632 960210',
+    web: 'https://example.org/glenorrin/shop',
+    description: 'Order by 11am for delivery the same day.',
+  },
+  {
+    name: 'Community minibus',
+    category: 'Shops and services',
+    phone: '01632 960214',
+    web: 'https://example.org/glenorrin/minibus',
+    description: 'Door to door, with a wheelchair lift. Book by noon the day before.',
+  },
+  {
+    name: 'Milne Plumbing and Heating',
+    category: 'Shops and services',
+    phone: '07700 900105',
+    description: 'Burst pipes, oil boilers and private water supplies.',
+  },
+  {
+    name: 'Orrinside Vets',
+    category: 'Shops and services',
+    phone: '01632 960216',
+    description: 'Pets and farm animals. A vet is on call day and night.',
+  },
+  {
+    name: 'Glenorrin Community Council',
+    category: 'Council and school',
+    phone: '01632 960220',
+    web: 'https://example.org/glenorrin/council',
+    description: 'Meets monthly in the hall. The secretary is Priya Nair.',
+  },
+  {
+    name: 'Glenorrin Primary School',
+    category: 'Council and school',
+    phone: '01632 960221',
+    web: 'https://example.org/glenorrin/school',
+    description: 'Closures are announced by 7:30am.',
+  },
+  {
+    name: 'Roads and fallen trees',
+    category: 'Council and school',
+    phone: '03069 990222',
+    description: 'Report a blocked road, a blocked drain or an empty grit bin.',
+  },
+  {
+    name: 'Glenorrin Development Trust',
+    category: 'Clubs and groups',
+    phone: '01632 960230',
+    web: 'https://example.org/glenorrin/trust',
+    description: 'Runs the shop, the market, the minibus and the orchard.',
+  },
+  {
+    name: 'The Shed',
+    category: 'Clubs and groups',
+    phone: '07700 900106',
+    description: 'A shared workshop and tool library in the Old Mill.',
+  },
+  {
+    name: 'Orrin Fiddlers',
+    category: 'Clubs and groups',
+    web: 'https://example.org/glenorrin/fiddlers',
+    description: 'All ages and abilities. There are fiddles to borrow.',
+  },
+];
