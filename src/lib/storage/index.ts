@@ -1,0 +1,38 @@
+import { createMMKV } from 'react-native-mmkv';
+import { z } from 'zod';
+
+import { migrateStoredValue, STORAGE_VERSION } from './migrations';
+
+// MMKV's default discards the whole file after a torn write, such as a battery dying mid-save.
+export const storage = createMMKV({ id: 'bellcote', recoveryStrategy: 'recover-on-error' });
+
+const envelopeSchema = z.object({ version: z.int().min(1), value: z.unknown() });
+
+/** Returns undefined when `key` is absent or its value is damaged. */
+export function readStoredValue<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
+  const json = storage.getString(key);
+  if (json === undefined) return undefined;
+  try {
+    return schema.parse(migrateStoredValue(key, envelopeSchema.parse(JSON.parse(json))));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Returns false when storage is full. The previous value then stays in place. */
+export function writeStoredValue(key: string, value: unknown): boolean {
+  try {
+    storage.set(key, JSON.stringify({ version: STORAGE_VERSION, value }));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function listStoredKeys(prefix: string): string[] {
+  return storage.getAllKeys().filter((key) => key.startsWith(prefix));
+}
+
+export function removeStoredValues(prefix: string): void {
+  listStoredKeys(prefix).forEach((key) => storage.remove(key));
+}

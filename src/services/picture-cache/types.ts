@@ -1,0 +1,11 @@
+/** Offline copies of a community's pictures, keyed by their immutable `/media` paths. */
+export interface PictureStorage {
+  listPaths(communityId: string): Promise<string[]>;
+  savePicture(communityId: string, path: string, response: Response): Promise<void>;
+  removePicture(communityId: string, path: string): Promise<void>;
+  /** A URI that works offline, or undefined when there is no copy. */
+  getLocalUri(communityId: string, path: string): Promise<string | undefined>;
+  removeCommunity(communityId: string): Promise<void>;
+  /** Synchronously frees whatever space pictures take from key-value storage. */
+  releaseSpace(): void;
+}

@@ -1,0 +1,46 @@
+import type { z } from 'zod';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import { i18n } from '@/lib/i18n';
+import { readStoredValue } from '@/lib/storage';
+import { subscribeToExternalChanges } from '@/lib/storage/external-changes';
+import { writeEssentialValue } from '@/services/content-cache';
+
+import { showToast } from '../toast';
+
+const reloadCallbacks: (() => void)[] = [];
+
+/** Runs `reload` when another tab changes `keyPrefix`, and on `reloadPersistedStores`. */
+export function registerStoreReload(keyPrefix: string, reload: () => void): void {
+  reloadCallbacks.push(reload);
+  subscribeToExternalChanges(keyPrefix, reload);
+}
+
+/** Replaces the state of every persisted store with what storage now holds. */
+export function reloadPersistedStores(): void {
+  reloadCallbacks.forEach((reload) => reload());
+}
+
+/** Stores a change that the user made, and tells them if it could not be stored. */
+export function saveUserChange(key: string, value: unknown): void {
+  if (!writeEssentialValue(key, value)) showToast(i18n.t('common.notStored'), 'urgent');
+}
+
+/** A zustand store whose whole state is validated by `schema` on load and saved under `key` on every change. */
+export function createPersistedStore<State extends object>(
+  key: string,
+  schema: z.ZodType<State>,
+  defaultState: NoInfer<State>
+): UseBoundStore<StoreApi<State>> {
+  let loadedState = readStoredValue(key, schema) ?? { ...defaultState };
+  const useStore = create<State>(() => loadedState);
+
+  useStore.subscribe((state) => {
+    if (state !== loadedState) saveUserChange(key, state);
+  });
+  registerStoreReload(key, () => {
+    loadedState = readStoredValue(key, schema) ?? { ...defaultState };
+    useStore.setState(loadedState, true);
+  });
+  return useStore;
+}

@@ -1,0 +1,51 @@
+import { AppState } from 'react-native';
+
+import { subscribeToConnectivity } from '@/services/connectivity';
+import { estimateFromDeviceClock } from '@/services/server-clock';
+import { SECOND_MS } from '@domain/common/durations';
+
+import { refreshClock } from '../clock';
+import { useConnectivityStore } from '../connectivity';
+import { getFollows } from '../follows/store';
+import { syncAllCommunities, syncCommunity } from './sync';
+import { getSyncStatus } from './sync-status';
+
+const TICK_INTERVAL_MS = 30 * SECOND_MS;
+
+function handleTick(): void {
+  if (AppState.currentState !== 'active') return;
+  refreshClock();
+  for (const { communityId } of getFollows()) {
+    const { failure, isSyncing } = getSyncStatus(communityId);
+    if (failure && !isSyncing) void syncCommunity(communityId);
+  }
+}
+
+function handleResume(): void {
+  estimateFromDeviceClock();
+  refreshClock();
+  void syncAllCommunities();
+}
+
+function handleConnectivityChange(isOnline: boolean): void {
+  if (isOnline === useConnectivityStore.getState().isOnline) return;
+  useConnectivityStore.setState({ isOnline });
+  // Going offline syncs too: the failure is what raises the banner.
+  void syncAllCommunities();
+}
+
+/** Syncs at launch, on resume and on network changes, and retries failures. Returns the function that stops it. */
+export function startAutoSync(): () => void {
+  void syncAllCommunities();
+  const timer = setInterval(handleTick, TICK_INTERVAL_MS);
+  const unsubscribeFromConnectivity = subscribeToConnectivity(handleConnectivityChange);
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') handleResume();
+  });
+
+  return () => {
+    clearInterval(timer);
+    unsubscribeFromConnectivity();
+    appStateSubscription.remove();
+  };
+}

@@ -1,0 +1,28 @@
+import type { Alert } from '@domain/alerts/schema';
+
+import { getFollow } from '../follows/store';
+import { getContentEntry, saveContent } from './store';
+import { cancelSync, syncCommunity } from './sync';
+
+/** Saves an alert or withdrawal that arrived outside a sync, so Home has it even if the connection then drops. */
+export function receiveAlert(alert: Alert): void {
+  const { communityId } = alert;
+  if (!getFollow(communityId)) return;
+
+  const entry = getContentEntry(communityId, 'alerts');
+  const savedAlerts = entry?.data ?? [];
+  if (savedAlerts.some((saved) => saved.id === alert.id && saved.version >= alert.version)) return;
+
+  const otherAlerts = savedAlerts
+    .filter((saved) => saved.id !== alert.id)
+    .map((saved): Alert => (saved.id === alert.replacesId ? { ...saved, state: 'withdrawn' } : saved));
+
+  // A list that is already in flight may predate this alert and would overwrite it.
+  cancelSync(communityId);
+  saveContent(communityId, 'alerts', {
+    data: [alert, ...otherAlerts].sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt)),
+    revision: null,
+    syncedAt: entry?.syncedAt ?? alert.sentAt,
+  });
+  void syncCommunity(communityId);
+}

@@ -1,0 +1,32 @@
+import { syncPictures } from '@/services/picture-cache';
+import { readServerClock } from '@/services/server-clock';
+import type { Community } from '@domain/communities/schema';
+
+import { removeCommunityContent } from '../content/store';
+import { syncCommunity } from '../content/sync';
+import { addFollow, getFollow, getFollows, removeFollow, selectCommunity } from './store';
+
+/** Follows and selects `community` at once. The promise resolves when its first sync has ended. */
+export function followCommunity(community: Community): Promise<void> {
+  if (!getFollow(community.id)) {
+    addFollow({
+      communityId: community.id,
+      followedAt: new Date(readServerClock().nowMs).toISOString(),
+      alertsOn: true,
+      // One switch governs news for every community.
+      newsOn: getFollows().some((follow) => follow.newsOn),
+      community,
+      communityRevision: null,
+      isDeleted: false,
+    });
+  }
+  selectCommunity(community.id);
+  return syncCommunity(community.id);
+}
+
+/** Needs no connection. A response that is still in flight is discarded. */
+export function unfollowCommunity(communityId: string): void {
+  removeFollow(communityId);
+  removeCommunityContent(communityId);
+  void syncPictures(communityId, []);
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { createPersistedStore } from './common/persisted-store';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export const useThemeStore = createPersistedStore('theme', z.object({ preference: z.enum(THEME_PREFERENCES) }), {
+  preference: 'system',
+});
+
+export function setThemePreference(preference: ThemePreference): void {
+  useThemeStore.setState({ preference });
+}

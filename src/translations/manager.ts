@@ -1,0 +1,7 @@
+import manage from './en/manage.json';
+import manageAlerts from './en/manage-alerts.json';
+import manageContent from './en/manage-content.json';
+import manageData from './en/manage-data.json';
+
+/** Added to i18next when the manager area loads, so residents do not download it. */
+export const managerTranslations = { manage, manageAlerts, manageContent, manageData };
