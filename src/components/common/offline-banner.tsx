@@ -1,0 +1,47 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOldestSyncTime, useSync, useTimeZone } from '@/hooks/use-content';
+import type { CacheKind } from '@/services/content-cache';
+import { formatDateTime } from '@domain/common/date-format';
+
+import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { type ColumnWidth, ContentColumn } from './content-column';
+
+interface OfflineBannerProps {
+  kinds: readonly CacheKind[];
+  width?: ColumnWidth;
+}
+
+/** Scrolls with the content: with large text, a fixed banner would leave no room to read. */
+export function OfflineBanner({ kinds, width }: OfflineBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { failure, isSyncing, refresh } = useSync();
+  const syncedAt = useOldestSyncTime(kinds);
+  const timeZone = useTimeZone();
+  if (!failure || !syncedAt) return null;
+
+  return (
+    <View role="status" aria-live="polite" className="bg-warning-tint">
+      <ContentColumn width={width} className="flex-row flex-wrap items-center justify-end gap-x-3 py-1">
+        <View className="shrink grow basis-[12rem] flex-row items-center gap-3">
+          <Icon as={WifiOff} color="warning-ink" />
+          <Text variant="caption" className="flex-1 text-warning-ink">
+            {t('common.offlineBanner', { time: formatDateTime(syncedAt, timeZone) })}
+          </Text>
+        </View>
+        <Button
+          variant="ghost"
+          label={t('common.retry')}
+          isLoading={isSyncing}
+          onPress={refresh}
+          className="-mr-2 px-2"
+        />
+      </ContentColumn>
+    </View>
+  );
+}

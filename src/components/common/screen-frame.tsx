@@ -1,0 +1,29 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { useDocumentTitle } from '@/hooks/use-document-title';
+
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+export interface ScreenFrameProps extends ScreenHeaderProps {
+  /** Replaces the standard header, or removes it when null. It must handle the top safe area. */
+  header?: ReactNode;
+}
+
+/** The header above a body that manages its own scrolling. */
+export function ScreenFrame({
+  header,
+  children,
+  ...headerProps
+}: ScreenFrameProps & { children: ReactNode }): ReactElement {
+  useDocumentTitle(headerProps.title);
+  // Inactive tabs stay in the document, where a keyboard could otherwise reach their controls.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View role="main" className={`flex-1 bg-page ${isHidden ? 'web:invisible' : ''}`}>
+      {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { KEYBOARD_SCROLL_PROPS } from '@/lib/scroll-props';
+import type { CacheKind } from '@/services/content-cache';
+
+import { KeyboardAwareScrollView } from '../ui/keyboard';
+import { ContentColumn } from './content-column';
+import { OfflineBanner } from './offline-banner';
+import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
+
+/** Keeps a focused field's error and character count above the keyboard. */
+const KEYBOARD_CLEARANCE = 72;
+
+export interface ScreenProps extends ScreenFrameProps {
+  /** The cached kinds on screen. The offline banner shows the oldest of their sync times. */
+  contentKinds?: readonly CacheKind[];
+  onRefresh?: () => Promise<unknown>;
+  /** An action bar fixed beneath the scrolling body. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen whose body scrolls and stays clear of the keyboard. */
+export function Screen({ contentKinds, onRefresh, footer, children, ...frameProps }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScreenFrame {...frameProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
+        {...KEYBOARD_SCROLL_PROPS}
+      >
+        {contentKinds ? <OfflineBanner kinds={contentKinds} width={frameProps.width} /> : null}
+        <ContentColumn width={frameProps.width} className="grow gap-6 pb-8 pt-4">
+          {children}
+        </ContentColumn>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <View className="border-t border-divider bg-card" style={{ paddingBottom: insets.bottom }}>
+          <ContentColumn width={frameProps.width} className="py-3">
+            {footer}
+          </ContentColumn>
+        </View>
+      ) : null}
+    </ScreenFrame>
+  );
+}

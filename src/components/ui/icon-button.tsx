@@ -1,0 +1,57 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import { usePalette } from '@/hooks/use-palette';
+import type { ColorToken } from '@domain/common/palette';
+
+import { Icon } from './icon';
+
+const iconButtonStyle = tva({
+  base: 'h-12 w-12 items-center justify-center rounded-full active:opacity-60',
+  variants: {
+    variant: { plain: 'web:hover:bg-outline/20', raised: 'border border-divider bg-card web:hover:bg-hover' },
+    isDisabled: { true: 'opacity-40' },
+  },
+});
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  color?: ColorToken;
+  variant?: 'plain' | 'raised';
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  className?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'title',
+  variant = 'plain',
+  isDisabled = false,
+  isLoading = false,
+  className,
+}: IconButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      onPress={isLoading ? undefined : () => onPress()}
+      className={iconButtonStyle({ variant, isDisabled, class: className })}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={palette[color]} />
+      ) : (
+        <Icon as={icon} color={color} size={24} />
+      )}
+    </Pressable>
+  );
+}

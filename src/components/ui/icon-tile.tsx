@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TONE_CLASSES } from '@/lib/theme/tones';
+import type { Tone } from '@domain/common/palette';
+
+import { Icon } from './icon';
+
+const SIZES = {
+  small: { className: 'h-10 w-10 rounded-lg', iconSize: 20, strokeWidth: 2 },
+  medium: { className: 'h-12 w-12 rounded-xl', iconSize: 24, strokeWidth: 2 },
+  large: { className: 'h-20 w-20 rounded-3xl', iconSize: 40, strokeWidth: 1.5 },
+};
+
+interface IconTileProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: keyof typeof SIZES;
+}
+
+export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTileProps): ReactElement {
+  const { className, iconSize, strokeWidth } = SIZES[size];
+  return (
+    <View className={`items-center justify-center ${className} ${TONE_CLASSES[tone].tint}`}>
+      <Icon as={icon} color={`${tone}-ink`} size={iconSize} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

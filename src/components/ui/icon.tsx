@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { usePalette } from '@/hooks/use-palette';
+import type { ColorToken } from '@domain/common/palette';
+
+interface IconProps {
+  /** Import it from `lucide-react-native/icons/<name>`: the package index bundles every icon. */
+  as: LucideIcon;
+  color?: ColorToken;
+  size?: number;
+  strokeWidth?: number;
+}
+
+/** Decorative: the text or control around it carries the meaning. */
+export function Icon({ as: Glyph, color = 'meta', size = 20, strokeWidth }: IconProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View aria-hidden>
+      <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Tone } from '@domain/common/palette';
+
+import { Card } from './card';
+import { Icon } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+export const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+
+export interface RowContentProps {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Shown instead of an icon tile. */
+  leading?: ReactNode;
+}
+
+export function RowContent({ label, description, icon, tone, leading }: RowContentProps): ReactElement {
+  return (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} size="small" /> : leading}
+      <View className="flex-1">
+        <Text variant="label">{label}</Text>
+        {description ? <Text variant="secondary">{description}</Text> : null}
+      </View>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  /** Replaces the chevron. It may hold controls only when the row has no `onPress`. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ onPress, trailing, ...contentProps }: ListRowProps): ReactElement {
+  if (!onPress) {
+    return (
+      <View className={ROW_CLASSES}>
+        <RowContent {...contentProps} />
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`}
+    >
+      <RowContent {...contentProps} />
+      {trailing ?? <Icon as={ChevronRight} />}
+    </Pressable>
+  );
+}
+
+/** A card of rows with dividers between them. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card className="p-0">
+      {rows.map((row, index) => (
+        <View key={row.key} className={`border-divider ${index > 0 ? 'border-t' : ''}`}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TONE_CLASSES } from '@/lib/theme/tones';
+import type { Tone } from '@domain/common/palette';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  /** Announces the notice to screen readers when it appears. */
+  isAlert?: boolean;
+  /** Actions, beneath the message. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = Info,
+  isAlert = false,
+  children,
+}: NoticeProps): ReactElement {
+  const { tint, ink } = TONE_CLASSES[tone];
+  return (
+    <View
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? 'polite' : undefined}
+      className={`gap-3 rounded-xl p-4 ${tint}`}
+    >
+      <View className="flex-row gap-3">
+        <View className="pt-0.5">
+          <Icon as={icon} color={`${tone}-ink`} />
+        </View>
+        <View className="flex-1 gap-0.5">
+          {title ? (
+            <Text variant="label" className={ink}>
+              {title}
+            </Text>
+          ) : null}
+          <Text>{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
