@@ -1,0 +1,4 @@
+export { RootLayout as default } from '@/components/navigation/root-layout';
+
+// A screen opened by a link has the tabs beneath it, so Back stays in the app.
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,2 @@
+// A browser handles the keyboard and navigation gestures itself.
+export { Fragment as DeviceProviders } from 'react';

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { startAutoSync } from '@/stores/content/auto-sync';
+
+import { ToastHost } from '../ui/toast-host';
+import { AppThemeProvider } from './app-theme-provider';
+import { DeviceProviders } from './device-providers';
+import { ResidentSidebar } from './resident-sidebar';
+
+export function RootLayout(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => startAutoSync(), []);
+
+  return (
+    <DeviceProviders>
+      <AppThemeProvider>
+        <View className="flex-1 flex-row bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+          <ResidentSidebar />
+          <View className="flex-1">
+            <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+            <ToastHost />
+          </View>
+        </View>
+      </AppThemeProvider>
+    </DeviceProviders>
+  );
+}

@@ -1,0 +1,23 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
+
+import { TabBar } from './tab-bar';
+
+function getTabPath(routeName = 'index'): string {
+  return routeName === 'index' ? '/' : `/${routeName}`;
+}
+
+export function TabsLayout(): ReactElement {
+  const isWideScreen = useIsWideScreen();
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) =>
+        isWideScreen ? null : <TabBar activePath={getTabPath(state.routes[state.index]?.name)} />
+      }
+    />
+  );
+}

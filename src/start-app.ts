@@ -1,0 +1,14 @@
+import './global.css';
+import './lib/configure-zod';
+import './lib/i18n';
+
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from './app-root';
+import { type AppServices, setAppServices } from './services/app-services';
+
+/** Called once by an entry point, with the services that it chooses. */
+export function startApp(services: AppServices): void {
+  setAppServices(services);
+  registerRootComponent(AppRoot);
+}
