@@ -1,0 +1,55 @@
+import type { ChangePasswordInput, LoginInput } from '@domain/accounts/input';
+import type { Session } from '@domain/accounts/schema';
+
+import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
+import { ApiError, createFieldError } from '../http/api-error';
+import { hashPassword, verifyPassword } from './password-hash';
+import { type Caller, createSession } from './sessions';
+import { findCredentials } from './store';
+
+/** Returns the account's ID if `password` is correct, and was not changed while it was being verified. */
+async function verifyCredentials(database: Database, email: string, password: string): Promise<string | undefined> {
+  const passwordHash = findCredentials(database, email)?.passwordHash;
+  const isCorrect = await verifyPassword(password, passwordHash);
+  const current = findCredentials(database, email);
+  return isCorrect && current?.passwordHash === passwordHash ? current?.accountId : undefined;
+}
+
+export async function signIn(context: ServerContext, { email, password }: LoginInput): Promise<Session> {
+  const accountId = await verifyCredentials(context.database, email, password);
+  if (!accountId) throw new ApiError('invalid_credentials', 'That email address or password is not right.');
+  return createSession(context, accountId);
+}
+
+/** Also revokes any reset link, and every session except `retainedSessionId`. */
+export function replacePassword(
+  database: Database,
+  accountId: string,
+  passwordHash: string,
+  retainedSessionId: string | null
+): void {
+  const parameters = { accountId, passwordHash, retainedSessionId };
+  database.runTransaction(() => {
+    database.execute('UPDATE accounts SET password_hash = @passwordHash WHERE id = @accountId', parameters);
+    database.execute('DELETE FROM sessions WHERE account_id = @accountId AND id IS NOT @retainedSessionId', parameters);
+    // An operator link is kept: whoever holds the address must not be able to cancel the operator's recovery.
+    database.execute(
+      `DELETE FROM password_resets
+       WHERE email = (SELECT email FROM accounts WHERE id = @accountId) AND NOT grants_operator`,
+      parameters
+    );
+  });
+}
+
+export async function changePassword(
+  { database }: ServerContext,
+  { account, sessionId }: Caller,
+  { currentPassword, newPassword }: ChangePasswordInput
+): Promise<void> {
+  const passwordHash = await hashPassword(newPassword);
+  if ((await verifyCredentials(database, account.email, currentPassword)) !== account.id) {
+    throw createFieldError('currentPassword', 'That is not your current password');
+  }
+  replacePassword(database, account.id, passwordHash, sessionId);
+}

@@ -1,0 +1,42 @@
+import { scrypt, type ScryptOptions, timingSafeEqual } from 'node:crypto';
+
+import { createTaskQueue } from '../lib/task-queue';
+import { generateToken } from '../lib/tokens';
+
+// Trades memory for iterations (16 MiB per hash), to suit a small server.
+const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
+const KEY_BYTES = 32;
+const SALT_BYTES = 16;
+
+interface DerivationTask {
+  password: string;
+  salt: string;
+  cost: ScryptOptions;
+}
+
+const deriveKey = createTaskQueue(
+  ({ password, salt, cost }: DerivationTask) =>
+    new Promise<Buffer>((resolve, reject) => {
+      // Keyboards differ in how they compose accented letters.
+      scrypt(password.normalize('NFKC'), salt, KEY_BYTES, cost, (error, key) => (error ? reject(error) : resolve(key)));
+    }),
+  { concurrency: 2, maxPendingCount: 100 }
+);
+
+/** Returns `scrypt$N$r$p$salt$key`. The cost is stored so that it can be raised later. */
+export async function hashPassword(password: string): Promise<string> {
+  const salt = generateToken(SALT_BYTES);
+  const key = await deriveKey({ password, salt, cost: SCRYPT_COST });
+  return ['scrypt', SCRYPT_COST.N, SCRYPT_COST.r, SCRYPT_COST.p, salt, key.toString('base64url')].join('$');
+}
+
+/** Takes as long without a `passwordHash`, so that timing does not reveal which accounts exist. */
+export async function verifyPassword(password: string, passwordHash: string | undefined): Promise<boolean> {
+  if (!passwordHash) {
+    await hashPassword(password);
+    return false;
+  }
+  const [, N, r, p, salt = '', expectedKey = ''] = passwordHash.split('$');
+  const key = await deriveKey({ password, salt, cost: { N: Number(N), r: Number(r), p: Number(p) } });
+  return timingSafeEqual(key, Buffer.from(expectedKey, 'base64url'));
+}

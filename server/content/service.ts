@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { ItemInput } from '@domain/common/input';
+import type { ContentItem } from '@domain/common/schema';
+
+import { createIdConflictError, createVersionConflictError } from '../http/api-error';
+import { retainOmittedFields } from '../http/input';
+import { getTimestamp } from '../lib/time';
+import { recordChange } from '../sync/revisions';
+import type { ContentDefinition, SaveRequest, WriteRequest } from './definition';
+import { assertWithinLimit, findItem, getItem, upsertItem } from './table';
+
+const FIRST_VERSION = 1;
+
+function hasSameContent(item: ContentItem, existing: ContentItem): boolean {
+  return isDeepStrictEqual({ ...item, version: existing.version, updatedAt: existing.updatedAt }, existing);
+}
+
+function saveItem<Item extends ContentItem, Input extends ItemInput>(
+  definition: ContentDefinition<Item, Input>,
+  request: SaveRequest<Item, Input>
+): Item {
+  const { table, isDraft } = definition;
+  const { context, community, operation, input, existing } = request;
+  if (existing && definition.isReplay?.(request, existing)) return existing;
+
+  const base = {
+    id: existing?.id ?? input.id ?? randomUUID(),
+    communityId: community.id,
+    version: existing ? existing.version + 1 : FIRST_VERSION,
+    updatedAt: getTimestamp(context),
+  };
+  // Parsing drops input-only fields, such as confirmation flags.
+  const item = definition.itemSchema.parse(definition.buildItem(request, base));
+
+  if (existing) {
+    const expectedVersion = input.version ?? (operation === 'create' ? FIRST_VERSION : existing.version);
+    const isStale = expectedVersion !== existing.version;
+    // A retry after a lost response finds its own content already stored.
+    if ((isStale || operation === 'create') && hasSameContent(item, existing)) return existing;
+    if (isStale) throw createVersionConflictError();
+  }
+
+  upsertItem(context, table, item);
+  if (!isDraft?.(item) || (existing && !isDraft(existing))) recordChange(context, community.id, table.kind);
+  definition.afterSave?.(request, item);
+  assertWithinLimit(context, table, community.id);
+  return item;
+}
+
+/** Repeating `input.id` creates no duplicate. A repeat with corrected fields saves them, unless that would undo an edit. */
+export function createItem<Item extends ContentItem, Input extends ItemInput>(
+  definition: ContentDefinition<Item, Input>,
+  request: WriteRequest,
+  input: Input
+): { item: Item; isNew: boolean } {
+  const { table } = definition;
+  const { context, community } = request;
+  const { id } = input;
+  return context.database.runTransaction(() => {
+    const existing = id ? findItem(context, table, community.id, id) : undefined;
+    if (id && !existing && context.database.hasRow(`SELECT 1 FROM ${table.kind} WHERE id = @id`, { id })) {
+      throw createIdConflictError();
+    }
+    return { item: saveItem(definition, { ...request, operation: 'create', input, existing }), isNew: !existing };
+  });
+}
+
+/** `requestBody` is `input` before schema defaults were applied. */
+export function updateItem<Item extends ContentItem, Input extends ItemInput>(
+  definition: ContentDefinition<Item, Input>,
+  request: WriteRequest,
+  { itemId, input, requestBody }: { itemId: string; input: Input; requestBody: object }
+): Item {
+  const { context, community } = request;
+  return context.database.runTransaction(() => {
+    const existing = getItem(context, definition.table, community.id, itemId);
+    const mergedInput = retainOmittedFields(input, existing, requestBody, definition.retainedFields ?? []);
+    return saveItem(definition, { ...request, operation: 'update', input: mergedInput, existing });
+  });
+}
+
+export function deleteItem<Item extends ContentItem, Input extends ItemInput>(
+  definition: ContentDefinition<Item, Input>,
+  request: WriteRequest,
+  itemId: string
+): void {
+  const { table } = definition;
+  const { context, community } = request;
+  context.database.runTransaction(() => {
+    const item = getItem(context, table, community.id, itemId);
+    definition.beforeDelete?.(request, item);
+    context.database.execute(`DELETE FROM ${table.kind} WHERE id = @id`, { id: item.id });
+    if (!definition.isDraft?.(item)) recordChange(context, community.id, table.kind);
+  });
+}

@@ -1,0 +1,94 @@
+import { DAY_MS } from '@domain/common/durations';
+import type { Page } from '@domain/common/schema';
+import { type EventInput, eventInputSchema, eventListQuerySchema, seriesScopeQuerySchema } from '@domain/events/input';
+import { expandToWholeDays } from '@domain/events/recurrence';
+import { type CommunityEvent, eventSchema } from '@domain/events/schema';
+
+import type { ContentDefinition, SaveRequest } from '../content/definition';
+import { findItem, listItems } from '../content/table';
+import type { ServerContext } from '../context';
+import { createFieldError } from '../http/api-error';
+import type { CacheableData } from '../http/cached-route';
+import { getTimestamp } from '../lib/time';
+import { publishAnnouncement } from '../live/publish';
+import { placesTable } from '../places/table';
+import { deleteLaterOccurrences, insertLaterOccurrences, updateLaterOccurrences } from './series';
+import { eventsTable } from './table';
+
+const LISTED_AFTER_END_MS = DAY_MS;
+
+/** Published and cancelled events, until 24 hours after they end. */
+export function loadPublicEvents(context: ServerContext, communityId: string): CacheableData<Page<CommunityEvent>> {
+  const items = listItems(context, eventsTable, communityId, {
+    condition: "status != 'draft' AND ends_at >= @cutoff",
+    parameters: { cutoff: getTimestamp(context, -LISTED_AFTER_END_MS) },
+  });
+  const firstEndMs = Math.min(...items.map((event) => Date.parse(event.endsAt)));
+  return { data: { items }, validUntilMs: firstEndMs + LISTED_AFTER_END_MS };
+}
+
+/** Returns true only the first time that it is called for an event or its series. */
+function markFirstPublication(context: ServerContext, event: CommunityEvent): boolean {
+  const insertedCount = context.database.execute(
+    'INSERT OR IGNORE INTO event_announcements (community_id, subject_id) VALUES (@communityId, @subjectId)',
+    { communityId: event.communityId, subjectId: event.seriesId ?? event.id }
+  );
+  return insertedCount > 0;
+}
+
+function announceEvent(request: SaveRequest<CommunityEvent, EventInput>, event: CommunityEvent): void {
+  const { context, community, existing, operation, options } = request;
+  const isFirstPublication = event.status === 'published' && markFirstPublication(context, event);
+  const isCancellation = event.status === 'cancelled' && existing?.status === 'published';
+  const coversSeries = event.seriesId !== null && (operation === 'create' || options?.scope === 'later');
+  const isUpcoming = coversSeries || Date.parse(event.endsAt) > context.now();
+
+  if (isUpcoming && (isFirstPublication || isCancellation)) {
+    const reason = isCancellation ? 'cancelled' : 'published';
+    publishAnnouncement(context, community, { kind: 'events', reason, itemId: event.id, title: event.title });
+  }
+}
+
+export const eventsDefinition: ContentDefinition<CommunityEvent, EventInput> = {
+  table: eventsTable,
+  itemSchema: eventSchema,
+  inputSchema: eventInputSchema,
+  retainedFields: ['status', 'allDay'],
+  querySchemas: { managerList: eventListQuerySchema, update: seriesScopeQuerySchema, delete: seriesScopeQuerySchema },
+  isDraft: (event) => event.status === 'draft',
+  loadPublicList: loadPublicEvents,
+
+  getManagerOrder: ({ period }) =>
+    period === 'past'
+      ? { condition: 'ends_at <= @now', sortKey: 'ends_at', direction: 'DESC' }
+      : { condition: 'ends_at > @now', sortKey: 'starts_at', direction: 'ASC' },
+
+  buildItem({ context, community, operation, input, existing }, base) {
+    if (input.placeId && !findItem(context, placesTable, community.id, input.placeId)) {
+      throw createFieldError('placeId', 'This place has been removed. Choose another');
+    }
+    const newSeriesId = input.recurrence ? base.id : null;
+    return {
+      ...input,
+      ...base,
+      ...(input.allDay && expandToWholeDays(input, community.timeZone)),
+      seriesId: operation === 'create' ? newSeriesId : (existing?.seriesId ?? null),
+    };
+  },
+
+  afterSave(request, event) {
+    const { context, community, operation, input, existing, options } = request;
+    if (operation === 'create') {
+      // A create that is retried with corrections replaces the series of its first attempt.
+      if (existing) deleteLaterOccurrences(context, existing);
+      if (input.recurrence) insertLaterOccurrences(context, event, input.recurrence, community.timeZone);
+    } else if (existing && options?.scope === 'later') {
+      updateLaterOccurrences(context, existing, event, community.timeZone);
+    }
+    announceEvent(request, event);
+  },
+
+  beforeDelete({ context, options }, event) {
+    if (options?.scope === 'later') deleteLaterOccurrences(context, event);
+  },
+};

@@ -1,0 +1,25 @@
+import { MINUTE_MS } from '@domain/common/durations';
+import type { Request, RequestHandler } from 'express';
+import { ipKeyGenerator, type Options, rateLimit } from 'express-rate-limit';
+
+import { ApiError } from './api-error';
+
+/** The client's IPv4 address or IPv6 subnet. It is held in memory only. */
+export function getClientKey(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
+}
+
+/** A per-minute limit, keyed by client address unless `options` has a `keyGenerator`. */
+export function createRateLimiter(
+  options: Partial<Pick<Options, 'limit' | 'keyGenerator' | 'skip' | 'skipSuccessfulRequests'>>
+): RequestHandler {
+  return rateLimit({
+    windowMs: MINUTE_MS,
+    standardHeaders: true,
+    legacyHeaders: false,
+    keyGenerator: getClientKey,
+    handler: (_request, _response, next) =>
+      next(new ApiError('rate_limited', 'Too many attempts. Wait a minute, then try again.')),
+    ...options,
+  });
+}

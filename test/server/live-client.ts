@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+
+import { LIVE_PATH, type LiveMessage, liveMessageSchema } from '@domain/live/messages';
+import { WebSocket } from 'ws';
+
+export interface LiveClient {
+  socket: WebSocket;
+  /** Returns, and forgets, every message that the server has sent so far. */
+  takeMessages: () => Promise<LiveMessage[]>;
+}
+
+export async function connectLiveClient(serverUrl: string, communityIds: string[]): Promise<LiveClient> {
+  const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}${LIVE_PATH}?communities=${communityIds.join(',')}`);
+  const payloads: string[] = [];
+  socket.on('message', (data) => payloads.push(data.toString()));
+  await once(socket, 'open');
+
+  return {
+    socket,
+    async takeMessages() {
+      // Frames arrive in order, so the pong follows every earlier message.
+      socket.ping();
+      await once(socket, 'pong');
+      return payloads.splice(0).map((payload) => liveMessageSchema.parse(JSON.parse(payload)));
+    },
+  };
+}
