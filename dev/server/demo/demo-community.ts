@@ -5,6 +5,9 @@ import type { EventFormValues } from '@domain/events/input';
 import type { NewsFormValues } from '@domain/news/input';
 import type { PlaceFormValues, PlaceStatusInput } from '@domain/places/input';
 
+/** Returns an SVG document. */
+export type DrawSvg = () => string;
+
 /** Times are relative to the moment of seeding, so the content is current on any date. */
 interface Backdated {
   hoursAgo: number;
@@ -12,8 +15,7 @@ interface Backdated {
 
 export interface DemoNewsItem
   extends Backdated, Pick<NewsFormValues, 'title' | 'bodyHtml' | 'status' | 'imageDescription'> {
-  /** Returns an SVG document. */
-  drawImage?: () => string;
+  drawImage?: DrawSvg;
 }
 
 export interface DemoPlace extends Pick<PlaceFormValues, 'name' | 'category' | 'accessNotes' | 'openingHours'> {
@@ -42,8 +44,7 @@ export type DemoAlert = Backdated &
 
 export interface DemoCommunity {
   details: Omit<CommunityCreateFormValues, 'adminEmail'>;
-  /** Returns an SVG document. */
-  drawLogo?: () => string;
+  drawLogo?: DrawSvg;
   news: DemoNewsItem[];
   places: DemoPlace[];
   events: DemoEvent[];
