@@ -48,7 +48,7 @@ export function buildFloodingTopic(nation: Nation): TopicTemplate {
         'Wash your hands after cleaning up.',
         'Throw away any food that the water touched.',
         'Pump water out only when the level outside is lower than inside.',
-        'Keep generators outdoors.',
+        'Keep generators outdoors. They give off carbon monoxide.',
         `If you get a fever, diarrhoea or stomach pain, call ${getCallTarget(nation, 'medical')}.`,
       ],
     },

@@ -17,6 +17,7 @@ export function buildPowerCutTopic(nation: Nation): TopicTemplate {
       danger: [
         `Stay far away from fallen or damaged power lines. Call ${powerNumber}, or ${emergencyNumber} if anyone is at risk.`,
         'Never use a generator, barbecue or camping stove indoors. They give off carbon monoxide.',
+        `If a life is in danger, call ${emergencyNumber}. If your landline does not work, try a mobile.`,
       ],
       before: [
         'Keep a torch, a radio and spare batteries where you can find them in the dark.',
