@@ -1,8 +1,9 @@
+import { json, type Request, type RequestHandler, Router } from 'express';
+import { z } from 'zod';
+
 import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
 import { ApiError, createNotFoundError } from '@server/http/api-error';
 import { parseInput } from '@server/http/input';
-import { json, type Request, type RequestHandler, Router } from 'express';
-import { z } from 'zod';
 
 export const FAULT_ROUTE = '/dev/fault';
 const FAULT_TYPES = ['403', '404', '429', 'timeout'] as const;

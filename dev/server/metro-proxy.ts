@@ -1,7 +1,8 @@
 import { ServerResponse } from 'node:http';
 
-import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
 import { createProxyMiddleware, type RequestHandler } from 'http-proxy-middleware';
+
+import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
 
 /** Forwards every path that the server does not own to Metro, so the web app and the API share one origin. */
 export function createMetroProxy(metroUrl: string): RequestHandler {

@@ -2,11 +2,12 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import express from 'express';
+
 import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
 import { createServer } from '@server/create-server';
 import { createErrorHandler } from '@server/http/error-handler';
 import type { Settings } from '@server/settings';
-import express from 'express';
 
 import { FAULT_ROUTE, type FaultSwitch, rejectFaultRequest } from './fault-switch';
 import { createMetroProxy } from './metro-proxy';

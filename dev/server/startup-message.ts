@@ -1,9 +1,10 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
+import { toString as renderQrCode } from 'qrcode';
+
 import { buildJoinCode } from '@domain/communities/join-code';
 import type { Settings } from '@server/settings';
-import { toString as renderQrCode } from 'qrcode';
 
 import logins from '../logins.json';
 import { GLENORRIN } from './demo/glenorrin/community';

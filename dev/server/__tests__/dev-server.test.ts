@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import http from 'node:http';
 import path from 'node:path';
 
-import { connectLiveClient } from '@test/server/live-client';
 import supertest from 'supertest';
 import { WebSocket, WebSocketServer } from 'ws';
+
+import { connectLiveClient } from '@test/server/live-client';
 
 import logins from '../../logins.json';
 import { sendDemoAlert } from '../demo-alert';

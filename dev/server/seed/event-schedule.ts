@@ -1,7 +1,8 @@
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+
 import { formatDateKey } from '@domain/common/date-format';
 import { DAY_MS, HOUR_MS } from '@domain/common/durations';
 import type { EventFormValues } from '@domain/events/input';
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import type { DemoSchedule } from '../demo/demo-community';
 

@@ -1,6 +1,7 @@
+import sharp from 'sharp';
+
 import type { ImagePurpose } from '@domain/media/input';
 import { type ResizedImage, resizeImage } from '@server/media/resize-image';
-import sharp from 'sharp';
 
 import type { DemoCommunity, DrawSvg } from '../demo/demo-community';
 
