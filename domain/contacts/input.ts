@@ -17,7 +17,7 @@ const SORT_ORDER_MESSAGE = 'Enter a whole number from 0 to 1,000,000';
 
 const webAddressSchema = z
   .url({ protocol: /^https?$/, hostname: /^[^.]+(\.[^.]+)+$/ })
-  .regex(/^https?:\/\/[^\s/@]+(\/\S*)?$/i)
+  .regex(/^https?:\/\/[^\s/?#@]+([/?#]\S*)?$/i)
   .max(CONTACT_LIMITS.web);
 
 /** Prefixes `https://` unless `address` already has a scheme. A colon before a port number is not a scheme. */

@@ -24,12 +24,12 @@ const FAILURES_PER_MINUTE_PER_CLIENT = 60;
 // Both keys include the client address, so failures from elsewhere cannot lock an account.
 function createSignInLimiters(): RequestHandler[] {
   return [
+    createRateLimiter({ limit: FAILURES_PER_MINUTE_PER_CLIENT, skipSuccessfulRequests: true }),
     createRateLimiter({
       limit: FAILURES_PER_MINUTE_PER_EMAIL,
       skipSuccessfulRequests: true,
       keyGenerator: (request) => `${getClientKey(request)} ${emailSchema.safeParse(request.body?.email).data}`,
     }),
-    createRateLimiter({ limit: FAILURES_PER_MINUTE_PER_CLIENT, skipSuccessfulRequests: true }),
   ];
 }
 

@@ -32,6 +32,16 @@ function getSeverity(input: AlertInput): AlertInput['severity'] {
   return input.type === 'all_clear' ? 'info' : input.severity;
 }
 
+function matchesSentAlert(input: AlertInput, alert: ManagerAlert): boolean {
+  return (
+    input.state !== 'draft' &&
+    input.title === alert.title &&
+    input.message === alert.message &&
+    getSeverity(input) === alert.severity &&
+    (input.expiresAt ? input.expiresAt === alert.expiresAt : input.durationMinutes === alert.durationMinutes)
+  );
+}
+
 function describePushCounts({ followerCount, alertsOnCount, connectionCount }: PushCounts): string {
   return (
     `${formatCount(followerCount, 'follower')}, ${alertsOnCount.toLocaleString('en-GB')} with alerts on. ` +
@@ -54,13 +64,8 @@ export const alertsDefinition: ContentDefinition<ManagerAlert, AlertInput> = {
   isDraft: (alert) => alert.state === 'draft',
   loadPublicList: loadPublicAlerts,
 
-  isReplay({ operation, input }, existing) {
-    if (existing.state === 'draft') return false;
-    const hasSameText = input.title === existing.title && input.message === existing.message;
-    return (
-      operation === 'create' || (input.state !== 'draft' && hasSameText && getSeverity(input) === existing.severity)
-    );
-  },
+  isReplay: ({ operation, input }, existing) =>
+    existing.state !== 'draft' && (operation === 'create' || matchesSentAlert(input, existing)),
 
   buildItem({ context, community, input, existing }, base) {
     if (existing) assertDraft(existing);

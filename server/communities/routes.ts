@@ -11,6 +11,7 @@ import { defineCommunityRoute, defineRoute, type Route } from '../http/route';
 import { getCommunityOverview } from './overview';
 import { searchCommunities } from './search';
 import { createCommunity, deleteCommunity, updateCommunity } from './service';
+import { findCommunity } from './store';
 
 export const communityLookupRoute = defineCachedRoute({
   path: '',
@@ -38,7 +39,10 @@ export const communityRoutes: Route[] = [
     body: communityCreateSchema,
     response: createdCommunitySchema,
     status: 201,
-    handle: ({ context, body }) => createCommunity(context, body),
+    handle: ({ context, response, body }) => {
+      if (body.id && findCommunity(context.database, body.id)) response.status(200);
+      return createCommunity(context, body);
+    },
   }),
   defineCommunityRoute({
     method: 'put',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { idSchema } from '@domain/common/schema';
 import type { CommunityCreateInput, CommunityUpdateInput } from '@domain/communities/input';
@@ -61,7 +62,11 @@ export function updateCommunity(context: ServerContext, communityId: string, inp
   const { database } = context;
   return database.runTransaction(() => {
     const existing = getCommunity(database, communityId);
-    if (input.version !== undefined && input.version !== existing.version) throw createVersionConflictError();
+    if (input.version !== undefined && input.version !== existing.version) {
+      // A retry after a lost response finds its own content already stored.
+      if (isDeepStrictEqual({ ...existing, ...input, version: existing.version }, { ...existing })) return existing;
+      throw createVersionConflictError();
+    }
     assertOwnImage(database, communityId, input.logoUrl, 'logoUrl');
 
     const community = { ...existing, ...input, version: existing.version + 1 };

@@ -59,6 +59,8 @@ export interface ContentDefinition<Item extends ContentItem, Input extends ItemI
   isReplay?: (request: SaveRequest<Item, Input>, existing: Item) => boolean;
   /** Checks the input against stored data and returns the item to store. It must not write. */
   buildItem: (request: SaveRequest<Item, Input>, base: ContentItem) => Item;
+  /** True if the request would change other rows, although `item` itself equals what is stored. */
+  hasRelatedChanges?: (request: SaveRequest<Item, Input>, item: Item) => boolean;
   afterSave?: (request: SaveRequest<Item, Input>, item: Item) => void;
   beforeDelete?: (request: WriteRequest, item: Item) => void;
 }

@@ -38,7 +38,8 @@ function saveItem<Item extends ContentItem, Input extends ItemInput>(
     const expectedVersion = input.version ?? (operation === 'create' ? FIRST_VERSION : existing.version);
     const isStale = expectedVersion !== existing.version;
     // A retry after a lost response finds its own content already stored.
-    if ((isStale || operation === 'create') && hasSameContent(item, existing)) return existing;
+    const mayBeRetry = isStale || operation === 'create';
+    if (mayBeRetry && hasSameContent(item, existing) && !definition.hasRelatedChanges?.(request, item)) return existing;
     if (isStale) throw createVersionConflictError();
   }
 

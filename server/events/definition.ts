@@ -1,7 +1,7 @@
 import { DAY_MS } from '@domain/common/durations';
 import type { Page } from '@domain/common/schema';
 import { type EventInput, eventInputSchema, eventListQuerySchema, seriesScopeQuerySchema } from '@domain/events/input';
-import { expandToWholeDays } from '@domain/events/recurrence';
+import { expandRecurrence, expandToWholeDays } from '@domain/events/recurrence';
 import { type CommunityEvent, eventSchema } from '@domain/events/schema';
 
 import type { ContentDefinition, SaveRequest } from '../content/definition';
@@ -12,7 +12,7 @@ import type { CacheableData } from '../http/cached-route';
 import { getTimestamp } from '../lib/time';
 import { publishAnnouncement } from '../live/publish';
 import { placesTable } from '../places/table';
-import { deleteLaterOccurrences, insertLaterOccurrences, updateLaterOccurrences } from './series';
+import { deleteLaterOccurrences, insertLaterOccurrences, listLaterOccurrences, updateLaterOccurrences } from './series';
 import { eventsTable } from './table';
 
 const LISTED_AFTER_END_MS = DAY_MS;
@@ -74,6 +74,15 @@ export const eventsDefinition: ContentDefinition<CommunityEvent, EventInput> = {
       ...(input.allDay && expandToWholeDays(input, community.timeZone)),
       seriesId: operation === 'create' ? newSeriesId : (existing?.seriesId ?? null),
     };
+  },
+
+  hasRelatedChanges({ context, community, operation, input }, event) {
+    if (operation !== 'create' || !input.recurrence) return false;
+    const storedStarts = [event, ...listLaterOccurrences(context, event)].map(({ startsAt }) => startsAt);
+    const requestedStarts = expandRecurrence(event, input.recurrence, community.timeZone).map(
+      ({ startsAt }) => startsAt
+    );
+    return storedStarts.join() !== requestedStarts.join();
   },
 
   afterSave(request, event) {

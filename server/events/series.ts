@@ -10,6 +10,13 @@ import { eventsTable } from './table';
 
 const LATER_OCCURRENCE_CONDITION = 'series_id = @seriesId AND starts_at >= @startsAt AND id != @id';
 
+export function listLaterOccurrences(context: ServerContext, event: CommunityEvent): CommunityEvent[] {
+  return listItems(context, eventsTable, event.communityId, {
+    condition: LATER_OCCURRENCE_CONDITION,
+    parameters: event,
+  });
+}
+
 /** Stores each occurrence after `first` as an ordinary event. */
 export function insertLaterOccurrences(
   context: ServerContext,
@@ -29,10 +36,7 @@ export function updateLaterOccurrences(
   after: CommunityEvent,
   timeZone: string
 ): void {
-  const occurrences = listItems(context, eventsTable, before.communityId, {
-    condition: LATER_OCCURRENCE_CONDITION,
-    parameters: before,
-  });
+  const occurrences = listLaterOccurrences(context, before);
   for (const occurrence of occurrences) {
     upsertItem(context, eventsTable, {
       ...after,

@@ -36,11 +36,11 @@ export function defineCachedRoute<Query, Data>(definition: CachedRouteDefinition
     access: 'public',
     createHandler: (context) => (request, response) => {
       const idOrSlug = getPathParameter(request, 'communityId');
+      const query = contract.query && parseInput(contract.query, request.query);
       context.responseCache.send(request, response, {
-        key: contract.query ? request.url : request.path,
+        key: query ? `${request.path}?${JSON.stringify(query)}` : request.path,
         revision: getRevision(context.database, idOrSlug, kind),
         render: () => {
-          const query = contract.query && parseInput(contract.query, request.query);
           const { data, validUntilMs } = loadData(context, getCommunity(context.database, idOrSlug), query);
           return { body: JSON.stringify(data), contentType: JSON_CONTENT_TYPE, validUntilMs };
         },

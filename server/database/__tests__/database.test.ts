@@ -1,0 +1,106 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { setUpCommunityFixture } from '@test/server/community-fixture';
+import { setUpTemporaryDirectories } from '@test/server/temporary-directory';
+import Sqlite from 'better-sqlite3';
+
+import { backUpDatabase, restoreDatabase } from '../backup';
+import { openDatabase } from '../database';
+import { applyMigrations } from '../migrate';
+
+const createDirectory = setUpTemporaryDirectories();
+
+function createDatabaseFile(sql = '') {
+  const databaseFile = path.join(createDirectory(), 'test.sqlite');
+  openDatabase(databaseFile).connection.exec(sql).close();
+  return databaseFile;
+}
+
+describe('migrations', () => {
+  test('a failed migration is rolled back, and applies once corrected', () => {
+    const connection = new Sqlite(':memory:');
+    const migrations = ['CREATE TABLE first (id)', 'CREATE TABLE second (id)'];
+    expect(() => applyMigrations(connection, [migrations[0], `${migrations[1]}; INVALID`])).toThrow('syntax error');
+    expect(connection.pragma('user_version', { simple: true })).toBe(1);
+
+    applyMigrations(connection, migrations);
+
+    expect(connection.pragma('user_version', { simple: true })).toBe(2);
+  });
+
+  test('a database from a newer release is refused', () => {
+    expect(() => openDatabase(createDatabaseFile('PRAGMA user_version = 999'))).toThrow('newer release');
+  });
+});
+
+describe('backup and restore', () => {
+  test('a backup never overwrites a file', () => {
+    expect(() => backUpDatabase(createDatabaseFile(), createDatabaseFile())).toThrow('already exists');
+  });
+
+  test('a backup of a missing database fails and leaves no file', () => {
+    const directory = createDirectory();
+
+    expect(() => backUpDatabase(path.join(directory, 'missing'), path.join(directory, 'backup'))).toThrow(
+      'does not exist'
+    );
+    expect(readdirSync(directory)).toEqual([]);
+  });
+
+  test('a truncated backup is refused', () => {
+    const backupFile = createDatabaseFile();
+    writeFileSync(backupFile, readFileSync(backupFile).subarray(0, 20_000));
+
+    expect(() => restoreDatabase(createDatabaseFile(), backupFile)).toThrow('is damaged');
+  });
+
+  test('a backup from a newer release is refused', () => {
+    const backupFile = createDatabaseFile('PRAGMA user_version = 999');
+
+    expect(() => restoreDatabase(createDatabaseFile(), backupFile)).toThrow('newer release');
+  });
+
+  test('a restore replaces a corrupt database and keeps it', () => {
+    const databaseFile = createDatabaseFile();
+    writeFileSync(databaseFile, 'corrupt');
+
+    const replacedDirectory = restoreDatabase(databaseFile, createDatabaseFile("INSERT INTO used_slugs VALUES ('a')"));
+
+    expect(readFileSync(path.join(replacedDirectory, 'test.sqlite'), 'utf8')).toBe('corrupt');
+    const database = openDatabase(databaseFile);
+    expect(database.selectRows('SELECT slug FROM used_slugs')).toEqual([{ slug: 'a' }]);
+    database.close();
+  });
+});
+
+describe('a full disk', () => {
+  const fixture = setUpCommunityFixture({ settings: { logLevel: 'silent' } });
+  const longStory = { bodyHtml: 'word '.repeat(3900) };
+
+  function setMaxPageCount(pageCount: number) {
+    fixture.server.context.database.connection.pragma(`max_page_count = ${pageCount}`);
+  }
+
+  // SQLite raises a limit that is too low to the current size.
+  beforeEach(() => setMaxPageCount(1));
+
+  test('gives a clear error, and saves and broadcasts nothing', async () => {
+    const revisions = await fixture.getRevisions();
+    const live = await fixture.connectLive();
+
+    await fixture.postItem('news', longStory).expect(507, /storage is full, so nothing was saved/);
+
+    expect(await fixture.listPublicItems('news')).toEqual([]);
+    expect(await fixture.getRevisions()).toEqual(revisions);
+    expect(await live.takeMessages()).toEqual([]);
+  });
+
+  test('needs no restart once there is space', async () => {
+    await fixture.postItem('news', longStory).expect(507);
+
+    setMaxPageCount(100_000);
+
+    await fixture.postItem('news', longStory).expect(201);
+  });
+});

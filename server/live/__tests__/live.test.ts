@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+
+import { setUpCommunityFixture, START_TIME } from '@test/server/community-fixture';
+import { connectLiveClient } from '@test/server/live-client';
+
+const ABNORMAL_CLOSE_CODE = 1006;
+
+const fixture = setUpCommunityFixture();
+
+async function waitForCloseCode(socket) {
+  const [code] = await once(socket, 'close');
+  return code;
+}
+
+test('a connection receives each change of its own communities once', async () => {
+  const { id } = fixture.community;
+  const follower = await connectLiveClient(fixture.server.url, [id, id, randomUUID()]);
+  const stranger = await connectLiveClient(fixture.server.url, [randomUUID()]);
+
+  await fixture.createItem('contacts');
+
+  expect(await follower.takeMessages()).toEqual([{ type: 'changed', communityId: id, kinds: ['contacts'] }]);
+  expect(await stranger.takeMessages()).toEqual([]);
+});
+
+test('a responsive peer keeps receiving heartbeats with the server time', async () => {
+  const live = await fixture.connectLive();
+
+  for (let count = 0; count < 3; count++) {
+    fixture.server.context.liveHub.sendHeartbeat();
+    expect(await live.takeMessages()).toEqual([{ type: 'heartbeat', serverTime: START_TIME }]);
+    // A second round trip ensures that the server has read the pong.
+    await live.takeMessages();
+  }
+});
+
+test('a peer that misses a ping is dropped', async () => {
+  const { socket } = await fixture.connectLive();
+
+  fixture.server.context.liveHub.sendHeartbeat();
+  fixture.server.context.liveHub.sendHeartbeat();
+
+  expect(await waitForCloseCode(socket)).toBe(ABNORMAL_CLOSE_CODE);
+});
+
+test('a slow reader is dropped', async () => {
+  const { socket } = await fixture.connectLive();
+  const { id: communityId } = fixture.community;
+  const largeMessage = { type: 'changed', communityId, kinds: Array(100_000).fill('news') } as const;
+
+  // The client shares this event loop, so it reads nothing until the loop ends.
+  for (let count = 0; count < 50; count++) fixture.server.context.liveHub.broadcastMessage(communityId, largeMessage);
+
+  expect(await waitForCloseCode(socket)).toBe(ABNORMAL_CLOSE_CODE);
+});
+
+test.each([
+  ['a malformed ID', ['not-an-id']],
+  ['more than 50 IDs', Array.from({ length: 51 }, () => randomUUID())],
+])('refuses %s', async (_name, communityIds) => {
+  await expect(connectLiveClient(fixture.server.url, communityIds)).rejects.toThrow('400');
+});
+
+test.each([
+  ['an unknown message', '{', 1008],
+  ['a message over 1 KB', 'x'.repeat(1025), 1009],
+])('closes a connection that sends %s', async (_name, payload, expectedCode) => {
+  const { socket } = await fixture.connectLive();
+
+  socket.send(payload);
+
+  expect(await waitForCloseCode(socket)).toBe(expectedCode);
+});

@@ -1,0 +1,89 @@
+import { DAY_MS } from '@domain/common/durations';
+import { IMAGE_MAX_BYTES } from '@domain/media/input';
+import { setUpCommunityFixture } from '@test/server/community-fixture';
+import { createTestCommunity } from '@test/server/fixtures';
+import { createPlainImage } from '@test/server/images';
+import sharp from 'sharp';
+
+import { runMaintenance } from '../../maintenance';
+
+const fixture = setUpCommunityFixture();
+
+function postFile(data: Buffer, { editor, path } = fixture) {
+  return editor.client.post(`${path}/media`).attach('file', data, 'photo.jpg');
+}
+
+async function uploadImage(community = fixture) {
+  const response = await postFile(await createPlainImage().png().toBuffer(), community).expect(201);
+  return response.body.url;
+}
+
+test('a phone photo is served upright, resized, immutable and without metadata', async () => {
+  const photo = await createPlainImage(4032, 3024)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '57/1 12/1 0/1' } })
+    .jpeg()
+    .toBuffer();
+
+  const { body: upload } = await postFile(photo).expect(201);
+  const response = await fixture.server.anonymous.get(upload.url).expect('Cache-Control', /immutable/);
+
+  const metadata = await sharp(response.body).metadata();
+  expect(metadata).toMatchObject({ format: 'webp', width: 960, height: 1280 });
+  expect(metadata.exif).toBeUndefined();
+});
+
+test.each([
+  ['an empty file', ''],
+  ['text', 'not a picture'],
+  ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'],
+])('refuses %s', async (_name, content) => {
+  await postFile(Buffer.from(content)).expect(400, /could not be read/);
+});
+
+test('refuses a truncated photo', async () => {
+  const photo = await createPlainImage(1000, 1000).jpeg().toBuffer();
+
+  await postFile(photo.subarray(0, photo.length / 2)).expect(400, /could not be read/);
+});
+
+test('refuses too many bytes', async () => {
+  await postFile(Buffer.alloc(IMAGE_MAX_BYTES + 1)).expect(413, /20 MB/);
+});
+
+test('refuses too many pixels from the header alone', async () => {
+  const photo = await createPlainImage().jpeg().toBuffer();
+  const frameHeaderIndex = photo.indexOf(Buffer.from([0xff, 0xc0]));
+  photo.writeUInt16BE(30_000, frameHeaderIndex + 5);
+  photo.writeUInt16BE(30_000, frameHeaderIndex + 7);
+
+  await postFile(photo).expect(400, /70 megapixels/);
+});
+
+test('news and logos accept only the community’s own uploads', async () => {
+  const foreignUrl = await uploadImage(await createTestCommunity(fixture.server));
+
+  for (const url of [foreignUrl, 'https://example.org/photo.jpg']) {
+    await fixture.postItem('news', { imageUrl: url }).expect(400, /imageUrl/);
+    await fixture.admin.client
+      .put(fixture.path)
+      .send({ ...fixture.community, logoUrl: url })
+      .expect(400, /logoUrl/);
+  }
+});
+
+test('maintenance deletes only pictures that are unused and a week old', async () => {
+  const [unusedUrl, draftUrl, logoUrl] = [await uploadImage(), await uploadImage(), await uploadImage()];
+  await fixture.createItem('news', { imageUrl: draftUrl, status: 'draft' });
+  await fixture.admin.client
+    .put(fixture.path)
+    .send({ ...fixture.community, logoUrl })
+    .expect(200);
+  fixture.server.advanceClock(8 * DAY_MS);
+  const recentUrl = await uploadImage();
+
+  runMaintenance(fixture.server.context);
+
+  await fixture.server.anonymous.get(unusedUrl).expect(404);
+  for (const url of [draftUrl, logoUrl, recentUrl]) await fixture.server.anonymous.get(url).expect(200);
+});
