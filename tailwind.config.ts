@@ -1,3 +1,4 @@
+import nativeWindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
@@ -24,8 +25,8 @@ const spacing = Object.fromEntries(
 const config: Config = {
   darkMode: 'class',
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
-  presets: [require('nativewind/preset')],
-  future: { hoverOnlyWhenSupported: process.env.NATIVEWIND_OS === 'web' },
+  presets: [nativeWindPreset],
+  future: { hoverOnlyWhenSupported: true },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     spacing,
