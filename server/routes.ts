@@ -14,6 +14,7 @@ import type { Route } from './http/route';
 import { mediaRoutes } from './media/routes';
 import { memberRoutes } from './members/routes';
 import { newsDefinition } from './news/definition';
+import { outlineRoute } from './outline/routes';
 import { placesDefinition } from './places/definition';
 import { placeStatusRoute } from './places/status-route';
 import { subscriptionRoutes } from './subscriptions/routes';
@@ -32,6 +33,7 @@ const contentRoutes = [
 export const hotPathRoutes: Route[] = [
   syncRoute,
   ...contentRoutes.map(({ publicListRoute }) => publicListRoute),
+  outlineRoute,
   communityLookupRoute,
 ];
 

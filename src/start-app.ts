@@ -5,10 +5,12 @@ import './lib/i18n';
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from './app-root';
+import { registerAppCache } from './services/app-cache';
 import { type AppServices, setAppServices } from './services/app-services';
 
 /** Called once by an entry point, with the services that it chooses. */
 export function startApp(services: AppServices): void {
   setAppServices(services);
   registerRootComponent(AppRoot);
+  registerAppCache();
 }
