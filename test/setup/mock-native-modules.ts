@@ -1,0 +1,14 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Each of these mocks is the one that the library ships.
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+// MMKV switches to its own in-memory store under Jest, but still imports the native bridge.
+jest.mock('react-native-nitro-modules', () => ({}));
