@@ -1,0 +1,44 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Place } from '@domain/places/schema';
+
+import { Icon } from '../ui/icon';
+import { IconTile } from '../ui/icon-tile';
+import { ROW_CLASSES } from '../ui/list-row';
+import { Text } from '../ui/text';
+import { openPlaceOnMap } from './open-place';
+import { PLACE_CATEGORY_APPEARANCE } from './place-appearance';
+import { PlaceStatusSummary } from './place-status';
+
+export interface PlaceStatusRowProps {
+  place: Place;
+  /** A line beneath the name. */
+  description?: string;
+  /** Defaults to opening the place on the map. */
+  onPress?: (placeId: string) => void;
+}
+
+/** A row for a `RowGroup`: the place's name, then its status, note and age. */
+export function PlaceStatusRow({ place, description, onPress = openPlaceOnMap }: PlaceStatusRowProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(place.id)}
+      className={`${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`}
+    >
+      <View className="self-start pt-0.5">
+        <IconTile size="small" {...PLACE_CATEGORY_APPEARANCE[place.category]} />
+      </View>
+      <View className="flex-1 gap-1">
+        <View>
+          <Text variant="label">{place.name}</Text>
+          {description ? <Text variant="secondary">{description}</Text> : null}
+        </View>
+        <PlaceStatusSummary place={place} />
+      </View>
+      <Icon as={ChevronRight} />
+    </Pressable>
+  );
+}

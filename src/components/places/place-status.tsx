@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatAge } from '@/lib/time-text';
+import { useNow } from '@/stores/clock';
+import type { Place } from '@domain/places/schema';
+
+import { Pill } from '../ui/pill';
+import { Text } from '../ui/text';
+import { PLACE_STATUS_APPEARANCE } from './place-appearance';
+
+/** The status with its age and note. Renders nothing for a place with no status. */
+export function PlaceStatusSummary({ place }: { place: Place }): ReactElement | null {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  if (!place.status || !place.statusSetAt) return null;
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        <Pill label={t(`labels.placeStatus.${place.status}`)} {...PLACE_STATUS_APPEARANCE[place.status]} />
+        <Text variant="secondary" className="shrink">
+          {t('map.statusAge', { age: formatAge(place.statusSetAt, nowMs) })}
+        </Text>
+      </View>
+      {place.statusNote ? <Text>{place.statusNote}</Text> : null}
+    </View>
+  );
+}
