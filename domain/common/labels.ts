@@ -3,6 +3,7 @@ export const labels = {
   severity: { urgent: 'Urgent', warning: 'Warning', info: 'Information', all_clear: 'All clear' },
   alertState: { draft: 'Draft', sent: 'Active', expired: 'Ended', withdrawn: 'Withdrawn' },
   eventCategory: { event: 'Event', activity: 'Activity', meeting: 'Meeting' },
+  eventState: { in_progress: 'On now', ended: 'Ended', cancelled: 'Cancelled' },
   placeCategory: {
     defibrillator: 'Defibrillator',
     meeting_point: 'Meeting point',

@@ -1,7 +1,7 @@
-import { DAY_MS } from '@domain/common/durations';
 import type { Page } from '@domain/common/schema';
 import { type EventInput, eventInputSchema, eventListQuerySchema, seriesScopeQuerySchema } from '@domain/events/input';
 import { expandRecurrence, expandToWholeDays } from '@domain/events/recurrence';
+import { LISTED_AFTER_END_MS } from '@domain/events/schedule';
 import { type CommunityEvent, eventSchema } from '@domain/events/schema';
 
 import type { ContentDefinition, SaveRequest } from '../content/definition';
@@ -14,8 +14,6 @@ import { publishAnnouncement } from '../live/publish';
 import { placesTable } from '../places/table';
 import { deleteLaterOccurrences, insertLaterOccurrences, listLaterOccurrences, updateLaterOccurrences } from './series';
 import { eventsTable } from './table';
-
-const LISTED_AFTER_END_MS = DAY_MS;
 
 /** Published and cancelled events, until 24 hours after they end. */
 export function loadPublicEvents(context: ServerContext, communityId: string): CacheableData<Page<CommunityEvent>> {

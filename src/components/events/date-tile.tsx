@@ -1,0 +1,34 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TONE_CLASSES } from '@/lib/theme/tones';
+import type { Tone } from '@domain/common/palette';
+
+import { Text } from '../ui/text';
+
+interface DateTileProps {
+  timestamp: string;
+  timeZone: string;
+  tone: Tone;
+}
+
+/** Decorative and of fixed size: the text beside it also gives the date. */
+export const DateTile = memo(function DateTile({ timestamp, timeZone, tone }: DateTileProps): ReactElement {
+  const { fill, tint, ink } = TONE_CLASSES[tone];
+  const [month, day] = formatInTimeZone(timestamp, timeZone, 'MMM d').split(' ');
+  return (
+    <View aria-hidden className={`w-14 self-start overflow-hidden rounded-xl ${tint}`}>
+      <Text
+        variant="caption"
+        allowFontScaling={false}
+        className={`text-center text-[12px] uppercase leading-[22px] tracking-[1px] text-on-fill ${fill}`}
+      >
+        {month}
+      </Text>
+      <Text variant="title" allowFontScaling={false} className={`text-center text-[24px] leading-[38px] ${ink}`}>
+        {day}
+      </Text>
+    </View>
+  );
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTimeZone } from '@/hooks/use-content';
+import { useNow } from '@/stores/clock';
+import { countCalendarDays, formatDate } from '@domain/common/date-format';
+import type { NewsItem } from '@domain/news/schema';
+
+import { ContentPicture } from '../common/content-picture';
+import { PressableCard } from '../ui/card';
+import { Text } from '../ui/text';
+
+function PublicationDate({ timestamp }: { timestamp: string }): ReactElement {
+  const { t } = useTranslation();
+  const timeZone = useTimeZone();
+  const dayCount = countCalendarDays(timestamp, useNow(), timeZone);
+  if (dayCount === 0) {
+    return (
+      <Text variant="caption" className="text-info-ink">
+        {t('news.today')}
+      </Text>
+    );
+  }
+  return <Text variant="caption">{dayCount === 1 ? t('news.yesterday') : formatDate(timestamp, timeZone)}</Text>;
+}
+
+interface NewsCardProps {
+  item: NewsItem;
+  /** `featured` has a large picture above the text; `compact` has a thumbnail beside it. */
+  variant?: 'featured' | 'compact';
+}
+
+export const NewsCard = memo(function NewsCard({ item, variant = 'compact' }: NewsCardProps): ReactElement {
+  const { communityId, imageUrl } = item;
+  const isFeatured = variant === 'featured';
+  return (
+    <PressableCard onPress={() => router.navigate(`/news/${item.id}`)} className="p-0">
+      {imageUrl && isFeatured ? (
+        <ContentPicture communityId={communityId} path={imageUrl} className="aspect-[2/1] w-full" />
+      ) : null}
+      {/* With large text, the thumbnail wraps above the title and leaves it the full width. */}
+      <View className="flex-row flex-wrap-reverse items-center gap-x-4 gap-y-3 p-4">
+        <View className="shrink grow basis-[9rem] gap-1">
+          <PublicationDate timestamp={item.publishedAt ?? item.updatedAt} />
+          <Text variant={isFeatured ? 'heading' : 'cardTitle'}>{item.title}</Text>
+          <Text variant={isFeatured ? 'body' : 'secondary'} numberOfLines={isFeatured ? 3 : 2}>
+            {item.summary}
+          </Text>
+        </View>
+        {imageUrl && !isFeatured ? (
+          <ContentPicture communityId={communityId} path={imageUrl} className="h-24 w-24 rounded-lg" />
+        ) : null}
+      </View>
+    </PressableCard>
+  );
+});
