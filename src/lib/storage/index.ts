@@ -1,4 +1,4 @@
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { z } from 'zod';
 
 import { migrateStoredValue, STORAGE_VERSION } from './migrations';
@@ -8,21 +8,29 @@ export const storage = createMMKV({ id: 'bellcote', recoveryStrategy: 'recover-o
 
 const envelopeSchema = z.object({ version: z.int().min(1), value: z.unknown() });
 
-/** Returns undefined when `key` is absent or its value is damaged. */
-export function readStoredValue<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
-  const json = storage.getString(key);
-  if (json === undefined) return undefined;
+function getDefaultStorage(): MMKV {
+  return storage;
+}
+
+/** Returns undefined when `key` is absent, its value is damaged or `getStorage` throws. */
+export function readStoredValue<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  getStorage: () => MMKV = getDefaultStorage
+): Value | undefined {
   try {
+    const json = getStorage().getString(key);
+    if (json === undefined) return undefined;
     return schema.parse(migrateStoredValue(key, envelopeSchema.parse(JSON.parse(json))));
   } catch {
     return undefined;
   }
 }
 
-/** Returns false when storage is full. The previous value then stays in place. */
-export function writeStoredValue(key: string, value: unknown): boolean {
+/** Returns false when storage is full, which makes MMKV throw on every platform. The previous value then stays. */
+export function writeStoredValue(key: string, value: unknown, getStorage: () => MMKV = getDefaultStorage): boolean {
   try {
-    storage.set(key, JSON.stringify({ version: STORAGE_VERSION, value }));
+    getStorage().set(key, JSON.stringify({ version: STORAGE_VERSION, value }));
     return true;
   } catch {
     return false;
