@@ -1,0 +1,50 @@
+import '@/lib/i18n';
+
+import { ExpoRoot } from 'expo-router';
+import { act, cleanup, configure, getMockContext, render } from 'expo-router/testing-library';
+
+import { httpClient } from '@/api/common/client';
+import { storage } from '@/lib/storage';
+import { setAppServices } from '@/services/app-services';
+import { reloadPersistedStores } from '@/stores/common/persisted-store';
+import { syncAllCommunities } from '@/stores/content/sync';
+import { createTestCommunity, type TestCommunity } from '@test/server/fixtures';
+import { startTestServer, type TestServer } from '@test/server/test-server';
+
+import { nodeHttpAdapter } from './http-adapter';
+
+export interface PhoneTestContext {
+  server: TestServer;
+  /** `testvillage`, not yet followed. */
+  village: TestCommunity;
+}
+
+/** Gives each test in the file a fresh install and its own real server. Read the result inside tests only. */
+export function setUpPhoneTests(): PhoneTestContext {
+  const context = {} as PhoneTestContext;
+  httpClient.defaults.adapter = nodeHttpAdapter;
+  // A lazy screen is transformed on first use, which is slow when Jest's cache is cold.
+  configure({ asyncUtilTimeout: 30_000 });
+
+  beforeEach(async () => {
+    context.server = await startTestServer();
+    context.village = await createTestCommunity(context.server, { slug: 'testvillage' });
+    setAppServices({ serverUrl: context.server.url });
+  });
+
+  afterEach(async () => {
+    cleanup();
+    storage.clearAll();
+    reloadPersistedStores();
+    await context.server.close();
+  });
+
+  return context;
+}
+
+/** Renders the real routes at `path`, on real timers, and waits for the launch sync. */
+export async function launchApp(path = '/') {
+  const result = render(<ExpoRoot context={getMockContext('src/app')} location={path} />);
+  await act(syncAllCommunities);
+  return result;
+}
