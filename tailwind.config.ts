@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import nativeWindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import defaultTheme from 'tailwindcss/defaultTheme';
@@ -24,7 +26,8 @@ const spacing = Object.fromEntries(
 
 const config: Config = {
   darkMode: 'class',
-  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  // Absolute, because Metro also runs from dev/.
+  content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [nativeWindPreset],
   future: { hoverOnlyWhenSupported: true },
   theme: {
