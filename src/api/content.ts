@@ -21,6 +21,16 @@ export function fetchContentPage<Kind extends ContentKind>(
   });
 }
 
+export function fetchContentItem<Kind extends ContentKind>(
+  communityId: string,
+  kind: Kind,
+  itemId: string
+): Promise<ItemByKind[Kind]> {
+  return sendRequest<ItemByKind[Kind]>(itemSchemas[kind], {
+    url: `/communities/${communityId}/${kind}/${encodeURIComponent(itemId)}`,
+  });
+}
+
 export async function fetchOutline(communityId: string, signal?: AbortSignal): Promise<MapOutline | null> {
   const { outline } = await sendRequest(outlineResponseSchema, { url: `/communities/${communityId}/outline`, signal });
   return outline;

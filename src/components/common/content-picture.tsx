@@ -7,6 +7,10 @@ import { resolvePictureUri } from '@/services/picture-cache';
 
 import { Icon } from '../ui/icon';
 
+const DEFAULT_ASPECT_RATIO = 16 / 9;
+/** An A4 poster fits; a taller picture is cropped. */
+const MIN_ASPECT_RATIO = 2 / 3;
+
 interface ContentPictureProps {
   communityId: string;
   /** A `/media` path from the server. */
@@ -14,6 +18,8 @@ interface ContentPictureProps {
   /** Omit it for a decorative picture. */
   description?: string | null;
   contentFit?: ImageContentFit;
+  /** Takes the height from the picture's own proportions, so `className` gives only a width. */
+  hasIntrinsicRatio?: boolean;
   /** Must give the picture a size. */
   className: string;
 }
@@ -24,9 +30,11 @@ export function ContentPicture({
   path,
   description,
   contentFit = 'cover',
+  hasIntrinsicRatio = false,
   className,
 }: ContentPictureProps): ReactElement {
   const [source, setSource] = useState<{ path: string; uri: string | null }>();
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
 
   useEffect(() => {
     let isCurrent = true;
@@ -44,6 +52,7 @@ export function ContentPicture({
     <View
       aria-hidden={!description}
       className={`items-center justify-center overflow-hidden bg-neutral-tint ${className}`}
+      style={hasIntrinsicRatio ? { aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) } : undefined}
     >
       {uri === null ? <Icon as={ImageIcon} color="outline" size={24} /> : null}
       {uri ? (
@@ -54,6 +63,7 @@ export function ContentPicture({
           contentFit={contentFit}
           // The picture cache owns the disk copy, so that unfollowing removes it.
           cachePolicy="memory"
+          onLoad={hasIntrinsicRatio ? (event) => setAspectRatio(event.source.width / event.source.height) : undefined}
           onError={() => setSource({ path, uri: null })}
           style={StyleSheet.absoluteFill}
         />

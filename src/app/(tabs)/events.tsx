@@ -1,0 +1,1 @@
+export { LazyEventsScreen as default } from '@/components/events/lazy-events-screen';

@@ -1,0 +1,12 @@
+import type { EventCategory } from '@domain/events/schema';
+
+import type { ChipOption } from '../ui/chip-group';
+
+export type CategoryChoice = EventCategory | 'all';
+
+export interface CategoryFilterProps {
+  label: string;
+  options: ChipOption<CategoryChoice>[];
+  value: CategoryChoice;
+  onChange: (value: CategoryChoice) => void;
+}

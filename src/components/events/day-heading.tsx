@@ -1,0 +1,31 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Heading, Text } from '../ui/text';
+
+const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+
+/** Both keys are dates in the community's time zone, as `formatDateKey` writes them. */
+export function DayHeading({ dateKey, todayKey }: { dateKey: string; todayKey: string }): ReactElement {
+  const { t } = useTranslation();
+  const date = parseISO(dateKey);
+  const today = parseISO(todayKey);
+  const relativeDayKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(date, today)];
+  const dateText = format(date, date.getFullYear() === today.getFullYear() ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-2 pt-3">
+      <Heading variant="cardTitle" className="shrink">
+        {relativeDayKey ? t(`events.${relativeDayKey}`) : dateText}
+      </Heading>
+      {relativeDayKey ? <Text className="shrink text-meta">{dateText}</Text> : null}
+    </View>
+  );
+}
