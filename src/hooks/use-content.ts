@@ -2,7 +2,7 @@ import type { CacheKind } from '@/services/content-cache';
 import { type ContentEntry, useContentStore } from '@/stores/content/store';
 import { syncCommunity } from '@/stores/content/sync';
 import { IDLE_SYNC_STATUS, type SyncStatus, useSyncStatusStore } from '@/stores/content/sync-status';
-import { useCurrentFollow } from '@/stores/follows/store';
+import { useCurrentFollow, useFollowsStore } from '@/stores/follows/store';
 import { DEFAULT_TIME_ZONE } from '@domain/communities/schema';
 import type { DataByKind } from '@domain/sync/schema';
 
@@ -10,8 +10,16 @@ function useCurrentCommunityId(): string {
   return useCurrentFollow()?.communityId ?? '';
 }
 
-export function useTimeZone(): string {
-  return useCurrentFollow()?.community.timeZone ?? DEFAULT_TIME_ZONE;
+/** `requestedId`, or the current community's ID when it is omitted. */
+function useCommunityId(requestedId?: string): string {
+  const currentId = useCurrentCommunityId();
+  return requestedId ?? currentId;
+}
+
+export function useTimeZone(requestedId?: string): string {
+  const communityId = useCommunityId(requestedId);
+  const follow = useFollowsStore(({ follows }) => follows.find((candidate) => candidate.communityId === communityId));
+  return follow?.community.timeZone ?? DEFAULT_TIME_ZONE;
 }
 
 /** The current community's `kind`, or undefined until it has been fetched once. */
@@ -26,13 +34,13 @@ export function useContentEntry<Kind extends CacheKind>(kind: Kind): ContentEntr
   return useContentStore((state) => state[communityId]?.[kind]);
 }
 
-export function useOldestSyncTime(kinds: readonly CacheKind[]): string | undefined {
-  const communityId = useCurrentCommunityId();
+export function useOldestSyncTime(kinds: readonly CacheKind[], requestedId?: string): string | undefined {
+  const communityId = useCommunityId(requestedId);
   return useContentStore((state) => kinds.flatMap((kind) => state[communityId]?.[kind]?.syncedAt ?? []).sort()[0]);
 }
 
-export function useSync(): SyncStatus & { refresh: () => Promise<void> } {
-  const communityId = useCurrentCommunityId();
+export function useSync(requestedId?: string): SyncStatus & { refresh: () => Promise<void> } {
+  const communityId = useCommunityId(requestedId);
   const status = useSyncStatusStore((state) => state[communityId] ?? IDLE_SYNC_STATUS);
   return { ...status, refresh: () => syncCommunity(communityId) };
 }

@@ -14,15 +14,17 @@ import { type ColumnWidth, ContentColumn } from './content-column';
 
 interface OfflineBannerProps {
   kinds: readonly CacheKind[];
+  /** Defaults to the current community. */
+  communityId?: string;
   width?: ColumnWidth;
 }
 
 /** Scrolls with the content: with large text, a fixed banner would leave no room to read. */
-export function OfflineBanner({ kinds, width }: OfflineBannerProps): ReactElement | null {
+export function OfflineBanner({ kinds, communityId, width }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const { failure, isSyncing, refresh } = useSync();
-  const syncedAt = useOldestSyncTime(kinds);
-  const timeZone = useTimeZone();
+  const { failure, isSyncing, refresh } = useSync(communityId);
+  const syncedAt = useOldestSyncTime(kinds, communityId);
+  const timeZone = useTimeZone(communityId);
   if (!failure || !syncedAt) return null;
 
   return (

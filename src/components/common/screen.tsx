@@ -17,6 +17,8 @@ const KEYBOARD_CLEARANCE = 72;
 export interface ScreenProps extends ScreenFrameProps {
   /** The cached kinds on screen. The offline banner shows the oldest of their sync times. */
   contentKinds?: readonly CacheKind[];
+  /** The community that `contentKinds` belong to. Defaults to the current one. */
+  communityId?: string;
   onRefresh?: () => Promise<unknown>;
   /** An action bar fixed beneath the scrolling body. */
   footer?: ReactNode;
@@ -24,7 +26,14 @@ export interface ScreenProps extends ScreenFrameProps {
 }
 
 /** A screen whose body scrolls and stays clear of the keyboard. */
-export function Screen({ contentKinds, onRefresh, footer, children, ...frameProps }: ScreenProps): ReactElement {
+export function Screen({
+  contentKinds,
+  communityId,
+  onRefresh,
+  footer,
+  children,
+  ...frameProps
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -36,7 +45,9 @@ export function Screen({ contentKinds, onRefresh, footer, children, ...frameProp
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
         {...KEYBOARD_SCROLL_PROPS}
       >
-        {contentKinds ? <OfflineBanner kinds={contentKinds} width={frameProps.width} /> : null}
+        {contentKinds ? (
+          <OfflineBanner kinds={contentKinds} communityId={communityId} width={frameProps.width} />
+        ) : null}
         <ContentColumn width={frameProps.width} className="grow gap-6 pb-8 pt-4">
           {children}
         </ContentColumn>
