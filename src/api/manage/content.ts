@@ -1,0 +1,67 @@
+import type { z } from 'zod';
+
+import { type ManagerAlert, managerAlertSchema } from '@domain/alerts/manager-schema';
+import { createPageSchema, type Page } from '@domain/common/schema';
+import { type ContentKind, type ItemByKind, itemSchemas } from '@domain/sync/content-kinds';
+
+import { noContentSchema } from '../stored-session';
+import { sendManagerRequest } from './client';
+
+export interface ManagedItemByKind extends Omit<ItemByKind, 'alerts'> {
+  alerts: ManagerAlert;
+}
+
+export type QueryParams = Record<string, string | undefined>;
+
+const managedItemSchemas: { [Kind in ContentKind]: z.ZodType<ManagedItemByKind[Kind]> } = {
+  ...itemSchemas,
+  alerts: managerAlertSchema,
+};
+
+export function fetchManagedPage<Kind extends ContentKind>(
+  communityId: string,
+  kind: Kind,
+  params?: QueryParams
+): Promise<Page<ManagedItemByKind[Kind]>> {
+  const pageSchema = createPageSchema<ManagedItemByKind[Kind]>(managedItemSchemas[kind]);
+  return sendManagerRequest(pageSchema, { url: `/communities/${communityId}/manage/${kind}`, params });
+}
+
+export function fetchManagedItem<Kind extends ContentKind>(
+  communityId: string,
+  kind: Kind,
+  itemId: string
+): Promise<ManagedItemByKind[Kind]> {
+  const url = `/communities/${communityId}/manage/${kind}/${encodeURIComponent(itemId)}`;
+  return sendManagerRequest<ManagedItemByKind[Kind]>(managedItemSchemas[kind], { url });
+}
+
+export function createItem<Kind extends ContentKind>(
+  communityId: string,
+  kind: Kind,
+  data: object
+): Promise<ManagedItemByKind[Kind]> {
+  const url = `/communities/${communityId}/${kind}`;
+  return sendManagerRequest<ManagedItemByKind[Kind]>(managedItemSchemas[kind], { method: 'POST', url, data });
+}
+
+export function updateItem<Kind extends ContentKind>(
+  communityId: string,
+  kind: Kind,
+  itemId: string,
+  data: object,
+  params?: QueryParams
+): Promise<ManagedItemByKind[Kind]> {
+  const url = `/communities/${communityId}/${kind}/${itemId}`;
+  return sendManagerRequest<ManagedItemByKind[Kind]>(managedItemSchemas[kind], { method: 'PUT', url, data, params });
+}
+
+export function deleteItem(
+  communityId: string,
+  kind: ContentKind,
+  itemId: string,
+  params?: QueryParams
+): Promise<void> {
+  const url = `/communities/${communityId}/${kind}/${itemId}`;
+  return sendManagerRequest(noContentSchema, { method: 'DELETE', url, params });
+}

@@ -1,0 +1,120 @@
+import { useIsMutating } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/common/screen';
+import type { ButtonProps } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
+import { TONE_CLASSES } from '@/lib/theme/tones';
+import { useIsOnline } from '@/stores/connectivity';
+import type { Tone } from '@domain/common/palette';
+
+import { ActionButton } from '../common/action-button';
+import { describeError } from '../common/describe-error';
+import { UPLOAD_MUTATION_KEY } from './image-field';
+import type { GuardedForm } from './use-editor';
+
+export interface FormAction extends Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'isDisabled'> {
+  onPress: () => Promise<unknown>;
+}
+
+export interface FormStatus {
+  message: string;
+  tone: Tone;
+}
+
+interface FormScreenProps<Values extends FieldValues, Input> {
+  editor: GuardedForm<Values, Input>;
+  title: string;
+  primaryAction: FormAction;
+  /** Beside the primary action on a wide screen, and after the fields on a phone. */
+  secondaryActions?: FormAction[];
+  /** Shows Delete. Resolve with true once deleted, as `confirmAndDeleteItem` does. */
+  onDelete?: () => Promise<boolean>;
+  /** Replaces the line above the buttons. */
+  status?: FormStatus;
+  children: ReactNode;
+}
+
+function StatusLine({ message, tone }: FormStatus): ReactElement {
+  return (
+    <View role="alert" aria-live="polite" className="flex-row items-center gap-2 pb-3">
+      <Icon as={CircleAlert} color={`${tone}-ink`} />
+      <Text variant="caption" className={`flex-1 ${TONE_CLASSES[tone].ink}`}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+/** The manager area's form: cards of fields above a fixed action bar that says why a save cannot proceed. */
+export function FormScreen<Values extends FieldValues, Input>({
+  editor,
+  title,
+  primaryAction,
+  secondaryActions = [],
+  onDelete,
+  status,
+  children,
+}: FormScreenProps<Values, Input>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isWideScreen = useIsWideScreen();
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  const { errors } = useFormState({ control: editor.form.control });
+
+  function getDefaultStatus(): FormStatus | undefined {
+    if (!isOnline) return { tone: 'warning', message: t('manage.form.offline') };
+    if (isUploading) return { tone: 'info', message: t('manage.form.uploading') };
+    if (Object.keys(errors).length > 0) return { tone: 'urgent', message: t('manage.form.invalid') };
+    return editor.submitError ? { tone: 'urgent', message: describeError(editor.submitError) } : undefined;
+  }
+
+  async function deleteAndExit(): Promise<void> {
+    if (await onDelete?.()) editor.exit();
+  }
+
+  const displayedStatus = status ?? getDefaultStatus();
+  const secondaryButtons = secondaryActions.map((action) => (
+    <ActionButton key={action.label} variant="secondary" {...action} isDisabled={action.isDisabled || isUploading} />
+  ));
+  const footer = (
+    <>
+      {displayedStatus ? <StatusLine {...displayedStatus} /> : null}
+      <View className="flex-row flex-wrap gap-3">
+        <ActionButton
+          {...primaryAction}
+          isDisabled={primaryAction.isDisabled || isUploading}
+          className={isWideScreen ? 'min-w-40' : 'grow'}
+        />
+        {isWideScreen ? secondaryButtons : null}
+      </View>
+    </>
+  );
+
+  return (
+    <FormProvider {...editor.form}>
+      <Screen title={title} backHref={editor.exitHref} footer={footer}>
+        <View className="gap-4">
+          {children}
+          {isWideScreen ? null : secondaryButtons}
+          {onDelete ? (
+            <ActionButton
+              variant="dangerGhost"
+              icon={Trash}
+              label={t('manage.deletion.action')}
+              onPress={deleteAndExit}
+              className={isWideScreen ? 'self-start' : ''}
+            />
+          ) : null}
+        </View>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack, usePathname } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { queryClient, startAutoRefetch } from '@/stores/manage/query-client';
+import { useIsSessionExpired, useProfile } from '@/stores/manage/session';
+
+import { SignInScreen } from '../accounts/sign-in-screen';
+import { DialogHost } from './dialog-host';
+import { ManagerSidebar } from './manager-sidebar';
+
+const PUBLIC_PATHS = ['/manage/invitation', '/manage/reset-password'];
+
+export function ManagerLayout(): ReactElement {
+  const profile = useProfile();
+  const isPublicPath = PUBLIC_PATHS.includes(usePathname());
+  const needsSignIn = useIsSessionExpired() && !isPublicPath;
+  const isWideScreen = useIsWideScreen();
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => startAutoRefetch(), []);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      {/* Sign-in covers the stack without unmounting it, so an open form keeps its values. */}
+      <View aria-hidden={needsSignIn} className={`flex-1 flex-row ${needsSignIn ? 'web:hidden' : ''}`}>
+        {isWideScreen && profile && !isPublicPath ? <ManagerSidebar profile={profile} /> : null}
+        <View className="flex-1">
+          <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+        </View>
+      </View>
+      {needsSignIn ? (
+        <View className="absolute inset-0">
+          <SignInScreen expiredEmail={profile?.account.email} />
+        </View>
+      ) : null}
+      <DialogHost />
+    </QueryClientProvider>
+  );
+}
