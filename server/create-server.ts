@@ -11,6 +11,7 @@ import { LiveHub } from './live/live-hub';
 import { createUpgradeHandler, type UpgradeHandler } from './live/upgrade';
 import { runMaintenance } from './maintenance';
 import type { Settings } from './settings';
+import { findRevisions } from './sync/revisions';
 
 const MAINTENANCE_INTERVAL_MS = HOUR_MS;
 
@@ -40,7 +41,7 @@ export function createServer(
     logger,
     database,
     tokenSecret: loadTokenSecret(database),
-    liveHub: new LiveHub({ now }),
+    liveHub: new LiveHub({ now }, (communityId) => findRevisions(database, communityId)),
     responseCache: createResponseCache({ now }),
   };
 

@@ -4,7 +4,7 @@ import { alertSchema } from '../alerts/schema';
 import { SECOND_MS } from '../common/durations';
 import { idSchema, timestampSchema } from '../common/schema';
 import { subscriptionSecretSchema } from '../subscriptions/input';
-import { SYNC_KINDS } from '../sync/schema';
+import { SYNC_KINDS, syncManifestSchema } from '../sync/schema';
 
 export const LIVE_PATH = '/live';
 export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
@@ -30,7 +30,8 @@ export const liveMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('withdrawal'), communityId: idSchema, alertId: idSchema }),
   z.object({ type: z.literal('changed'), communityId: idSchema, kinds: z.array(z.enum(SYNC_KINDS)) }),
   announcementMessageSchema,
-  z.object({ type: z.literal('identified') }),
+  // Keyed by community ID, omitting deleted ones, so a device with nothing to catch up on makes no request.
+  z.object({ type: z.literal('identified'), revisions: z.record(idSchema, syncManifestSchema.shape.revisions) }),
   z.object({ type: z.literal('test'), id: idSchema }),
 ]);
 

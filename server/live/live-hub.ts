@@ -1,4 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS, identifyMessageSchema, type LiveMessage } from '@domain/live/messages';
+import type { SyncManifest } from '@domain/sync/schema';
 import type { RawData, WebSocket } from 'ws';
 
 import { type Clock, getTimestamp } from '../lib/time';
@@ -7,6 +8,8 @@ import { hashToken } from '../lib/tokens';
 const MAX_BUFFERED_BYTES = 64 * 1024;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const TEXT_FRAME = { binary: false };
+
+type RevisionsLookup = (communityId: string) => SyncManifest['revisions'] | undefined;
 
 interface Connection {
   socket: WebSocket;
@@ -36,12 +39,14 @@ function sendMessage(connections: Iterable<Connection>, message: LiveMessage): v
 /** Open WebSocket connections, grouped by channel. A channel is a community ID or a subscription's secret hash. */
 export class LiveHub {
   private readonly clock: Clock;
+  private readonly findRevisions: RevisionsLookup;
   private readonly connections = new Set<Connection>();
   private readonly connectionsByChannel = new Map<string, Set<Connection>>();
   private readonly heartbeatTimer = setInterval(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
 
-  constructor(clock: Clock) {
+  constructor(clock: Clock, findRevisions: RevisionsLookup) {
     this.clock = clock;
+    this.findRevisions = findRevisions;
   }
 
   get totalConnectionCount(): number {
@@ -86,14 +91,20 @@ export class LiveHub {
   }
 
   private identifyConnection(connection: Connection, data: RawData): void {
+    // ws delivers buffered frames after terminate(), when the database may already be closed.
+    if (connection.socket.readyState !== connection.socket.OPEN) return;
     const secret = connection.isIdentified ? undefined : parseIdentifySecret(data);
     if (!secret) {
       connection.socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Expected at most one identify message');
       return;
     }
+    const revisionEntries = connection.channels.flatMap((communityId) => {
+      const revisions = this.findRevisions(communityId);
+      return revisions ? [[communityId, revisions] as const] : [];
+    });
     connection.isIdentified = true;
     this.joinChannel(connection, hashToken(secret));
-    sendMessage([connection], { type: 'identified' });
+    sendMessage([connection], { type: 'identified', revisions: Object.fromEntries(revisionEntries) });
   }
 
   private joinChannel(connection: Connection, channel: string): void {

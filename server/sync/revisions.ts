@@ -33,10 +33,16 @@ export function getRevision(database: Database, idOrSlug: string, kind: SyncKind
   return row.token;
 }
 
-export function getRevisions(database: Database, idOrSlug: string): SyncManifest['revisions'] {
+export function findRevisions(database: Database, idOrSlug: string): SyncManifest['revisions'] | undefined {
   const rows = database.selectRows<{ kind: SyncKind; token: string }>(SELECT_REVISIONS, {
     idOrSlug: idOrSlug.toLowerCase(),
   });
-  if (rows.length === 0) throw createCommunityNotFoundError();
+  if (rows.length === 0) return undefined;
   return Object.fromEntries(rows.map(({ kind, token }) => [kind, token])) as SyncManifest['revisions'];
+}
+
+export function getRevisions(database: Database, idOrSlug: string): SyncManifest['revisions'] {
+  const revisions = findRevisions(database, idOrSlug);
+  if (!revisions) throw createCommunityNotFoundError();
+  return revisions;
 }
