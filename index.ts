@@ -1,4 +1,5 @@
 import { getReleaseServerUrl } from '@/lib/build-settings';
 import { startApp } from '@/start-app';
+import { createLivePushService } from '@push/live-push-service';
 
-startApp({ serverUrl: getReleaseServerUrl() });
+startApp({ serverUrl: getReleaseServerUrl(), pushService: createLivePushService() });

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 
 import { startApp } from '@/start-app';
 
+import { createPollingPushService } from './client/polling-push-service';
 import { getDevServerUrl } from './client/server-url';
 
-startApp({ serverUrl: getDevServerUrl() });
+startApp({ serverUrl: getDevServerUrl(), pushService: createPollingPushService() });

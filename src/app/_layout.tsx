@@ -1,3 +1,4 @@
+export { RootErrorBoundary as ErrorBoundary } from '@/components/navigation/root-error-boundary';
 export { RootLayout as default } from '@/components/navigation/root-layout';
 
 // A screen opened by a link has the tabs beneath it, so Back stays in the app.

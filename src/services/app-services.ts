@@ -1,6 +1,9 @@
+import type { PushService } from './push-service';
+
 export interface AppServices {
   /** The server's origin, with no trailing slash. */
   serverUrl: string;
+  pushService: PushService;
 }
 
 let appServices: AppServices | undefined;
@@ -12,4 +15,8 @@ export function setAppServices(services: AppServices): void {
 export function getAppServices(): AppServices {
   if (!appServices) throw new Error('getAppServices was called before setAppServices.');
   return appServices;
+}
+
+export function getPushService(): PushService {
+  return getAppServices().pushService;
 }

@@ -8,6 +8,9 @@ import { storage } from '@/lib/storage';
 import { setAppServices } from '@/services/app-services';
 import { reloadPersistedStores } from '@/stores/common/persisted-store';
 import { syncAllCommunities } from '@/stores/content/sync';
+import { startAlertDelivery } from '@/stores/notifications/start-delivery';
+import { useNotificationsStore } from '@/stores/notifications/store';
+import { FakePushService } from '@test/fakes/fake-push-service';
 import { createTestCommunity, type TestCommunity } from '@test/server/fixtures';
 import { startTestServer, type TestServer } from '@test/server/test-server';
 
@@ -17,11 +20,13 @@ export interface PhoneTestContext {
   server: TestServer;
   /** `testvillage`, not yet followed. */
   village: TestCommunity;
+  pushService: FakePushService;
 }
 
 /** Gives each test in the file a fresh install and its own real server. Read the result inside tests only. */
 export function setUpPhoneTests(): PhoneTestContext {
   const context = {} as PhoneTestContext;
+  let stopAlertDelivery: () => void;
   httpClient.defaults.adapter = nodeHttpAdapter;
   // A lazy screen is transformed on first use, which is slow when Jest's cache is cold.
   configure({ asyncUtilTimeout: 30_000 });
@@ -29,11 +34,15 @@ export function setUpPhoneTests(): PhoneTestContext {
   beforeEach(async () => {
     context.server = await startTestServer();
     context.village = await createTestCommunity(context.server, { slug: 'testvillage' });
-    setAppServices({ serverUrl: context.server.url });
+    context.pushService = new FakePushService();
+    setAppServices({ serverUrl: context.server.url, pushService: context.pushService });
+    stopAlertDelivery = startAlertDelivery();
   });
 
   afterEach(async () => {
     cleanup();
+    stopAlertDelivery();
+    useNotificationsStore.setState(useNotificationsStore.getInitialState(), true);
     storage.clearAll();
     reloadPersistedStores();
     await context.server.close();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { startAutoSync } from '@/stores/content/auto-sync';
+import { startNotificationRouting } from '@/stores/notifications/open-notification';
 
 import { ToastHost } from '../ui/toast-host';
 import { AppThemeProvider } from './app-theme-provider';
@@ -15,6 +16,7 @@ export function RootLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   useEffect(() => startAutoSync(), []);
+  useEffect(() => startNotificationRouting(), []);
 
   return (
     <DeviceProviders>

@@ -1,0 +1,5 @@
+import type { InstantAlerts } from '@/services/push-service';
+
+export interface ForegroundService extends InstantAlerts {
+  isRunning(): boolean;
+}
