@@ -9,6 +9,8 @@ const repositoryRoot = path.resolve(__dirname, '..');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
+  // The web scanner's QR decoder.
+  config.resolver.assetExts.push('wasm');
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'src/global.css'),
     configPath: path.join(repositoryRoot, 'tailwind.config.ts'),

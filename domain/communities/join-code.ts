@@ -1,6 +1,6 @@
 import { SLUG_MAX_LENGTH, SLUG_PATTERN } from './schema';
 
-const JOIN_CODE_PREFIX = 'cr-join:';
+export const JOIN_CODE_PREFIX = 'cr-join:';
 
 export function buildJoinCode(slug: string): string {
   return JOIN_CODE_PREFIX + slug;
@@ -19,6 +19,12 @@ export function buildPublicItemUrl(
   return `${buildPublicPageUrl(serverUrl, slug)}/${kind}/${itemId}`;
 }
 
+/** Trims and lower-cases `text`. Returns null if the result is not a valid slug. */
+export function parseSlug(text: string): string | null {
+  const slug = text.trim().toLowerCase();
+  return slug.length <= SLUG_MAX_LENGTH && SLUG_PATTERN.test(slug) ? slug : null;
+}
+
 /** Returns the slug in `cr-join:<slug>` or in a public page URL on `serverUrl`, and null for any other text. */
 export function parseJoinCode(text: string, serverUrl: string): string | null {
   const code = text.trim().toLowerCase();
@@ -28,6 +34,5 @@ export function parseJoinCode(text: string, serverUrl: string): string | null {
   if (!prefix) return null;
 
   const [path = ''] = code.slice(prefix.length).split(/[?#]/, 1);
-  const slug = path.trim().replace(/\/$/, '');
-  return slug.length <= SLUG_MAX_LENGTH && SLUG_PATTERN.test(slug) ? slug : null;
+  return parseSlug(path.replace(/\/$/, ''));
 }

@@ -2,7 +2,9 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
+import { useFollowsStore } from '@/stores/follows/store';
 
+import { WelcomeScreen } from '../join/welcome-screen';
 import { TabBar } from './tab-bar';
 
 function getTabPath(routeName = 'index'): string {
@@ -11,6 +13,9 @@ function getTabPath(routeName = 'index'): string {
 
 export function TabsLayout(): ReactElement {
   const isWideScreen = useIsWideScreen();
+  const hasFollows = useFollowsStore((state) => state.follows.length > 0);
+  if (!hasFollows) return <WelcomeScreen />;
+
   return (
     <Tabs
       backBehavior="history"

@@ -1,0 +1,1 @@
+export { resolveJoinLink as redirectSystemPath } from '@/services/join-links';
