@@ -26,3 +26,9 @@ export type DisplaySeverity = AlertSeverity | 'all_clear';
 export function getDisplaySeverity(alert: Pick<Alert, 'type' | 'severity'>): DisplaySeverity {
   return alert.type === 'all_clear' ? 'all_clear' : alert.severity;
 }
+
+/** The first time after `nowMs` at which one of `alerts` is no longer active, or null if none is active. */
+export function getNextExpiryMs(alerts: Alert[], nowMs: number): number | null {
+  const expiryTimes = selectActiveAlerts(alerts, nowMs).map(({ expiresAt }) => Date.parse(expiresAt));
+  return expiryTimes.length > 0 ? Math.min(...expiryTimes) + 1 : null;
+}

@@ -1,0 +1,1 @@
+export { AlertScreen as default } from '@/components/alerts/alert-screen';

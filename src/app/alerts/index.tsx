@@ -1,0 +1,1 @@
+export { EarlierAlertsScreen as default } from '@/components/alerts/earlier-alerts-screen';

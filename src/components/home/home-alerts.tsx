@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useContentEntry, useSync } from '@/hooks/use-content';
+import { useFollowedAlerts } from '@/hooks/use-followed-alerts';
+import { useNow } from '@/stores/clock';
+import type { FollowedCommunity } from '@/stores/follows/store';
+import { selectActiveAlerts } from '@domain/alerts/state';
+import { formatDateTime } from '@domain/common/date-format';
+import { MINUTE_MS } from '@domain/common/durations';
+import type { Community } from '@domain/communities/schema';
+
+import { AlertCard } from '../alerts/alert-card';
+import { AlertStrip } from '../alerts/alert-strip';
+import { PendingContent } from '../common/pending-content';
+import { Section } from '../common/section';
+import { ListRow, RowGroup } from '../ui/list-row';
+
+const CONFIRMATION_MAX_AGE_MS = 5 * MINUTE_MS;
+
+function NoAlertsRow({ community, syncedAt }: { community: Community; syncedAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const { failure, isSyncing } = useSync();
+  // On a weak signal a sync runs until its timeout before it fails, and proves nothing meanwhile.
+  const isStale = useNow() - Date.parse(syncedAt) > CONFIRMATION_MAX_AGE_MS;
+  const isConfirmed = failure === null && !(isSyncing && isStale);
+  return (
+    <RowGroup>
+      {isConfirmed ? (
+        <ListRow
+          icon={CircleCheck}
+          tone="good"
+          label={t('home.alerts.none')}
+          description={t('home.alerts.noneMessage', { community: community.name })}
+        />
+      ) : (
+        <ListRow
+          icon={Clock}
+          label={t('home.alerts.noneAsOf', { time: formatDateTime(syncedAt, community.timeZone) })}
+          description={t('home.alerts.unconfirmedMessage')}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+/** The active alerts of `follow` as cards, then those of other followed communities as strips. */
+export function HomeAlerts({ follow }: { follow: FollowedCommunity }): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const entry = useContentEntry('alerts');
+  const otherGroups = useFollowedAlerts().filter((group) => group.follow.communityId !== follow.communityId);
+  const activeAlerts = selectActiveAlerts(entry?.data ?? [], nowMs);
+
+  function renderEmptyState(): ReactElement | null {
+    if (activeAlerts.length > 0 || follow.isDeleted) return null;
+    if (!entry) return <PendingContent rowCount={1} />;
+    return <NoAlertsRow community={follow.community} syncedAt={entry.syncedAt} />;
+  }
+
+  return (
+    <Section
+      title={t('home.alerts.title')}
+      action={{ label: t('alerts.earlier.title'), onPress: () => router.navigate('/alerts') }}
+    >
+      {activeAlerts.map((alert) => (
+        <AlertCard
+          key={alert.id}
+          alert={alert}
+          community={follow.community}
+          onPress={() => router.navigate(`/alerts/${alert.id}`)}
+        />
+      ))}
+      {otherGroups.flatMap((group) =>
+        selectActiveAlerts(group.alerts, nowMs).map((alert) => (
+          <AlertStrip
+            key={alert.id}
+            alert={alert}
+            communityName={group.follow.community.name}
+            onPress={() => router.navigate(`/alerts/${alert.id}`)}
+          />
+        ))
+      )}
+      {renderEmptyState()}
+    </Section>
+  );
+}
