@@ -1,2 +1,7 @@
-/** A phone app is installed whole, so there is nothing to cache. */
+// A phone app is installed whole and its storage is never purged, so these have work to do only in a browser.
+
 export function registerAppCache(): void {}
+
+export function requestPersistentStorage(): void {}
+
+export async function reloadIfOutdated(): Promise<void> {}

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-import { readStoredValue, writeStoredValue } from '@/lib/storage';
-import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
+import { readStoredValue } from '@/lib/storage';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/common/durations';
+
+import { writeEssentialValue } from './content-cache';
 
 export interface ClockReading {
   nowMs: number;
@@ -9,23 +11,38 @@ export interface ClockReading {
   isReliable: boolean;
 }
 
+/** A reading, and the monotonic time at which it was taken. */
+type ClockAnchor = ClockReading & { monotonicMs: number };
+
 const CLOCK_KEY = 'clock';
+const MAX_RESPONSE_DELAY_MS = 10 * SECOND_MS;
 const BACKWARD_TOLERANCE_MS = 5 * MINUTE_MS;
 const FORWARD_TOLERANCE_MS = 30 * DAY_MS;
 
 const savedClockSchema = z.object({ serverTimeMs: z.number(), offsetMs: z.number() });
 
-let anchor: (ClockReading & { monotonicMs: number }) | undefined;
+/** The best estimate of the server's time. */
+let currentAnchor: ClockAnchor | undefined;
+/** The last time that the server reported. The device clock never affects it. */
+let lowerBoundAnchor: ClockAnchor | undefined;
 
-function setAnchor(reading: ClockReading): ClockReading {
-  anchor = { ...reading, monotonicMs: performance.now() };
-  return reading;
+function createAnchor(nowMs: number, isReliable = true): ClockAnchor {
+  return { nowMs, isReliable, monotonicMs: performance.now() };
+}
+
+function readAnchor({ nowMs, isReliable, monotonicMs }: ClockAnchor): ClockReading {
+  return { nowMs: Math.round(nowMs + performance.now() - monotonicMs), isReliable };
 }
 
 export function recordServerTime(serverTime: string): void {
-  const serverTimeMs = Date.parse(serverTime);
-  setAnchor({ nowMs: serverTimeMs, isReliable: true });
-  writeStoredValue(CLOCK_KEY, { serverTimeMs, offsetMs: serverTimeMs - Date.now() });
+  const reportedMs = Date.parse(serverTime);
+  const previousMs = lowerBoundAnchor?.nowMs ?? reportedMs;
+  // Responses can arrive out of order. A larger step back means that the server's own clock was corrected.
+  const serverTimeMs = previousMs - reportedMs > MAX_RESPONSE_DELAY_MS ? reportedMs : Math.max(previousMs, reportedMs);
+
+  lowerBoundAnchor = createAnchor(serverTimeMs);
+  currentAnchor = lowerBoundAnchor;
+  writeEssentialValue(CLOCK_KEY, { serverTimeMs, offsetMs: serverTimeMs - Date.now() });
 }
 
 /**
@@ -34,17 +51,21 @@ export function recordServerTime(serverTime: string): void {
  */
 export function estimateFromDeviceClock(): ClockReading {
   const savedClock = readStoredValue(CLOCK_KEY, savedClockSchema);
-  if (!savedClock) return setAnchor({ nowMs: Date.now(), isReliable: true });
+  if (!savedClock) {
+    currentAnchor = createAnchor(Date.now());
+    return readAnchor(currentAnchor);
+  }
 
-  const lowerBoundMs = anchor ? readServerClock().nowMs : savedClock.serverTimeMs;
+  lowerBoundAnchor ??= createAnchor(savedClock.serverTimeMs);
+  const lowerBoundMs = readAnchor(lowerBoundAnchor).nowMs;
   const estimateMs = Date.now() + savedClock.offsetMs;
   const isReliable =
     estimateMs > lowerBoundMs - BACKWARD_TOLERANCE_MS && estimateMs < lowerBoundMs + FORWARD_TOLERANCE_MS;
-  return setAnchor({ nowMs: isReliable ? Math.max(estimateMs, lowerBoundMs) : lowerBoundMs, isReliable });
+  currentAnchor = createAnchor(isReliable ? Math.max(estimateMs, lowerBoundMs) : lowerBoundMs, isReliable);
+  return readAnchor(currentAnchor);
 }
 
 /** The server's time, advanced monotonically, so changing the device's date has no effect while the app is open. */
 export function readServerClock(): ClockReading {
-  if (!anchor) return estimateFromDeviceClock();
-  return { nowMs: Math.round(anchor.nowMs + performance.now() - anchor.monotonicMs), isReliable: anchor.isReliable };
+  return currentAnchor ? readAnchor(currentAnchor) : estimateFromDeviceClock();
 }

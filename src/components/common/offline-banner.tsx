@@ -17,10 +17,11 @@ interface OfflineBannerProps {
   /** Defaults to the current community. */
   communityId?: string;
   width?: ColumnWidth;
+  className?: string;
 }
 
 /** Scrolls with the content: with large text, a fixed banner would leave no room to read. */
-export function OfflineBanner({ kinds, communityId, width }: OfflineBannerProps): ReactElement | null {
+export function OfflineBanner({ kinds, communityId, width, className = '' }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { failure, isSyncing, refresh } = useSync(communityId);
   const syncedAt = useOldestSyncTime(kinds, communityId);
@@ -28,7 +29,7 @@ export function OfflineBanner({ kinds, communityId, width }: OfflineBannerProps)
   if (!failure || !syncedAt) return null;
 
   return (
-    <View role="status" aria-live="polite" className="bg-warning-tint">
+    <View role="status" aria-live="polite" className={`bg-warning-tint ${className}`}>
       <ContentColumn width={width} className="flex-row flex-wrap items-center justify-end gap-x-3 py-1">
         <View className="shrink grow basis-[12rem] flex-row items-center gap-3">
           <Icon as={WifiOff} color="warning-ink" />

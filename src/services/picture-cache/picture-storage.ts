@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PictureStorage } from './types';
 
+const MIN_FREE_DISK_BYTES = 50 * 1024 * 1024;
+
 // Under the document directory because the system may purge the cache directory at any time.
 function getDirectory(...segments: string[]): Directory {
   return new Directory(Paths.document, 'pictures', ...segments);
@@ -43,7 +45,16 @@ export const pictureStorage: PictureStorage = {
     deleteIfPresent(getDirectory(communityId));
   },
 
+  isLowOnSpace() {
+    return Paths.availableDiskSpace < MIN_FREE_DISK_BYTES;
+  },
+
   releaseSpace() {
-    deleteIfPresent(getDirectory());
+    try {
+      getDirectory().delete();
+      return true;
+    } catch {
+      return false;
+    }
   },
 };

@@ -34,7 +34,7 @@ export const pictureStorage: PictureStorage = {
     await caches.delete(getCacheName(communityId));
   },
 
-  releaseSpace() {
-    // Cache Storage does not count against the localStorage quota.
-  },
+  // Cache Storage does not count against the localStorage quota.
+  isLowOnSpace: () => false,
+  releaseSpace: () => false,
 };

@@ -6,6 +6,8 @@ export interface PictureStorage {
   /** A URI that works offline, or undefined when there is no copy. */
   getLocalUri(communityId: string, path: string): Promise<string | undefined>;
   removeCommunity(communityId: string): Promise<void>;
-  /** Synchronously frees whatever space pictures take from key-value storage. */
-  releaseSpace(): void;
+  /** True when another picture could take space that alerts or guidance need. */
+  isLowOnSpace(): boolean;
+  /** Synchronously frees whatever space pictures take from key-value storage. Returns false if it freed none. */
+  releaseSpace(): boolean;
 }

@@ -10,8 +10,8 @@ import { showToast } from '../toast';
 
 const reloadCallbacks: (() => void)[] = [];
 
-/** Runs `reload` when another tab changes `keyPrefix`, and on `reloadPersistedStores`. */
-export function registerStoreReload(keyPrefix: string, reload: () => void): void {
+/** Runs `reload` when another tab changes a key under `keyPrefix`, and with no key on `reloadPersistedStores`. */
+export function registerStoreReload(keyPrefix: string, reload: (changedKey?: string) => void): void {
   reloadCallbacks.push(reload);
   subscribeToExternalChanges(keyPrefix, reload);
 }
@@ -21,9 +21,11 @@ export function reloadPersistedStores(): void {
   reloadCallbacks.forEach((reload) => reload());
 }
 
-/** Stores a change that the user made, and tells them if it could not be stored. */
-export function saveUserChange(key: string, value: unknown): void {
-  if (!writeEssentialValue(key, value)) showToast(i18n.t('common.notStored'), 'urgent');
+/** Stores a change that the user made. If it cannot be stored, tells them and returns false. */
+export function saveUserChange(key: string, value: unknown): boolean {
+  const isSaved = writeEssentialValue(key, value);
+  if (!isSaved) showToast(i18n.t('common.notStored'), 'urgent');
+  return isSaved;
 }
 
 /** A zustand store whose whole state is validated by `schema` on load and saved under `key` on every change. */

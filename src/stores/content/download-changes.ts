@@ -1,17 +1,22 @@
+import { getFailureKind } from '@/api/common/api-error';
 import { fetchCommunity } from '@/api/communities';
 import { fetchContentPage, fetchOutline, fetchSyncManifest } from '@/api/content';
 import type { CacheKind } from '@/services/content-cache';
 import { syncPictures } from '@/services/picture-cache';
 import { readServerClock, recordServerTime } from '@/services/server-clock';
-import type { DataByKind, SyncManifest } from '@domain/sync/schema';
+import type { DataByKind, SyncKind, SyncManifest } from '@domain/sync/schema';
 
 import { refreshClock } from '../clock';
-import { getFollow, getFollows, updateFollow } from '../follows/store';
+import { getFollow, getFollows, retryFollowSave, updateFollow } from '../follows/store';
 import { confirmContent, getContentEntry, saveContent } from './store';
+import { updateSyncStatus } from './sync-status';
 
-/** Fetched before the rest, so they arrive even if the connection lasts only seconds. */
-const PRIORITY_KINDS: CacheKind[] = ['alerts', 'guidance'];
-const REMAINING_KINDS: CacheKind[] = ['contacts', 'places', 'events', 'news', 'outline'];
+/** Each stage waits for the one before, so on a weak signal a long news list cannot starve what matters more. */
+const SYNC_STAGES: SyncKind[][] = [
+  ['alerts', 'guidance'],
+  ['community', 'contacts', 'places'],
+  ['events', 'news', 'outline'],
+];
 
 interface SyncContext {
   communityId: string;
@@ -30,8 +35,14 @@ async function syncKind(kind: CacheKind, context: SyncContext): Promise<void> {
   const revision = manifest.revisions[kind];
   if (confirmContent(communityId, kind, revision, manifest.serverTime)) return;
 
+  const previousSyncedAt = getContentEntry(communityId, kind)?.syncedAt;
   const data = await fetchData(kind, context);
-  if (!signal.aborted) saveContent(communityId, kind, { data, revision, syncedAt: manifest.serverTime });
+
+  // Another tab may have saved a newer list while this request was in flight.
+  const entry = getContentEntry(communityId, kind);
+  const isSuperseded = entry && entry.syncedAt !== previousSyncedAt && entry.syncedAt > manifest.serverTime;
+  if (signal.aborted || isSuperseded) return;
+  saveContent(communityId, kind, { data, revision, syncedAt: manifest.serverTime });
 }
 
 async function syncCommunityDetails({ communityId, manifest, signal }: SyncContext): Promise<void> {
@@ -67,17 +78,21 @@ export async function downloadChanges(communityId: string, signal: AbortSignal):
   const manifest = await fetchSyncManifest(communityId, signal);
   if (signal.aborted) return;
   applyServerTime(manifest.serverTime);
+  retryFollowSave(communityId);
 
   const context = { communityId, manifest, signal };
-  const priorityResults = await Promise.allSettled(PRIORITY_KINDS.map((kind) => syncKind(kind, context)));
-  if (signal.aborted) return;
-  const remainingResults = await Promise.allSettled([
-    syncCommunityDetails(context),
-    ...REMAINING_KINDS.map((kind) => syncKind(kind, context)),
-  ]);
-  if (signal.aborted) return;
+  let rejection: PromiseRejectedResult | undefined;
+  for (const kinds of SYNC_STAGES) {
+    // Raises the banner now, since each later stage could take a whole timeout.
+    if (rejection) updateSyncStatus(communityId, { failure: getFailureKind(rejection.reason) });
+    const results = await Promise.allSettled(
+      kinds.map((kind) => (kind === 'community' ? syncCommunityDetails(context) : syncKind(kind, context)))
+    );
+    if (signal.aborted) return;
+    rejection ??= results.find((result) => result.status === 'rejected');
+  }
 
-  const rejection = [...priorityResults, ...remainingResults].find((result) => result.status === 'rejected');
+  // Without the news list, every saved picture would count as unused.
+  if (getContentEntry(communityId, 'news')) void syncPictures(communityId, listPicturePaths(communityId));
   if (rejection) throw rejection.reason;
-  void syncPictures(communityId, listPicturePaths(communityId));
 }

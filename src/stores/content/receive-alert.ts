@@ -13,16 +13,15 @@ export function receiveAlert(alert: Alert): void {
   const savedAlerts = entry?.data ?? [];
   if (savedAlerts.some((saved) => saved.id === alert.id && saved.version >= alert.version)) return;
 
-  const otherAlerts = savedAlerts
-    .filter((saved) => saved.id !== alert.id)
-    .map((saved): Alert => (saved.id === alert.replacesId ? { ...saved, state: 'withdrawn' } : saved));
+  const alerts = [alert, ...savedAlerts.filter((saved) => saved.id !== alert.id)];
+  // An update withdraws its original, whichever of the two arrives first.
+  const replacedIds = new Set(alerts.map(({ replacesId }) => replacesId));
+  const data = alerts
+    .map((item): Alert => (replacedIds.has(item.id) ? { ...item, state: 'withdrawn' } : item))
+    .sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt));
 
   // A list that is already in flight may predate this alert and would overwrite it.
   cancelSync(communityId);
-  saveContent(communityId, 'alerts', {
-    data: [alert, ...otherAlerts].sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt)),
-    revision: null,
-    syncedAt: entry?.syncedAt ?? alert.sentAt,
-  });
+  saveContent(communityId, 'alerts', { data, revision: null, syncedAt: entry?.syncedAt ?? alert.sentAt });
   void syncCommunity(communityId);
 }

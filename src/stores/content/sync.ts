@@ -1,7 +1,7 @@
 import { type FailureKind, getFailureKind, hasErrorCode } from '@/api/common/api-error';
 import { COMMUNITY_NOT_FOUND } from '@domain/common/api-error';
 
-import { getFollow, getFollows, updateFollow, useFollowsStore } from '../follows/store';
+import { getFollow, getFollows, updateFollow } from '../follows/store';
 import { downloadChanges } from './download-changes';
 import { IDLE_SYNC_STATUS, updateSyncStatus } from './sync-status';
 
@@ -19,7 +19,7 @@ async function attemptSync(communityId: string, signal: AbortSignal): Promise<Fa
     return null;
   } catch (error) {
     if (signal.aborted || !hasErrorCode(error, COMMUNITY_NOT_FOUND)) return getFailureKind(error);
-    updateFollow(communityId, { isDeleted: true });
+    if (!getFollow(communityId)?.isDeleted) updateFollow(communityId, { isDeleted: true });
     return null;
   }
 }
@@ -62,10 +62,3 @@ export function cancelSync(communityId: string): void {
   activeSyncs.delete(communityId);
   updateSyncStatus(communityId, IDLE_SYNC_STATUS);
 }
-
-// Also covers an unfollow in another browser tab: a late response must not bring content back.
-useFollowsStore.subscribe((_state, previousState) => {
-  for (const { communityId } of previousState.follows) {
-    if (!getFollow(communityId)) cancelSync(communityId);
-  }
-});

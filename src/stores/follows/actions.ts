@@ -1,10 +1,12 @@
+import { requestPersistentStorage } from '@/services/app-cache';
 import { syncPictures } from '@/services/picture-cache';
 import { readServerClock } from '@/services/server-clock';
 import type { Community } from '@domain/communities/schema';
 
+import { removeChecklists } from '../checklists';
 import { removeCommunityContent } from '../content/store';
-import { syncCommunity } from '../content/sync';
-import { addFollow, getFollow, getFollows, removeFollow, selectCommunity } from './store';
+import { cancelSync, syncCommunity } from '../content/sync';
+import { addFollow, getFollow, getFollows, removeFollow, selectCommunity, subscribeToUnfollows } from './store';
 
 /** Follows and selects `community` at once. The promise resolves when its first sync has ended. */
 export function followCommunity(community: Community): Promise<void> {
@@ -19,6 +21,7 @@ export function followCommunity(community: Community): Promise<void> {
       communityRevision: null,
       isDeleted: false,
     });
+    requestPersistentStorage();
   }
   selectCommunity(community.id);
   return syncCommunity(community.id);
@@ -27,6 +30,12 @@ export function followCommunity(community: Community): Promise<void> {
 /** Needs no connection. A response that is still in flight is discarded. */
 export function unfollowCommunity(communityId: string): void {
   removeFollow(communityId);
-  removeCommunityContent(communityId);
-  void syncPictures(communityId, []);
 }
+
+// Every open tab cleans up, because each may have a sync of its own in flight.
+subscribeToUnfollows((communityId) => {
+  cancelSync(communityId);
+  removeCommunityContent(communityId);
+  removeChecklists(communityId);
+  void syncPictures(communityId, []);
+});

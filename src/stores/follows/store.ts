@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { listStoredKeys, readStoredValue, removeStoredValues, writeStoredValue } from '@/lib/storage';
+import { listStoredKeys, readStoredValue, removeStoredValues, storage, writeStoredValue } from '@/lib/storage';
+import { writeEssentialValue } from '@/services/content-cache';
 import { idSchema, timestampSchema } from '@domain/common/schema';
 import { communitySchema } from '@domain/communities/schema';
 
@@ -40,7 +41,34 @@ function loadFollowsState(): FollowsState {
 
 export const useFollowsStore = create<FollowsState>(loadFollowsState);
 
-registerStoreReload(FOLLOW_KEY_PREFIX, () => useFollowsStore.setState(loadFollowsState()));
+/** Communities whose latest follow state exists only in memory, because storage was full. */
+const unsavedIds = new Set<string>();
+
+registerStoreReload(FOLLOW_KEY_PREFIX, (changedKey) => {
+  const { follows, selectedId } = loadFollowsState();
+  // Another tab's selection must not switch the community that this tab shows.
+  useFollowsStore.setState(changedKey ? { follows } : { follows, selectedId });
+});
+
+function saveFollow(follow: FollowedCommunity, writeValue = saveUserChange): void {
+  if (writeValue(FOLLOW_KEY_PREFIX + follow.communityId, follow)) unsavedIds.delete(follow.communityId);
+  else unsavedIds.add(follow.communityId);
+}
+
+/** Silently retries a save that failed. Without its follow, saved content is not loaded at the next launch. */
+export function retryFollowSave(communityId: string): void {
+  const follow = getFollow(communityId);
+  if (follow && unsavedIds.has(communityId)) saveFollow(follow, writeEssentialValue);
+}
+
+/** Calls `listener` after an unfollow in any tab. A follow that is stored but unreadable does not count as one. */
+export function subscribeToUnfollows(listener: (communityId: string) => void): void {
+  useFollowsStore.subscribe((_state, previousState) => {
+    for (const { communityId } of previousState.follows) {
+      if (!getFollow(communityId) && !storage.contains(FOLLOW_KEY_PREFIX + communityId)) listener(communityId);
+    }
+  });
+}
 
 export function getFollows(): FollowedCommunity[] {
   return useFollowsStore.getState().follows;
@@ -51,7 +79,7 @@ export function getFollow(communityId: string): FollowedCommunity | undefined {
 }
 
 export function addFollow(follow: FollowedCommunity): void {
-  saveUserChange(FOLLOW_KEY_PREFIX + follow.communityId, follow);
+  saveFollow(follow);
   useFollowsStore.setState({ follows: [...getFollows(), follow] });
 }
 
@@ -60,7 +88,7 @@ export function updateFollow(communityId: string, changes: Partial<Omit<Followed
   const previous = getFollow(communityId);
   if (!previous) return;
   const updated = { ...previous, ...changes };
-  saveUserChange(FOLLOW_KEY_PREFIX + communityId, updated);
+  saveFollow(updated);
   useFollowsStore.setState({ follows: getFollows().map((follow) => (follow === previous ? updated : follow)) });
 }
 
