@@ -1,5 +1,7 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
+import { reloadIfOutdated } from '@/services/app-cache';
+
 import { ContentColumn } from './content-column';
 import { ErrorState } from './error-state';
 import { SkeletonList } from './skeleton-list';
@@ -23,7 +25,11 @@ export function createLazyComponent<Props extends object>(
           LoadedComponent = component;
           setStatus('loaded');
         },
-        () => setStatus('failed')
+        () => {
+          setStatus('failed');
+          // A new release removes the previous one's chunks from the server.
+          void reloadIfOutdated();
+        }
       );
     }, [status]);
 
