@@ -12,6 +12,6 @@ export type HouseholdPlan = Partial<Record<PlanField, string>>;
 
 export const PLAN_FIELDS: PlanField[] = PLAN_SECTIONS.flatMap((section) => section.fields);
 
-export function countCompletedFields(plan: HouseholdPlan): number {
-  return PLAN_FIELDS.filter((field) => plan[field]?.trim()).length;
+export function isPlanEmpty(plan: HouseholdPlan): boolean {
+  return PLAN_FIELDS.every((field) => !plan[field]?.trim());
 }

@@ -1,0 +1,1 @@
+export { PrepareScreen as default } from '@/components/prepare/prepare-screen';

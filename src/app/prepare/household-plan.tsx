@@ -1,0 +1,1 @@
+export { HouseholdPlanScreen as default } from '@/components/household/household-plan-screen';

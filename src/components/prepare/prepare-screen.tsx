@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSync } from '@/hooks/use-content';
+import { useCurrentFollow } from '@/stores/follows/store';
+
+import { RefreshButton } from '../common/refresh-button';
+import { Screen } from '../common/screen';
+import { Section } from '../common/section';
+import { GuidanceNotice, NotFollowingState } from './guidance-notices';
+import { PrepareLinks } from './prepare-links';
+import { TopicList } from './topic-list';
+
+export function PrepareScreen(): ReactElement {
+  const { t } = useTranslation();
+  const follow = useCurrentFollow();
+  const { refresh } = useSync();
+  const title = t('common.navigation.prepare');
+
+  if (!follow) {
+    return (
+      <Screen title={title}>
+        <NotFollowingState />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} actions={<RefreshButton />} contentKinds={['guidance']} onRefresh={refresh}>
+      <GuidanceNotice />
+      <PrepareLinks community={follow.community} />
+      <Section title={t('prepare.topics')}>
+        <TopicList />
+      </Section>
+    </Screen>
+  );
+}
