@@ -7,16 +7,20 @@ import { contactsDefinition } from './contacts/definition';
 import { defineContentRoutes } from './content/content-routes';
 import { defineReorderRoute } from './content/ordering';
 import { eventsDefinition } from './events/definition';
+import { exportRoute } from './export/routes';
+import { feedRoutes } from './feeds/routes';
 import { guidanceDefinition } from './guidance/definition';
 import { healthRoute } from './http/health';
 import { defineOpenApiRoute } from './http/openapi';
 import type { Route } from './http/route';
+import { importRoutes } from './import/routes';
 import { mediaRoutes } from './media/routes';
 import { memberRoutes } from './members/routes';
 import { newsDefinition } from './news/definition';
-import { outlineRoute } from './outline/routes';
+import { outlineRoute, outlineWriteRoutes } from './outline/routes';
 import { placesDefinition } from './places/definition';
 import { placeStatusRoute } from './places/status-route';
+import { publicPageRoutes } from './public-pages/routes';
 import { subscriptionRoutes } from './subscriptions/routes';
 import { syncRoute } from './sync/routes';
 
@@ -46,10 +50,15 @@ export const standardRoutes: Route[] = [
   ...authRoutes,
   ...operatorRoutes,
   ...memberRoutes,
+  ...publicPageRoutes,
+  ...feedRoutes,
   defineOpenApiRoute(() => allRoutes),
   defineReorderRoute('contacts'),
   defineReorderRoute('guidance'),
   placeStatusRoute,
+  ...outlineWriteRoutes,
+  ...importRoutes,
+  exportRoute,
   alertWithdrawalRoute,
   // Last, because `:itemId` would also match a fixed segment such as `order`.
   ...contentRoutes.flatMap(({ itemRoutes }) => itemRoutes),

@@ -1,14 +1,15 @@
-import { type MapOutline, mapOutlineSchema, outlineResponseSchema } from '@domain/outline/schema';
+import { OUTLINE_MAX_FILE_BYTES, outlineInputSchema, outlineUploadQuerySchema } from '@domain/outline/input';
+import { outlineResponseSchema } from '@domain/outline/schema';
+import { getCommunityCentre } from '@domain/places/geometry';
 
-import type { ServerContext } from '../context';
+import { authorizeRequest } from '../accounts/access';
 import { defineCachedRoute } from '../http/cached-route';
+import { defineCommunityRoute, type Route } from '../http/route';
+import { getUploadedFile } from '../http/upload';
+import { buildOutline } from './build-outline';
+import { deleteOutline, findOutline, saveOutline } from './store';
 
-function findOutline({ database }: ServerContext, communityId: string): MapOutline | null {
-  const row = database.selectRow<{ body: string }>('SELECT body FROM map_outlines WHERE community_id = @communityId', {
-    communityId,
-  });
-  return row ? mapOutlineSchema.parse(JSON.parse(row.body)) : null;
-}
+const WRITER_ROLES = ['admin'] as const;
 
 export const outlineRoute = defineCachedRoute({
   path: '/outline',
@@ -17,3 +18,31 @@ export const outlineRoute = defineCachedRoute({
   response: outlineResponseSchema,
   loadData: (context, community) => ({ data: { outline: findOutline(context, community.id) } }),
 });
+
+export const outlineWriteRoutes: Route[] = [
+  defineCommunityRoute({
+    method: 'put',
+    path: '/outline',
+    summary: 'Replace the offline map’s outline with a GeoJSON file, or preview the result',
+    access: WRITER_ROLES,
+    query: outlineUploadQuerySchema,
+    body: outlineInputSchema,
+    maxUploadBytes: OUTLINE_MAX_FILE_BYTES,
+    response: outlineResponseSchema,
+    handle: async ({ context, community, request, query, body }) => {
+      const source = getUploadedFile(request).buffer;
+      const outline = await buildOutline({ source, origin: getCommunityCentre(community), credit: body.credit });
+      // The caller's membership, or the whole community, may have been deleted during the conversion.
+      authorizeRequest(context, request, WRITER_ROLES, community.id);
+      if (query.preview === 'false') saveOutline(context, community.id, outline);
+      return { outline };
+    },
+  }),
+  defineCommunityRoute({
+    method: 'delete',
+    path: '/outline',
+    summary: 'Remove the offline map’s outline',
+    access: WRITER_ROLES,
+    handle: ({ context, community }) => deleteOutline(context, community.id),
+  }),
+];

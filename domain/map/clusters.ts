@@ -1,0 +1,63 @@
+import RBush from 'rbush';
+
+import { type Coordinates, type Point, projectCoordinates } from '../places/geometry';
+import { isPlaceUnavailable } from '../places/nearest';
+import { type Place, PLACE_CATEGORIES } from '../places/schema';
+import { type Bounds, createSquareBounds, measureDistance, type Size } from './bounds';
+import { type Camera, clampScale, fitCamera, MAX_SCALE } from './camera';
+
+/** The diameter of a marker's touch target, and so the least distance between two markers. */
+export const MARKER_SIZE = 48;
+
+export interface Pin {
+  place: Place;
+  point: Point;
+}
+
+/** One marker. `place` and `point` are those of its first pin. */
+export interface Cluster extends Pin {
+  pins: Pin[];
+}
+
+/** Lower ranks name a cluster and are labelled first. */
+function rankPlace(place: Place): number {
+  if (isPlaceUnavailable(place)) return PLACE_CATEGORIES.length;
+  if (place.status === 'open' && place.category !== 'other') return -1;
+  return PLACE_CATEGORIES.indexOf(place.category);
+}
+
+/** Projects `places` around `origin`, most important first. */
+export function createPins(places: readonly Place[], origin: Coordinates): Pin[] {
+  return places
+    .map((place) => ({ place, point: projectCoordinates(origin, place) }))
+    .sort((first, second) => rankPlace(first.place) - rankPlace(second.place));
+}
+
+/** Groups `pins` so that no two touch targets overlap at `scale`. Panning does not change the result. */
+export function clusterPins(pins: readonly Pin[], scale: number): Cluster[] {
+  const radius = MARKER_SIZE / scale;
+  const index = new RBush<Bounds & { cluster: Cluster }>();
+  const clusters: Cluster[] = [];
+
+  for (const pin of pins) {
+    const neighbour = index
+      .search(createSquareBounds(2 * radius, pin.point))
+      .find(({ cluster }) => measureDistance(cluster.point, pin.point) < radius);
+    if (neighbour) {
+      neighbour.cluster.pins.push(pin);
+    } else {
+      const cluster = { ...pin, pins: [pin] };
+      clusters.push(cluster);
+      index.insert({ ...createSquareBounds(0, pin.point), cluster });
+    }
+  }
+  return clusters;
+}
+
+/** A closer camera on `cluster`, or null if no zoom would separate its pins. */
+export function getExpansionCamera(cluster: Cluster, camera: Camera, viewport: Size): Camera | null {
+  if (clusterPins(cluster.pins, MAX_SCALE).length === 1) return null;
+  const points = cluster.pins.map(({ point }) => point);
+  const fittedCamera = fitCamera(points, viewport, MAX_SCALE);
+  return { ...fittedCamera, scale: clampScale(Math.max(fittedCamera.scale, camera.scale * 1.5)) };
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { createRequiredTextSchema } from '../common/input';
+
+export const OUTLINE_LIMITS = {
+  credit: 120,
+  fileMegabytes: 20,
+  nestingDepth: 20,
+  /** Features are clipped to this distance north, south, east and west of the community's centre. */
+  radiusKm: 10,
+  compressedBytes: 100_000,
+  uncompressedBytes: 400_000,
+  featureName: 60,
+} as const;
+
+export const OUTLINE_MAX_FILE_BYTES = OUTLINE_LIMITS.fileMegabytes * 1024 * 1024;
+
+export const outlineInputSchema = z.object({
+  credit: createRequiredTextSchema(OUTLINE_LIMITS.credit, 'Enter the credit line for this map data'),
+});
+
+export type OutlineInput = z.output<typeof outlineInputSchema>;
+
+export const outlineUploadQuerySchema = z.object({
+  preview: z.enum(['true', 'false'], 'Choose true or false').default('false'),
+});

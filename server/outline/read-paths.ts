@@ -1,0 +1,81 @@
+import { OUTLINE_LIMITS } from '@domain/outline/input';
+import { type FeatureKind, isAreaKind } from '@domain/outline/schema';
+import { type Coordinates, type Point, projectCoordinates } from '@domain/places/geometry';
+import { z } from 'zod';
+
+import { classifyFeature } from './classify-feature';
+import { createFileError } from './file-errors';
+import { clipPath, orientRing } from './path-geometry';
+import { createPositionConverter } from './position-converter';
+import { streamFeatures } from './stream-features';
+import { yieldToEventLoop } from './time-slicing';
+
+const POSITIONS_PER_YIELD = 500;
+
+/** Every line or ring that shares a kind and a name, in metres from the origin. */
+export interface PathGroup {
+  kind: FeatureKind;
+  name: string;
+  paths: Point[][];
+}
+
+// Coordinates are checked as they are converted, which can yield part-way through a large feature.
+const drawableFeatureSchema = z.object({
+  properties: z.record(z.string(), z.unknown()),
+  geometry: z.object({
+    type: z.enum(['LineString', 'MultiLineString', 'Polygon', 'MultiPolygon']),
+    coordinates: z.unknown(),
+  }),
+});
+
+type Geometry = z.infer<typeof drawableFeatureSchema>['geometry'];
+
+function requireArray(value: unknown): unknown[] {
+  if (!Array.isArray(value)) throw createFileError('invalidGeometry');
+  return value;
+}
+
+/** `ringIndex` is 0 for a polygon's outer ring. */
+function listSourcePaths({ type, coordinates }: Geometry): { positions: unknown[]; ringIndex: number }[] {
+  if (type === 'LineString') return [{ positions: requireArray(coordinates), ringIndex: 0 }];
+  const parts = type === 'MultiPolygon' ? requireArray(coordinates) : [coordinates];
+  return parts.flatMap((part) =>
+    requireArray(part).map((positions, ringIndex) => ({ positions: requireArray(positions), ringIndex }))
+  );
+}
+
+/** Reads the drawable features of a GeoJSON file, clipped around `origin`. Throws a 400 if there are none. */
+export async function readPathGroups(source: Buffer, origin: Coordinates): Promise<PathGroup[]> {
+  const convertPosition = await createPositionConverter();
+  const groups = new Map<string, PathGroup>();
+  let featureCount = 0;
+
+  async function addGeometry(group: PathGroup, geometry: Geometry): Promise<void> {
+    const isArea = isAreaKind(group.kind);
+    for (const { positions, ringIndex } of listSourcePaths(geometry)) {
+      const points: Point[] = [];
+      for (const position of positions) {
+        if (points.length % POSITIONS_PER_YIELD === 0) await yieldToEventLoop();
+        points.push(projectCoordinates(origin, convertPosition(position)));
+      }
+      const path = isArea ? orientRing(points, ringIndex > 0) : points;
+      for (const part of clipPath(path, OUTLINE_LIMITS.radiusKm * 1000, isArea)) group.paths.push(part);
+    }
+  }
+
+  for await (const value of streamFeatures(source)) {
+    featureCount += 1;
+    const feature = drawableFeatureSchema.safeParse(value).data;
+    const classification = feature && classifyFeature(feature.properties, feature.geometry.type.endsWith('Polygon'));
+    if (!classification) continue;
+
+    const key = `${classification.kind}/${classification.name}`;
+    const group = groups.get(key) ?? { ...classification, paths: [] };
+    groups.set(key, group);
+    await addGeometry(group, feature.geometry);
+  }
+
+  if (featureCount === 0) throw createFileError('noFeatures');
+  if (groups.size === 0) throw createFileError('noKnownFeatures');
+  return [...groups.values()].filter(({ paths }) => paths.length > 0);
+}
