@@ -44,6 +44,19 @@ const lightPalette = {
   'good-ink': '#206F3E',
   'violet-tint': '#F0EAFB',
   'violet-ink': '#6039A8',
+  'map-land': '#F3F1E9',
+  'map-grid': '#CFCDC0',
+  'map-water': '#A9D3EA',
+  'map-water-ink': '#175A80',
+  'map-woodland': '#CBDFB9',
+  'map-park': '#DDEBC8',
+  'map-green-ink': '#3A6132',
+  'map-building': '#DDD6C8',
+  'map-road': '#FFFFFF',
+  'map-road-edge': '#C9C3B4',
+  'map-main-road': '#FBE3A4',
+  'map-main-road-edge': '#D8B463',
+  'map-path': '#94795A',
 };
 
 export type ColorToken = keyof typeof lightPalette;
@@ -77,6 +90,19 @@ const darkPalette: Palette = {
   'good-ink': '#8ADDA8',
   'violet-tint': '#322B54',
   'violet-ink': '#CBB7F8',
+  'map-land': '#172030',
+  'map-grid': '#334056',
+  'map-water': '#1B4463',
+  'map-water-ink': '#8CC6EC',
+  'map-woodland': '#1A352F',
+  'map-park': '#203A31',
+  'map-green-ink': '#97CDA4',
+  'map-building': '#2B3649',
+  'map-road': '#48566E',
+  'map-road-edge': '#111927',
+  'map-main-road': '#85744C',
+  'map-main-road-edge': '#111927',
+  'map-path': '#A39782',
 };
 
 export const palettes: Record<'light' | 'dark', Palette> = { light: lightPalette, dark: darkPalette };

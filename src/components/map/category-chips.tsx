@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Place, PLACE_CATEGORIES, type PlaceCategory } from '@domain/places/schema';
+
+import { PLACE_CATEGORY_APPEARANCE } from '../places/place-appearance';
+import { ChipGroup, type ChipOption } from '../ui/chip-group';
+
+export type PlaceFilter = PlaceCategory | 'all';
+
+interface CategoryChipsProps {
+  places: Place[];
+  value: PlaceFilter;
+  onChange: (filter: PlaceFilter) => void;
+}
+
+export function CategoryChips({ places, value, onChange }: CategoryChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const options: ChipOption<PlaceFilter>[] = [
+    { value: 'all', label: t('map.filter.all'), count: places.length },
+    ...PLACE_CATEGORIES.map((category) => ({
+      value: category,
+      label: t(`map.filter.${category}`),
+      icon: PLACE_CATEGORY_APPEARANCE[category].icon,
+      count: places.filter((place) => place.category === category).length,
+    })),
+  ];
+  return <ChipGroup label={t('map.filter.label')} options={options} value={value} onChange={onChange} />;
+}

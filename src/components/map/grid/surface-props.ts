@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import type { Size } from '@domain/map/bounds';
+import type { Camera } from '@domain/map/camera';
+import type { Point } from '@domain/places/geometry';
+
+export const CAMERA_ANIMATION_MS = 220;
+/** A press that moves further than this many pixels is a drag. */
+export const DRAG_THRESHOLD = 7;
+
+/** During a gesture the surface only transforms its layer. It reports the camera once the gesture has ended. */
+export interface GestureSurfaceProps {
+  label: string;
+  /** The camera that `children` are laid out for. A change that no gesture caused is animated. */
+  camera: Camera;
+  viewport: Size;
+  /** The size of the layer that holds `children`, centred on the viewport. */
+  layerSize: Size;
+  /** Leaves the mouse wheel to the scrolling page. */
+  isEmbedded: boolean;
+  onCameraChange: (camera: Camera) => void;
+  /** A press that no marker took. */
+  onPress: (screenPoint: Point) => void;
+  children: ReactNode;
+}

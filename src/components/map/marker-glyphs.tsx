@@ -1,0 +1,126 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { usePalette } from '@/hooks/use-palette';
+import { TONE_CLASSES } from '@/lib/theme/tones';
+import type { Cluster, Pin } from '@domain/map/clusters';
+import { isPlaceUnavailable } from '@domain/places/nearest';
+import { type Place, PLACE_CATEGORIES } from '@domain/places/schema';
+
+import { PLACE_CATEGORY_APPEARANCE, PLACE_STATUS_APPEARANCE, type PlaceAppearance } from '../places/place-appearance';
+import { Icon } from '../ui/icon';
+import { FixedText } from './fixed-text';
+
+export const GLYPH_SIZE = 42;
+export const SELECTION_SIZE = { width: 48, height: 60 };
+
+const RING_RADIUS = 17;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const CHOSEN_POSITION_APPEARANCE: PlaceAppearance = { icon: MapPin, tone: 'info' };
+
+function StatusBadge({ place }: { place?: Place }): ReactElement | null {
+  if (!place?.status) return null;
+  const { icon, tone } = PLACE_STATUS_APPEARANCE[place.status];
+  return (
+    <View
+      className={`absolute right-0 top-0 h-5 w-5 items-center justify-center rounded-full border-2 border-on-fill ${TONE_CLASSES[tone].fill}`}
+    >
+      <Icon as={icon} color="on-fill" size={11} strokeWidth={3.5} />
+    </View>
+  );
+}
+
+function PinGlyph({ place }: { place: Place }): ReactElement {
+  const { icon, tone } = PLACE_CATEGORY_APPEARANCE[place.category];
+  const isUnavailable = isPlaceUnavailable(place);
+  const colorClasses = isUnavailable ? 'border-outline bg-card' : `border-on-fill ${TONE_CLASSES[tone].fill}`;
+  return (
+    <>
+      <View className="rounded-full bg-scrim/15 p-px">
+        <View className={`h-9 w-9 items-center justify-center rounded-full border-2 ${colorClasses}`}>
+          <Icon as={icon} color={isUnavailable ? 'meta' : 'on-fill'} size={19} />
+        </View>
+      </View>
+      <StatusBadge place={place} />
+    </>
+  );
+}
+
+/** The count, inside a ring divided among the categories. */
+function CountGlyph({ pins }: { pins: Pin[] }): ReactElement {
+  const palette = usePalette();
+  const categoryIndices = pins.map(({ place }) => PLACE_CATEGORIES.indexOf(place.category));
+  // Each arc starts at the top and is drawn over the longer ones.
+  const arcs = PLACE_CATEGORIES.flatMap((category, index) => {
+    const fraction = categoryIndices.filter((categoryIndex) => categoryIndex >= index).length / pins.length;
+    return categoryIndices.includes(index) ? { tone: PLACE_CATEGORY_APPEARANCE[category].tone, fraction } : [];
+  });
+
+  return (
+    <>
+      <Svg width={44} height={44} viewBox="-22 -22 44 44">
+        <Circle r={22} fill={palette.scrim} fillOpacity={0.15} />
+        <Circle r={21} fill={palette['on-fill']} />
+        {arcs.map(({ tone, fraction }) => (
+          <Circle
+            key={tone}
+            r={RING_RADIUS}
+            fill="none"
+            stroke={palette[tone]}
+            strokeWidth={4.5}
+            strokeDasharray={`${fraction * RING_LENGTH} ${RING_LENGTH}`}
+            transform="rotate(-90)"
+          />
+        ))}
+      </Svg>
+      <View className="absolute inset-0 items-center justify-center">
+        <FixedText fontSize={pins.length < 100 ? 16 : 11} className="font-strong text-scrim">
+          {pins.length}
+        </FixedText>
+      </View>
+    </>
+  );
+}
+
+/** Memoised, so that a pan only repositions the markers. */
+export const ClusterGlyph = memo(function ClusterGlyph({ cluster }: { cluster: Cluster }): ReactElement {
+  return (
+    <View aria-hidden className="h-12 w-12 items-center justify-center">
+      {cluster.pins.length > 1 ? <CountGlyph pins={cluster.pins} /> : <PinGlyph place={cluster.place} />}
+    </View>
+  );
+});
+
+/** A raised pin whose tip, at the bottom centre, marks the position. */
+export function SelectionGlyph({ place }: { place?: Place }): ReactElement {
+  const palette = usePalette();
+  const { icon, tone } = place ? PLACE_CATEGORY_APPEARANCE[place.category] : CHOSEN_POSITION_APPEARANCE;
+  const isUnavailable = place !== undefined && isPlaceUnavailable(place);
+  return (
+    <View aria-hidden style={SELECTION_SIZE}>
+      <Svg {...SELECTION_SIZE}>
+        <Path
+          d="M24 58.5C18 47 2.5 41 2.5 24a21.5 21.5 0 1 1 43 0C45.5 41 30 47 24 58.5z"
+          fill={palette[isUnavailable ? 'card' : tone]}
+          stroke={palette[isUnavailable ? 'outline' : 'on-fill']}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View className="absolute left-3 top-3">
+        <Icon as={icon} color={isUnavailable ? 'meta' : 'on-fill'} size={24} />
+      </View>
+      <StatusBadge place={place} />
+    </View>
+  );
+}
+
+export function UserGlyph(): ReactElement {
+  return (
+    <View className="h-12 w-12 items-center justify-center rounded-full bg-info/25">
+      <View className="h-5 w-5 rounded-full border-[3px] border-on-fill bg-info" />
+    </View>
+  );
+}

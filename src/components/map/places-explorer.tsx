@@ -1,0 +1,110 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useContent } from '@/hooks/use-content';
+import { useUserPosition } from '@/hooks/use-user-position';
+import type { Community } from '@domain/communities/schema';
+import { getCommunityCentre } from '@domain/places/geometry';
+import type { Place } from '@domain/places/schema';
+
+import { OfflineBanner } from '../common/offline-banner';
+import { Notice } from '../ui/notice';
+import { CategoryChips, type PlaceFilter } from './category-chips';
+import { LazyPlacesMap } from './lazy-maps';
+import { PlaceCard } from './place-card';
+import { PlaceList } from './place-list';
+
+interface PlacesExplorerProps {
+  community: Community;
+  places: Place[];
+  layout: 'map' | 'list' | 'split';
+  selectedId: string | undefined;
+  onSelect: (placeId: string | undefined) => void;
+}
+
+/** The chips, map, list and place card, which share one filter and one selection. */
+export function PlacesExplorer({ community, places, layout, selectedId, onSelect }: PlacesExplorerProps): ReactElement {
+  const { t } = useTranslation();
+  const outline = useContent('outline');
+  const userPosition = useUserPosition();
+  const [filter, setFilter] = useState<PlaceFilter>('all');
+  const filteredPlaces = useMemo(
+    () => places.filter(({ category }) => filter === 'all' || category === filter),
+    [places, filter]
+  );
+  const selectedPlace = filteredPlaces.find(({ id }) => id === selectedId);
+
+  // A link may select a place that the filter hides.
+  const [previousSelectedId, setPreviousSelectedId] = useState(selectedId);
+  if (selectedId !== previousSelectedId) {
+    setPreviousSelectedId(selectedId);
+    if (selectedId && !selectedPlace) setFilter('all');
+  }
+
+  function handleFilterChange(nextFilter: PlaceFilter): void {
+    setFilter(nextFilter);
+    onSelect(undefined);
+  }
+
+  const { status, position } = userPosition;
+  const isSelectionMissing = Boolean(selectedId) && !places.some(({ id }) => id === selectedId);
+  const toolbar = (
+    <View className="border-b border-divider">
+      <OfflineBanner kinds={['places']} width="full" />
+      <View className="gap-2 px-4 py-2">
+        <CategoryChips places={places} value={filter} onChange={handleFilterChange} />
+        {isSelectionMissing ? <Notice isAlert message={t('map.placeMissing')} /> : null}
+        {filteredPlaces.length === 0 ? (
+          <Notice isAlert message={t('map.noMatches', { community: community.name })} />
+        ) : null}
+        {status === 'denied' || status === 'unavailable' ? (
+          <Notice isAlert icon={LocateOff} message={t(`map.position.${status}`)} />
+        ) : null}
+      </View>
+    </View>
+  );
+
+  const sharedProps = { community, places: filteredPlaces, userPosition, onSelect };
+  if (layout === 'list') return <PlaceList {...sharedProps} header={toolbar} />;
+
+  const map = <LazyPlacesMap {...sharedProps} outline={outline} filter={filter} selectedId={selectedId} />;
+  const card = selectedPlace ? (
+    <PlaceCard
+      key={selectedPlace.id}
+      place={selectedPlace}
+      centre={getCommunityCentre(community)}
+      position={position}
+      onClose={() => onSelect(undefined)}
+    />
+  ) : null;
+
+  if (layout === 'split') {
+    return (
+      <>
+        {toolbar}
+        <View className="flex-1 flex-row">
+          <View className="w-2/5 max-w-96 border-r border-divider">
+            <View className="flex-1">
+              <PlaceList {...sharedProps} />
+            </View>
+            {card}
+          </View>
+          <View className="flex-1">{map}</View>
+        </View>
+      </>
+    );
+  }
+
+  // It scrolls only when large text or a short screen would leave the map too little height.
+  return (
+    <>
+      <ScrollView className="flex-1" contentContainerClassName="grow" alwaysBounceVertical={false}>
+        {toolbar}
+        <View className="min-h-52 flex-1">{map}</View>
+      </ScrollView>
+      {card}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import Layers from 'lucide-react-native/icons/layers';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { UserPosition } from '@/hooks/use-user-position';
+import type { Size } from '@domain/map/bounds';
+import { fitCommunityPoints, focusCamera } from '@domain/map/camera';
+import { type Cluster, clusterPins, getExpansionCamera } from '@domain/map/clusters';
+import type { MapOutline } from '@domain/outline/schema';
+import { projectCoordinates } from '@domain/places/geometry';
+import type { Place } from '@domain/places/schema';
+
+import type { PlaceFilter } from './category-chips';
+import { ClusterSheet } from './cluster-sheet';
+import { GoogleScene } from './google/google-scene';
+import { useGoogleMapState } from './google/use-google-map-state';
+import { GridMap } from './grid/grid-map';
+import { getControlBounds, type MapAction, MapControls } from './map-controls';
+import type { MapScene } from './map-scene';
+import { MapViewport } from './map-viewport';
+import { type MapCommunity, usePins } from './use-pins';
+import { usePlacesCamera } from './use-places-camera';
+
+export interface PlacesMapProps {
+  community: MapCommunity;
+  outline: MapOutline | null | undefined;
+  /** The places that match `filter`. */
+  places: Place[];
+  filter: PlaceFilter;
+  selectedId: string | undefined;
+  userPosition: UserPosition;
+  onSelect: (placeId: string | undefined) => void;
+}
+
+function MeasuredPlacesMap({
+  community,
+  outline,
+  places,
+  filter,
+  selectedId,
+  userPosition: { position, status, requestPosition },
+  onSelect,
+  viewport,
+}: PlacesMapProps & { viewport: Size }): ReactElement {
+  const { t } = useTranslation();
+  const google = useGoogleMapState();
+  const { origin, pins, points } = usePins(community, places);
+  const selection = pins.find(({ place }) => place.id === selectedId);
+  const userPoint = useMemo(() => (position ? projectCoordinates(origin, position) : undefined), [origin, position]);
+  const [camera, setCamera] = usePlacesCamera({ viewport, points, filter, selection, userPoint });
+  const clusters = useMemo(() => clusterPins(pins, camera.scale), [pins, camera.scale]);
+  const [listedCluster, setListedCluster] = useState<Cluster | null>(null);
+
+  function handlePressCluster(cluster: Cluster): void {
+    if (cluster.pins.length === 1) return onSelect(cluster.place.id);
+    const expansionCamera = getExpansionCamera(cluster, camera, viewport);
+    if (expansionCamera) setCamera(expansionCamera);
+    else setListedCluster(cluster);
+  }
+
+  async function centreOnUser(): Promise<void> {
+    const currentPosition = position ?? (await requestPosition());
+    if (currentPosition) setCamera(focusCamera(camera, projectCoordinates(origin, currentPosition)));
+  }
+
+  const actions: MapAction[] = [
+    { icon: Maximize, label: t('map.controls.fit'), onPress: () => setCamera(fitCommunityPoints(points, viewport)) },
+    { icon: LocateFixed, label: t('map.controls.locate'), isLoading: status === 'locating', onPress: centreOnUser },
+  ];
+  if (google.apiKey) {
+    actions.unshift({
+      icon: Layers,
+      label: t(google.status === 'off' ? 'map.controls.useGoogle' : 'map.controls.useGrid'),
+      isLoading: google.status === 'loading',
+      onPress: google.toggleMap,
+    });
+  }
+
+  const scene: MapScene = {
+    label: t('map.canvas', { community: community.name }),
+    origin,
+    viewport,
+    camera,
+    clusters,
+    selection,
+    userPoint,
+    onCameraChange: setCamera,
+    onPressCluster: handlePressCluster,
+    onPressMap: () => onSelect(undefined),
+  };
+
+  return (
+    <>
+      {google.apiKey && google.status !== 'off' ? (
+        <View aria-hidden={google.status === 'loading'} className="absolute inset-0">
+          <GoogleScene scene={scene} apiKey={google.apiKey} onLoaded={google.markLoaded} />
+        </View>
+      ) : null}
+      {google.status === 'loaded' ? null : (
+        <GridMap scene={scene} outline={outline} controlBounds={getControlBounds(viewport, actions.length)} />
+      )}
+      <MapControls scene={scene} actions={actions} />
+      {listedCluster ? (
+        <ClusterSheet cluster={listedCluster} onSelect={onSelect} onClose={() => setListedCluster(null)} />
+      ) : null}
+    </>
+  );
+}
+
+export function PlacesMap(props: PlacesMapProps): ReactElement {
+  return <MapViewport>{(viewport) => <MeasuredPlacesMap {...props} viewport={viewport} />}</MapViewport>;
+}
