@@ -1,3 +1,9 @@
 const { createMetroConfig } = require('./scripts/create-metro-config');
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+
+// Expo inlines EXPO_PUBLIC_ values, which drops Sentry from a build with no DSN. Metro's cache key omits them.
+process.env.EXPO_PUBLIC_SENTRY_DSN = process.env.SENTRY_DSN ?? '';
+config.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN;
+
+module.exports = config;

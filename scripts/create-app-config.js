@@ -4,9 +4,12 @@ const path = require('node:path');
 
 const { palettes } = require('../domain/common/palette');
 const { description, version } = require('../package.json');
+const { withLocalNotifications } = require('./with-local-notifications');
 
 const APPLICATION_ID = 'org.bellcote.app';
 const CAMERA_REASON = 'Bellcote uses the camera to scan your community’s QR code.';
+const FOREGROUND_SERVICE_REASON =
+  'Keeps a connection to the community server so that emergency alerts arrive at once. The user turns it on and off.';
 
 function resolveAsset(fileName) {
   return path.resolve(__dirname, '../assets', fileName);
@@ -53,7 +56,13 @@ function createPlugins({ GOOGLE_MAPS_API_KEY }) {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    withLocalNotifications,
     ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: palettes.light.primary }],
+    'expo-background-task',
+    [
+      'react-native-notify-kit',
+      { android: { foregroundService: { types: ['specialUse'], specialUseSubtype: FOREGROUND_SERVICE_REASON } } },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ];
 }
@@ -69,7 +78,12 @@ function createAppConfig(settings) {
     platforms: ['ios', 'android', 'web'],
     icon: resolveAsset('icon.png'),
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
     android: {
       package: APPLICATION_ID,
       // The household plan and the subscription secret must not reach a cloud backup.
@@ -81,6 +95,9 @@ function createAppConfig(settings) {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.SCHEDULE_EXACT_ALARM',
+        'android.permission.ACCESS_NOTIFICATION_POLICY',
+        'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     web: { output: 'single', favicon: resolveAsset('favicon.png'), themeColor: palettes.light.hero },
@@ -88,7 +105,6 @@ function createAppConfig(settings) {
     extra: {
       publicUrl: settings.PUBLIC_URL,
       googleMapsApiKey: settings.GOOGLE_MAPS_API_KEY,
-      sentryDsn: settings.SENTRY_DSN,
     },
   };
 }

@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 interface BuildSettings {
   publicUrl?: string;
   googleMapsApiKey?: string;
-  sentryDsn?: string;
 }
 
 /** The settings that env.js validated at build time. */
