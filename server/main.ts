@@ -16,7 +16,8 @@ async function runServer(): Promise<void> {
   const settings = loadSettings(process.env);
   const server = createServer(settings);
   const { logger, liveHub } = server.context;
-  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // The listeners stay attached, because npm forwards a Ctrl-C that the terminal has already delivered.
+  const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
   const httpServer = http.createServer(server.app).on('upgrade', (request, socket, head) => {
     if (!httpServer.listening || !server.handleUpgrade(request, socket, head)) socket.destroy();

@@ -3,8 +3,9 @@ import { scrypt, type ScryptOptions, timingSafeEqual } from 'node:crypto';
 import { createTaskQueue } from '../lib/task-queue';
 import { generateToken } from '../lib/tokens';
 
-// Trades memory for iterations (16 MiB per hash), to suit a small server.
-const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
+// 32 MiB per hash. glibc returns a block of this size to the system, but keeps a smaller one in each thread's heap.
+const SCRYPT_COST = { N: 2 ** 15, r: 8, p: 3 };
+const MAX_MEMORY_BYTES = 64 * 1024 * 1024;
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
 
@@ -17,8 +18,11 @@ interface DerivationTask {
 const deriveKey = createTaskQueue(
   ({ password, salt, cost }: DerivationTask) =>
     new Promise<Buffer>((resolve, reject) => {
+      const options = { ...cost, maxmem: MAX_MEMORY_BYTES };
       // Keyboards differ in how they compose accented letters.
-      scrypt(password.normalize('NFKC'), salt, KEY_BYTES, cost, (error, key) => (error ? reject(error) : resolve(key)));
+      scrypt(password.normalize('NFKC'), salt, KEY_BYTES, options, (error, key) =>
+        error ? reject(error) : resolve(key)
+      );
     }),
   { concurrency: 2, maxPendingCount: 100 }
 );

@@ -1,8 +1,9 @@
+import { z } from 'zod';
+
 import type { ListQuery } from '@domain/common/input';
 import type { Page } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 import { COMMUNITY_PAGE_SIZE, truncatePostcode } from '@domain/communities/search';
-import { z } from 'zod';
 
 import type { Database } from '../database/database';
 import { decodeCursor, encodeCursor } from '../database/pagination';
@@ -22,27 +23,31 @@ type Match = Community & { rank: number; sortName: string };
 function buildMatchSql(condition: string): string {
   return `
     SELECT ${COMMUNITY_COLUMNS}, rank + @rankOffset AS rank, sort_name AS sortName
-    FROM community_search_terms AS matches JOIN communities ON communities.id = matches.community_id
-    WHERE term = @term AND (matches.rank, sort_name, community_id) > (@rank - @rankOffset, @sortName, @id)
-      AND ${condition}
-    ORDER BY matches.rank, sort_name, community_id LIMIT ${COMMUNITY_PAGE_SIZE + 1}`;
+    FROM (
+      SELECT community_id, rank, sort_name FROM community_search_terms AS matches
+      WHERE term = @term AND (rank, sort_name, community_id) > (@rank - @rankOffset, @sortName, @id) AND ${condition}
+      ORDER BY rank, sort_name, community_id LIMIT ${COMMUNITY_PAGE_SIZE + 1}
+    ) AS page JOIN communities ON communities.id = community_id
+    ORDER BY page.rank, sort_name, community_id`;
 }
 
 const PHRASE_MATCH_SQL = buildMatchSql('TRUE');
-const SEPARATE_WORDS_MATCH_SQL = buildMatchSql(`
-  NOT EXISTS (SELECT 1 FROM community_search_terms WHERE community_id = matches.community_id AND term = @phrase)
-  AND json_array_length(@words) = (
-    SELECT count(*) FROM community_search_terms
-    WHERE community_id = matches.community_id AND term IN (SELECT value FROM json_each(@words)))`);
 
-function findRarestWord(database: Database, words: string[]): string | undefined {
-  const frequencies = words.map((term) =>
-    database.selectNumber(
-      `SELECT count(*) FROM (SELECT 1 FROM community_search_terms WHERE term = @term LIMIT ${FREQUENCY_SAMPLE_SIZE})`,
-      { term }
-    )
-  );
-  return words[frequencies.indexOf(Math.min(...frequencies))];
+function buildHasTermSql(term: string): string {
+  return `EXISTS (SELECT 1 FROM community_search_terms WHERE community_id = matches.community_id AND term = ${term})`;
+}
+
+// The scan follows the rarest word. The second rarest rejects most rows before the slower check of the rest.
+const SEPARATE_WORDS_MATCH_SQL = buildMatchSql(`${buildHasTermSql('@secondWord')} AND NOT ${buildHasTermSql('@phrase')}
+  AND NOT EXISTS (SELECT 1 FROM json_each(@otherWords) WHERE NOT ${buildHasTermSql('value')})`);
+
+function sortByFrequency(database: Database, words: string[]): string[] {
+  const frequencySql = `
+    SELECT count(*) FROM (SELECT 1 FROM community_search_terms WHERE term = @word LIMIT ${FREQUENCY_SAMPLE_SIZE})`;
+  return words
+    .map((word) => ({ word, frequency: database.selectNumber(frequencySql, { word }) }))
+    .sort((first, second) => first.frequency - second.frequency)
+    .map(({ word }) => word);
 }
 
 /** Returns more than a page of matches after `position` if there is a further page. */
@@ -52,13 +57,14 @@ function selectMatches(database: Database, words: string[], [rank, sortName, id]
   const phraseMatches = database.selectRows<Match>(PHRASE_MATCH_SQL, { ...position, term: phrase, rankOffset: 0 });
   if (words.length < 2 || phraseMatches.length > COMMUNITY_PAGE_SIZE) return phraseMatches;
 
-  const uniqueWords = [...new Set(words)];
+  const [rarestWord, secondWord, ...otherWords] = sortByFrequency(database, words);
   const wordMatches = database.selectRows<Match>(SEPARATE_WORDS_MATCH_SQL, {
     ...position,
-    term: findRarestWord(database, uniqueWords),
+    term: rarestWord,
     rankOffset: SEPARATE_WORDS_RANK_OFFSET,
     phrase,
-    words: JSON.stringify(uniqueWords),
+    secondWord,
+    otherWords: JSON.stringify(otherWords),
   });
   return [...phraseMatches, ...wordMatches];
 }
