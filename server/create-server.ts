@@ -1,6 +1,7 @@
-import { HOUR_MS } from '@domain/common/durations';
 import type { Express } from 'express';
 import { type Logger, pino } from 'pino';
+
+import { HOUR_MS } from '@domain/common/durations';
 
 import { loadTokenSecret } from './accounts/token-secret';
 import type { ServerContext } from './context';

@@ -5,13 +5,14 @@ import { symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import supertest from 'supertest';
+
 import { CONTENT_KINDS } from '@domain/sync/content-kinds';
 import { buildCommunityInput, getLinkToken, TEST_PASSWORD } from '@test/server/fixtures';
 import { createPlainImage } from '@test/server/images';
 import { VALID_INPUTS } from '@test/server/inputs';
 import { connectLiveClient } from '@test/server/live-client';
 import { setUpTemporaryDirectories } from '@test/server/temporary-directory';
-import supertest from 'supertest';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OPERATOR_EMAIL = 'operator@example.org';

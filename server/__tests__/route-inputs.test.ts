@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import fc from 'fast-check';
+import { z } from 'zod';
+
 import { errorResponseSchema } from '@domain/common/api-error';
 import { CONTENT_KINDS } from '@domain/sync/content-kinds';
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 import { buildCommunityInput } from '@test/server/fixtures';
 import { VALID_INPUTS } from '@test/server/inputs';
-import fc from 'fast-check';
-import { z } from 'zod';
 
 import { grantOperatorRole } from '../accounts/store';
 import { COMMUNITY_PATH } from '../http/route';

@@ -1,5 +1,6 @@
-import type { Role } from '@domain/members/schema';
 import type { Request } from 'express';
+
+import type { Role } from '@domain/members/schema';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';

@@ -1,3 +1,6 @@
+import cookieParser from 'cookie-parser';
+import type { RequestHandler } from 'express';
+
 import {
   changePasswordInputSchema,
   emailSchema,
@@ -7,8 +10,6 @@ import {
   setPasswordInputSchema,
 } from '@domain/accounts/input';
 import { profileSchema, resetPreviewSchema, sessionSchema } from '@domain/accounts/schema';
-import cookieParser from 'cookie-parser';
-import type { RequestHandler } from 'express';
 
 import { createRateLimiter, getClientKey } from '../http/rate-limit';
 import { defineRoute, type Route } from '../http/route';

@@ -1,5 +1,6 @@
-import type { Session } from '@domain/accounts/schema';
 import type { CookieOptions, Request, Response } from 'express';
+
+import type { Session } from '@domain/accounts/schema';
 
 import { type Settings, usesHttps } from '../settings';
 import { REFRESH_TOKEN_LIFETIME_MS } from './sessions';

@@ -1,9 +1,10 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
-import type { Account, Session } from '@domain/accounts/schema';
-import { DAY_MS, SECOND_MS } from '@domain/common/durations';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
+
+import type { Account, Session } from '@domain/accounts/schema';
+import { DAY_MS, SECOND_MS } from '@domain/common/durations';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';

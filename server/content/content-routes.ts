@@ -1,8 +1,9 @@
+import type { z } from 'zod';
+
 import { type ItemInput, listQuerySchema, MANAGER_PAGE_SIZE } from '@domain/common/input';
 import { type ContentItem, createPageSchema } from '@domain/common/schema';
 import { MEMBER_ROLES } from '@domain/members/schema';
 import { itemSchemas } from '@domain/sync/content-kinds';
-import type { z } from 'zod';
 
 import { createNotFoundError } from '../http/api-error';
 import { defineCachedRoute } from '../http/cached-route';

@@ -1,9 +1,10 @@
+import type { z } from 'zod';
+
 import type { ItemInput, ListQuery } from '@domain/common/input';
 import type { ContentItem, Page } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 import type { EventListQuery, SeriesScope } from '@domain/events/input';
 import type { MemberRole } from '@domain/members/schema';
-import type { z } from 'zod';
 
 import type { ServerContext } from '../context';
 import type { ListOrder } from '../database/pagination';

@@ -1,8 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { createSearchMatcher } from '@domain/common/search-text';
 import Sqlite from 'better-sqlite3';
+
+import { createSearchMatcher } from '@domain/common/search-text';
 
 import { applyMigrations, readMigrations } from './migrate';
 

@@ -1,5 +1,6 @@
-import type { Page } from '@domain/common/schema';
 import { z } from 'zod';
+
+import type { Page } from '@domain/common/schema';
 
 import { createFieldError } from '../http/api-error';
 import type { Database } from './database';

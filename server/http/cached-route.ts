@@ -1,6 +1,7 @@
+import type { z } from 'zod';
+
 import type { Community } from '@domain/communities/schema';
 import type { SyncKind } from '@domain/sync/schema';
-import type { z } from 'zod';
 
 import { getCommunity } from '../communities/store';
 import type { ServerContext } from '../context';

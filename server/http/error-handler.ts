@@ -1,7 +1,8 @@
-import { ERROR_STATUS_BY_CODE } from '@domain/common/error-codes';
-import { JSON_BODY_MAX_BYTES } from '@domain/common/input';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+
+import { ERROR_STATUS_BY_CODE } from '@domain/common/error-codes';
+import { JSON_BODY_MAX_BYTES } from '@domain/common/input';
 
 import { getErrorProperty } from '../lib/errors';
 import { ApiError } from './api-error';

@@ -1,5 +1,6 @@
-import { errorResponseSchema } from '@domain/common/api-error';
 import { z } from 'zod';
+
+import { errorResponseSchema } from '@domain/common/api-error';
 
 import { JSON_CONTENT_TYPE } from './response-cache';
 import { defineRoute, getSuccessStatus, type Route, type RouteContract } from './route';

@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@domain/common/durations';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, type Options, rateLimit } from 'express-rate-limit';
+
+import { MINUTE_MS } from '@domain/common/durations';
 
 import { ApiError } from './api-error';
 

@@ -1,7 +1,8 @@
-import { JSON_BODY_MAX_BYTES } from '@domain/common/input';
-import type { Community } from '@domain/communities/schema';
 import { json, type Request, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
+
+import { JSON_BODY_MAX_BYTES } from '@domain/common/input';
+import type { Community } from '@domain/communities/schema';
 
 import { type Access, authorizeRequest } from '../accounts/access';
 import type { Caller } from '../accounts/sessions';

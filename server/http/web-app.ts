@@ -1,9 +1,10 @@
 import type { ServerResponse } from 'node:http';
 import path from 'node:path';
 
-import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
+
+import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
 
 import type { Settings } from '../settings';
 import { createPageHeaders } from './page-headers';

@@ -1,6 +1,7 @@
+import type { RawData, WebSocket } from 'ws';
+
 import { HEARTBEAT_INTERVAL_MS, identifyMessageSchema, type LiveMessage } from '@domain/live/messages';
 import type { SyncManifest } from '@domain/sync/schema';
-import type { RawData, WebSocket } from 'ws';
 
 import { type Clock, getTimestamp } from '../lib/time';
 import { hashToken } from '../lib/tokens';

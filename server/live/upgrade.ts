@@ -1,12 +1,13 @@
 import { type IncomingMessage, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 
+import { WebSocketServer } from 'ws';
+import { z } from 'zod';
+
 import { ERROR_STATUS_BY_CODE, type ErrorCode } from '@domain/common/error-codes';
 import { idInputSchema } from '@domain/common/input';
 import { LIVE_PATH } from '@domain/live/messages';
 import { MAX_FOLLOWED_COMMUNITIES } from '@domain/subscriptions/input';
-import { WebSocketServer } from 'ws';
-import { z } from 'zod';
 
 import type { LiveHub } from './live-hub';
 

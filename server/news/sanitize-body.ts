@@ -1,6 +1,7 @@
+import sanitizeHtml from 'sanitize-html';
+
 import { buildMaxLengthMessage, cleanText } from '@domain/common/input';
 import { NEWS_BODY_REQUIRED_MESSAGE, NEWS_LIMITS } from '@domain/news/input';
-import sanitizeHtml from 'sanitize-html';
 
 import { createFieldError } from '../http/api-error';
 

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Request } from 'express';
+
 import {
   SUBSCRIPTION_SECRET_HEADER,
   subscriptionInputSchema,
   subscriptionSecretSchema,
   testNotificationResultSchema,
 } from '@domain/subscriptions/input';
-import type { Request } from 'express';
 
 import { createFieldError } from '../http/api-error';
 import { createRateLimiter } from '../http/rate-limit';

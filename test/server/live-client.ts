@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 
-import { LIVE_PATH, type LiveMessage, liveMessageSchema } from '@domain/live/messages';
 import { WebSocket } from 'ws';
+
+import { LIVE_PATH, type LiveMessage, liveMessageSchema } from '@domain/live/messages';
 
 export interface LiveClient {
   socket: WebSocket;

@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import type { Logger } from 'pino';
+import supertest from 'supertest';
+
 import type { Session } from '@domain/accounts/schema';
 import type { ServerContext } from '@server/context';
 import { createServer } from '@server/create-server';
 import { loadSettings, type Settings } from '@server/settings';
-import type { Logger } from 'pino';
-import supertest from 'supertest';
 
 export type ApiClient = ReturnType<typeof supertest.agent>;
 

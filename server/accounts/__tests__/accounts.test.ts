@@ -1,8 +1,9 @@
+import jwt from 'jsonwebtoken';
+
 import { sessionSchema } from '@domain/accounts/schema';
 import { DAY_MS, MINUTE_MS } from '@domain/common/durations';
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 import { createTestOperator, getLinkToken, signIn, TEST_PASSWORD } from '@test/server/fixtures';
-import jwt from 'jsonwebtoken';
 
 import { createSession } from '../sessions';
 

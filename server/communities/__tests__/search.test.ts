@@ -1,6 +1,7 @@
+import fc from 'fast-check';
+
 import { createTestCommunity } from '@test/server/fixtures';
 import { startTestServer, type TestServer } from '@test/server/test-server';
-import fc from 'fast-check';
 
 const COMMUNITIES = [
   ['Strathdon', 'Aberdeenshire, AB36'],

@@ -1,9 +1,10 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import Sqlite from 'better-sqlite3';
+
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 import { setUpTemporaryDirectories } from '@test/server/temporary-directory';
-import Sqlite from 'better-sqlite3';
 
 import { backUpDatabase, restoreDatabase } from '../backup';
 import { openDatabase } from '../database';

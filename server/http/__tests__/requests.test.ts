@@ -1,6 +1,7 @@
+import { pino } from 'pino';
+
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 import { signIn, TEST_PASSWORD } from '@test/server/fixtures';
-import { pino } from 'pino';
 
 import { allRoutes } from '../../routes';
 

@@ -1,9 +1,10 @@
+import sharp from 'sharp';
+
 import { DAY_MS } from '@domain/common/durations';
 import { IMAGE_MAX_BYTES } from '@domain/media/input';
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 import { createTestCommunity } from '@test/server/fixtures';
 import { createPlainImage } from '@test/server/images';
-import sharp from 'sharp';
 
 import { runMaintenance } from '../../maintenance';
 
