@@ -6,3 +6,16 @@ i18n.addResourceBundle('en', 'translation', managerTranslations);
 
 export { withAccessGate } from './shell/access-gate';
 export { ManagerLayout } from './shell/manager-layout';
+export { DashboardScreen } from './dashboard/dashboard-screen';
+export { AccountScreen } from './accounts/account-screen';
+export { InvitationScreen } from './accounts/invitation-screen';
+export { ResetPasswordScreen } from './accounts/reset-password-screen';
+export { OperatorCommunitiesScreen } from './operator/operator-communities-screen';
+export { NewCommunityScreen } from './operator/new-community-screen';
+export { OperatorAccountsScreen } from './operator/operator-accounts-screen';
+export { OverviewScreen } from './dashboard/overview-screen';
+export { ManageAlertsScreen } from './alerts/manage-alerts-screen';
+export { ManageAlertScreen, NewAlertScreen } from './alerts/manage-alert-screen';
+export { CommunitySettingsScreen } from './settings/community-settings-screen';
+export { CommunityDetailsScreen } from './settings/community-details-screen';
+export { MembersScreen } from './members/members-screen';

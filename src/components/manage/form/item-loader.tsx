@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchManagedItem, type ManagedItemByKind } from '@/api/manage/content';
@@ -16,7 +16,7 @@ interface ItemLoaderProps<Kind extends ContentKind> {
   /** Defaults to the route's `itemId`. */
   itemId?: string;
   /** `item` is undefined when `itemId` is `new`. */
-  children: (item: ManagedItemByKind[Kind] | undefined) => ReactElement;
+  children: (item: ManagedItemByKind[Kind] | undefined) => ReactNode;
 }
 
 /** Fetches an item before rendering its form. */
