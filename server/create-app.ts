@@ -7,6 +7,8 @@ import { createErrorHandler } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
 import type { Route } from './http/route';
 import { createWebAppRouter } from './http/web-app';
+import { createNotFoundPageHandler } from './public-pages/error-page';
+import { PUBLIC_PATH_PREFIX } from './public-pages/public-route';
 import { hotPathRoutes, standardRoutes } from './routes';
 
 const setDefaultHeaders: RequestHandler = (_request, response, next) => {
@@ -30,6 +32,7 @@ export function createApp(context: ServerContext): Express {
   mountRoutes(app, context, standardRoutes);
   app.use(createWebAppRouter(context.settings));
   app.use((_request, _response, next) => next(createNotFoundError()));
+  app.use(PUBLIC_PATH_PREFIX, createNotFoundPageHandler(context));
   app.use(createErrorHandler(context.logger));
   return app;
 }

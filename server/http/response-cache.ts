@@ -14,7 +14,7 @@ const BROTLI_QUALITY = 5;
 const ETAG_LENGTH = 16;
 
 // Synchronous on purpose: it runs once per change, and simultaneous misses cannot each start their own compression.
-function compressBody(body: string, encoding: string): Buffer {
+export function compressBody(body: string, encoding: string): Buffer {
   if (encoding === 'br') {
     return brotliCompressSync(body, { params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } });
   }

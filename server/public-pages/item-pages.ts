@@ -1,0 +1,131 @@
+import { CalendarPlus, Clock, Info, MapPin, Users } from '@lucide/icons';
+
+import { formatDate } from '@domain/common/date-format';
+import { html, type HtmlValue, type TrustedHtml, trustHtml } from '@domain/common/html';
+import { labels } from '@domain/common/labels';
+import { getDateTileTone } from '@domain/events/appearance';
+import { describeLocation, describeSchedule, getEventState } from '@domain/events/schedule';
+import { groupGuidanceSteps, type StepGroup, type StepSection } from '@domain/guidance/steps';
+import { buildNewsBodyCss, NEWS_BODY_CLASS } from '@domain/news/body-style';
+
+import { eventsDefinition } from '../events/definition';
+import { guidanceDefinition } from '../guidance/definition';
+import { newsDefinition } from '../news/definition';
+import { buildAlertHeadline, renderAlertCard } from './alert-card';
+import { findLatestReplacement, getPublishedAlert } from './alert-thread';
+import { renderCard, renderText } from './fragments';
+import { type Appearance, renderIcon, renderIconTile } from './icons';
+import type { PageContent } from './layout';
+import { buildPath, type RenderScope } from './public-route';
+import { getPublishedItem } from './published-item';
+import { findEventPlace, renderDirectionsLink, renderEventState, renderEventTitle } from './rows';
+
+const NEWS_BODY_STYLE = trustHtml(`<style>${buildNewsBodyCss((token) => `var(--${token})`)}</style>`);
+
+const STEP_SECTION_TITLES: Record<StepSection, string> = {
+  danger: 'Danger: read first',
+  general: 'At any time',
+  before: 'Before',
+  during: 'During',
+  after: 'After',
+};
+
+function buildNewsContent(scope: RenderScope, itemId: string): PageContent {
+  const item = getPublishedItem(scope, newsDefinition, itemId);
+  return {
+    segments: ['news', item.id],
+    title: item.title,
+    description: item.summary,
+    imagePath: item.imageUrl,
+    head: NEWS_BODY_STYLE,
+    main: html`<article class="stack">
+      <h1>${item.title}</h1>
+      <p class="meta">${formatDate(item.publishedAt ?? item.updatedAt, scope.community.timeZone)}</p>
+      ${item.imageUrl && html`<img src="${item.imageUrl}" alt="${item.imageDescription}" loading="lazy" />`}
+      <div class="${NEWS_BODY_CLASS}">${trustHtml(item.bodyHtml)}</div>
+    </article>`,
+  };
+}
+
+function renderFactRow(appearance: Appearance, label: string, detail: string, action?: HtmlValue): TrustedHtml {
+  return html`<div class="row">
+    ${renderIconTile(appearance)}
+    <p class="grow"><b>${label}</b><br />${detail}</p>
+    ${action}
+  </div>`;
+}
+
+function buildEventContent(scope: RenderScope, itemId: string): PageContent {
+  const event = getPublishedItem(scope, eventsDefinition, itemId);
+  const place = findEventPlace(scope, event);
+  const location = describeLocation(event, place);
+  const schedule = describeSchedule(event, scope.community.timeZone);
+  const state = getEventState(event, scope.nowMs);
+  const isOver = state === 'cancelled' || state === 'ended';
+  const tone = getDateTileTone(event.category, state);
+  const calendarPath = buildPath(scope, 'events', event.id, 'event.ics');
+
+  return {
+    segments: ['events', event.id],
+    title: isOver ? `${labels.eventState[state]}: ${event.title}` : event.title,
+    description: location ? `${schedule.summary}. ${location}` : schedule.summary,
+    main: html`<article class="stack">
+      <h1>${renderEventTitle(event)}</h1>
+      ${renderEventState(event, scope.nowMs)}
+      ${renderCard([
+        renderFactRow({ icon: Clock, tone }, schedule.dates, schedule.times),
+        location && renderFactRow({ icon: MapPin, tone }, location, 'Location', place && renderDirectionsLink(place)),
+        event.organiser && renderFactRow({ icon: Users, tone }, event.organiser, 'Organiser'),
+      ])}
+      ${!isOver && html`<a class="button primary" href="${calendarPath}">${renderIcon(CalendarPlus)}Add to calendar</a>`}
+      <p class="large">${renderText(event.description)}</p>
+    </article>`,
+  };
+}
+
+function buildAlertContent(scope: RenderScope, itemId: string): PageContent {
+  const alert = getPublishedAlert(scope, itemId);
+  const replacement = findLatestReplacement(scope, alert);
+
+  return {
+    segments: ['alerts', alert.id],
+    title: buildAlertHeadline(alert, scope.nowMs),
+    description: alert.message,
+    main: [
+      replacement &&
+        html`<a class="notice info" href="${buildPath(scope, 'alerts', replacement.id)}">
+          ${renderIcon(Info)}This alert has been replaced. Read the latest: ${replacement.title}
+        </a>`,
+      renderAlertCard(scope, alert, html`<h1>${alert.title}</h1>`),
+      alert.replacesId &&
+        html`<a class="button" href="${buildPath(scope, 'alerts', alert.replacesId)}">Read the earlier alert</a>`,
+    ],
+  };
+}
+
+function renderStepGroup({ section, texts }: StepGroup): TrustedHtml {
+  return html`<section>
+    <h2>${STEP_SECTION_TITLES[section]}</h2>
+    <ol class="card large ${section === 'danger' ? 'urgent' : 'neutral'}">
+      ${texts.map((text) => html`<li>${renderText(text)}</li>`)}
+    </ol>
+  </section>`;
+}
+
+function buildGuidanceContent(scope: RenderScope, itemId: string): PageContent {
+  const topic = getPublishedItem(scope, guidanceDefinition, itemId);
+  return {
+    segments: ['guidance', topic.id],
+    title: topic.title,
+    description: `What to do, step by step. Guidance from ${scope.community.name}.`,
+    main: [html`<h1>${topic.title}</h1>`, groupGuidanceSteps(topic.steps).map(renderStepGroup)],
+  };
+}
+
+/** The kinds whose items have a page of their own. */
+export const ITEM_CONTENT_BUILDERS = {
+  news: buildNewsContent,
+  events: buildEventContent,
+  alerts: buildAlertContent,
+  guidance: buildGuidanceContent,
+};

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { CONTENT_KINDS } from '@domain/sync/content-kinds';
+
+import type { Route } from '../http/route';
+import { ITEM_CONTENT_BUILDERS } from './item-pages';
+import { renderSubpage } from './layout';
+import { renderListPage } from './list-page';
+import { renderOverviewPage } from './overview-page';
+import { definePublicRoute } from './public-route';
+
+// A damaged link opens the first page rather than an error.
+const listQuerySchema = z.object({ offset: z.coerce.number().int().min(0).default(0).catch(0) });
+
+export const publicPageRoutes: Route[] = [
+  definePublicRoute({
+    path: '',
+    summary: 'Show a community to people without the app',
+    mediaType: 'text/html',
+    render: renderOverviewPage,
+  }),
+  ...CONTENT_KINDS.map((kind) =>
+    definePublicRoute({
+      path: `/${kind}`,
+      summary: `Show a page of ${kind}`,
+      mediaType: 'text/html',
+      query: listQuerySchema,
+      render: (scope, { query }) => renderListPage(scope, kind, query.offset),
+    })
+  ),
+  ...Object.entries(ITEM_CONTENT_BUILDERS).map(([kind, buildContent]) =>
+    definePublicRoute({
+      path: `/${kind}/:itemId`,
+      summary: `Show one published item of ${kind}`,
+      mediaType: 'text/html',
+      render: (scope, { itemId }) => renderSubpage(scope, buildContent(scope, itemId)),
+    })
+  ),
+];

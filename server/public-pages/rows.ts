@@ -1,0 +1,127 @@
+import { Globe, Navigation, Phone } from '@lucide/icons';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
+import { formatDate, formatDateTime } from '@domain/common/date-format';
+import { MINUTE_MS } from '@domain/common/durations';
+import { html, type HtmlValue, type TrustedHtml } from '@domain/common/html';
+import { labels } from '@domain/common/labels';
+import type { Tone } from '@domain/common/palette';
+import type { NationalNumber } from '@domain/contacts/national-numbers';
+import { buildTelUrl } from '@domain/contacts/phone-number';
+import type { Contact } from '@domain/contacts/schema';
+import { EVENT_STATE_TONES, getDateTileTone } from '@domain/events/appearance';
+import { describeLocation, describeSchedule, getEventState } from '@domain/events/schedule';
+import type { CommunityEvent } from '@domain/events/schema';
+import type { GuidanceTopic } from '@domain/guidance/schema';
+import type { NewsItem } from '@domain/news/schema';
+import type { Place, PlaceStatus } from '@domain/places/schema';
+
+import { findItem } from '../content/table';
+import { placesTable } from '../places/table';
+import { renderLinkRow, renderPill, renderText } from './fragments';
+import { GUIDANCE_APPEARANCES, PLACE_APPEARANCES, renderIcon, renderIconTile } from './icons';
+import { buildPath, type RenderScope } from './public-route';
+
+const PLACE_STATUS_TONES: Record<PlaceStatus, Tone> = {
+  open: 'good',
+  full: 'warning',
+  closed: 'neutral',
+  out_of_service: 'urgent',
+};
+
+function renderPlaceStatus({ community, nowMs }: RenderScope, { status, statusNote, statusSetAt }: Place): HtmlValue {
+  if (!status || !statusSetAt) return null;
+  const age =
+    nowMs - Date.parse(statusSetAt) < MINUTE_MS
+      ? 'just now'
+      : formatDistanceStrict(statusSetAt, nowMs, { addSuffix: true, roundingMethod: 'floor' });
+  // The time stays true on a page that is left open, where the age does not.
+  return html`<p>${renderPill(PLACE_STATUS_TONES[status], labels.placeStatus[status])} ${statusNote}</p>
+    <p class="meta">Updated ${age} (${formatDateTime(statusSetAt, community.timeZone)})</p>`;
+}
+
+export function renderDirectionsLink({ name, lat, lng }: Place): TrustedHtml {
+  const url = `https://www.google.com/maps/dir/?api=1&destination=${lat.toFixed(5)},${lng.toFixed(5)}`;
+  return html`<a class="link" href="${url}" aria-label="Directions to ${name}">${renderIcon(Navigation)}Directions</a>`;
+}
+
+export function renderPlaceRow(scope: RenderScope, place: Place): TrustedHtml {
+  return html`<div class="row top">
+    ${renderIconTile(PLACE_APPEARANCES[place.category])}
+    <div class="grow">
+      <h3>${place.name}</h3>
+      <p class="meta">${labels.placeCategory[place.category]}${place.openingHours && ` · ${place.openingHours}`}</p>
+      ${renderPlaceStatus(scope, place)} ${place.accessNotes && html`<p>${renderText(place.accessNotes)}</p>`}
+      ${renderDirectionsLink(place)}
+    </div>
+  </div>`;
+}
+
+function renderCallButton(phone: string, tone: Tone = 'neutral'): TrustedHtml {
+  return html`<a class="button ${tone}" href="${buildTelUrl(phone)}">${renderIcon(Phone)}${phone}</a>`;
+}
+
+export function renderNationalNumberRow({ id, name, description, phone }: NationalNumber): TrustedHtml {
+  return html`<div class="row">
+    <div class="grow wide">
+      <h3>${name}</h3>
+      <p class="meta">${description}</p>
+    </div>
+    ${phone && renderCallButton(phone, id === 'emergency' ? 'urgent' : 'neutral')}
+  </div>`;
+}
+
+export function renderContactRow({ name, category, description, phone, web }: Contact): TrustedHtml {
+  return html`<div class="row">
+    <div class="grow wide">
+      <h3>${name}</h3>
+      <p class="meta">${category}${description && ` · ${description}`}</p>
+    </div>
+    <div class="inline">
+      ${phone && renderCallButton(phone)}
+      ${web && html`<a class="button" href="${web}" aria-label="Website of ${name}">${renderIcon(Globe)}Website</a>`}
+    </div>
+  </div>`;
+}
+
+export function renderGuidanceRow(scope: RenderScope, { id, icon, title }: GuidanceTopic): TrustedHtml {
+  const tile = renderIconTile(GUIDANCE_APPEARANCES[icon]);
+  return renderLinkRow(buildPath(scope, 'guidance', id), html`<h3>${title}</h3>`, tile);
+}
+
+export function renderNewsRow(scope: RenderScope, item: NewsItem): TrustedHtml {
+  return renderLinkRow(
+    buildPath(scope, 'news', item.id),
+    html`<p class="meta">${formatDate(item.publishedAt ?? item.updatedAt, scope.community.timeZone)}</p>
+      <h3>${item.title}</h3>
+      <p>${item.summary}</p>`
+  );
+}
+
+export function findEventPlace({ context, community }: RenderScope, { placeId }: CommunityEvent): Place | undefined {
+  return placeId ? findItem(context, placesTable, community.id, placeId) : undefined;
+}
+
+export function renderEventTitle({ title, status }: CommunityEvent): HtmlValue {
+  return status === 'cancelled' ? html`<s>${title}</s>` : title;
+}
+
+export function renderEventState(event: CommunityEvent, nowMs: number): HtmlValue {
+  const state = getEventState(event, nowMs);
+  return state !== 'upcoming' && html`<p>${renderPill(EVENT_STATE_TONES[state], labels.eventState[state])}</p>`;
+}
+
+export function renderEventRow(scope: RenderScope, event: CommunityEvent): TrustedHtml {
+  const { community, nowMs } = scope;
+  const [month, day] = formatInTimeZone(event.startsAt, community.timeZone, 'MMM d').split(' ');
+  const tone = getDateTileTone(event.category, getEventState(event, nowMs));
+  const location = describeLocation(event, findEventPlace(scope, event));
+  return renderLinkRow(
+    buildPath(scope, 'events', event.id),
+    html`<h3>${renderEventTitle(event)}</h3>
+      <p class="meta">${describeSchedule(event, community.timeZone).summary}${location && html`<br />${location}`}</p>
+      ${renderEventState(event, nowMs)}`,
+    html`<span class="date ${tone}" aria-hidden="true"><small>${month}</small>${day}</span>`
+  );
+}
