@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const textStyle = tva({
-  base: 'font-regular',
+  // A browser would otherwise keep text in a row as wide as its longest word.
+  base: 'min-w-0 font-regular',
   variants: {
     variant: {
       display: 'font-strong text-3xl tracking-tight text-title',
