@@ -77,6 +77,8 @@ export function createDeviceNotifications(): DeviceNotifications {
     },
 
     async showNotification({ id, channel, title, body, target }) {
+      // iOS can reject the request. Android's `blocked` may cover only another channel, so it always tries.
+      if (Platform.OS === 'ios' && (await getIosPermissionState()) !== 'on') return;
       await ensureChannel(channel);
       await Notifications.scheduleNotificationAsync({
         identifier: id,

@@ -9,7 +9,7 @@ import {
 
 export const HEARTBEAT_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 15 * SECOND_MS;
 const BASE_RETRY_DELAY_MS = 2 * SECOND_MS;
-export const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 interface LiveSocketOptions {
   getSecret: () => string;

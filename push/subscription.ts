@@ -59,10 +59,14 @@ function scheduleUpload(delayMs: number): void {
   uploadTimer = setTimeout(uploadSubscription, delayMs);
 }
 
+function isUploadDue({ confirmedAtMs }: SubscriptionRecord): boolean {
+  // Absolute, because a wrong device clock can stamp a time in the future.
+  return confirmedAtMs === null || Math.abs(readServerClock().nowMs - confirmedAtMs) >= REFRESH_INTERVAL_MS;
+}
+
 async function sendRecord(): Promise<void> {
   const record = readRecord();
-  const { nowMs } = readServerClock();
-  if (!record || (record.confirmedAtMs !== null && nowMs - record.confirmedAtMs < REFRESH_INTERVAL_MS)) return;
+  if (!record || !isUploadDue(record)) return;
 
   const hasTags = record.input.tags.length > 0;
   await sendRequest(emptyBodySchema, {
@@ -75,7 +79,7 @@ async function sendRecord(): Promise<void> {
   const latestRecord = readRecord();
   // A change made during the request has scheduled its own upload.
   if (!latestRecord || !isSameInput(latestRecord.input, record.input)) return;
-  if (hasTags) writeEssentialValue(STORAGE_KEY, { ...record, confirmedAtMs: nowMs });
+  if (hasTags) writeEssentialValue(STORAGE_KEY, { ...record, confirmedAtMs: readServerClock().nowMs });
   else removeStoredValues(STORAGE_KEY);
 }
 

@@ -1,5 +1,6 @@
 import type {
   DeliveryStatus,
+  InstantAlerts,
   LocalNotification,
   NotificationTarget,
   PermissionState,
@@ -9,12 +10,15 @@ import type {
 import type { Alert } from '@domain/alerts/schema';
 import { createEmitter } from '@push/emitter';
 
-/** Records what the app asks of it, and emits alerts and taps on demand. */
+/** Records what the app asks of it, and emits alerts on demand. */
 export class FakePushService implements PushService {
   permission: PermissionState = 'off';
   /** The user's answer to the system prompt. */
   promptResult: PermissionState = 'on';
   deliveryStatus: DeliveryStatus = { mode: 'periodic', isConnected: true };
+  instantAlerts?: InstantAlerts;
+  /** The notification tap that launches the app. */
+  launchTarget?: NotificationTarget;
   isRegistered = false;
   tags: string[] = [];
   preferences: PushPreferences = {};
@@ -22,18 +26,20 @@ export class FakePushService implements PushService {
   notifications: LocalNotification[] = [];
 
   private readonly alerts = createEmitter<Alert>();
-  private readonly taps = createEmitter<NotificationTarget>();
   private readonly statusChanges = createEmitter();
 
   onAlert = this.alerts.subscribe;
-  onNotificationOpen = this.taps.subscribe;
   onStatusChange = this.statusChanges.subscribe;
   emitAlert = this.alerts.emit;
-  emitNotificationOpen = this.taps.emit;
 
   setPermission(permission: PermissionState) {
     this.permission = permission;
     this.statusChanges.emit();
+  }
+
+  onNotificationOpen(listener: (target: NotificationTarget) => void) {
+    if (this.launchTarget) listener(this.launchTarget);
+    return () => undefined;
   }
 
   async getPermissionState() {

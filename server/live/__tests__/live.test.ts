@@ -72,3 +72,12 @@ test.each([
 
   expect(await waitForCloseCode(socket)).toBe(expectedCode);
 });
+
+test('identifying returns the revisions of each community that exists', async () => {
+  const live = await connectLiveClient(fixture.server.url, [fixture.community.id, randomUUID()]);
+
+  live.socket.send(JSON.stringify({ type: 'identify', secret: randomUUID() }));
+
+  const revisions = { [fixture.community.id]: await fixture.getRevisions() };
+  expect(await live.takeMessages()).toEqual([{ type: 'identified', revisions }]);
+});

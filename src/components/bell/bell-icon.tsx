@@ -21,10 +21,10 @@ const BADGE_SCALE = 0.62;
 export function BellIcon({ state, size }: { state: BellState; size: number }): ReactElement {
   const { icon, color } = BELL_STYLES[state];
   return (
-    <View>
+    <View className={state === 'blocked' ? 'pr-1' : 'pr-0'}>
       <Icon as={icon} color={color} size={size} />
       {state === 'blocked' ? (
-        <View className="absolute -right-1.5 -top-1 rounded-full bg-brass p-px">
+        <View className="absolute -right-1 -top-1.5 rounded-full bg-brass p-px">
           <Icon as={TriangleAlert} color={color} size={Math.round(size * BADGE_SCALE)} strokeWidth={2.75} />
         </View>
       ) : null}
