@@ -43,6 +43,9 @@ const TRANSPILED_PACKAGES = [
 
 function createPhoneProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformerName, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  // Metro implements import() in the app; Jest needs it compiled.
+  const transformer = [transformerName, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -50,7 +53,7 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper,
     setupFiles: ['<rootDir>/test/setup/seed-property-tests.ts', '<rootDir>/test/setup/mock-native-modules.ts'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };
 }
