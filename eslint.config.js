@@ -77,6 +77,8 @@ module.exports = defineConfig([
       'react/jsx-no-literals': 'error',
     },
   },
+  // Playwright requires a destructured first parameter, even in a fixture with no dependencies.
+  { files: ['test/browser/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   restrictImports(['domain/**/*.ts'], [matchRootDirectories(['src', 'server', 'push', 'dev', 'test'])]),
   restrictImports(['server/**/*.ts'], [matchRootDirectories(['src', 'push', 'dev', 'test'])]),
   restrictImports(['index.ts', 'push/**/*.ts', 'scripts/**/*.ts'], [matchRootDirectories(['server', 'dev', 'test'])]),
