@@ -81,7 +81,7 @@ function renderNumbers({ community, contacts }: EmergencySheetContent, available
   const selection = selectContacts(contacts ?? [], contactsHeight);
   return html`${renderHeading('National numbers')} ${nationalNumbers.map(renderNumber)}
   ${renderHeading('Local numbers', selection.omittedCount)} ${selection.contacts.map(renderNumber)}
-  ${selection.contacts.length === 0 && renderEmptyList(contacts)}`;
+  ${selection.contacts.length + selection.omittedCount === 0 && renderEmptyList(contacts)}`;
 }
 
 function renderEmptyList(items: unknown[] | undefined): TrustedHtml {

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import AlarmSmoke from 'lucide-react-native/icons/alarm-smoke';
 import Backpack from 'lucide-react-native/icons/backpack';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Flame from 'lucide-react-native/icons/flame';
-import AlarmSmoke from 'lucide-react-native/icons/alarm-smoke';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
