@@ -17,6 +17,22 @@ function hasSameContent(item: ContentItem, existing: ContentItem): boolean {
   return isDeepStrictEqual({ ...item, version: existing.version, updatedAt: existing.updatedAt }, existing);
 }
 
+/** The item that `request` would store. Writes nothing. */
+export function buildStoredItem<Item extends ContentItem, Input extends ItemInput>(
+  definition: ContentDefinition<Item, Input>,
+  request: SaveRequest<Item, Input>
+): Item {
+  const { context, community, input, existing } = request;
+  const base = {
+    id: existing?.id ?? input.id ?? randomUUID(),
+    communityId: community.id,
+    version: existing ? existing.version + 1 : FIRST_VERSION,
+    updatedAt: getTimestamp(context),
+  };
+  // Parsing drops input-only fields, such as confirmation flags.
+  return definition.itemSchema.parse(definition.buildItem(request, base));
+}
+
 function saveItem<Item extends ContentItem, Input extends ItemInput>(
   definition: ContentDefinition<Item, Input>,
   request: SaveRequest<Item, Input>
@@ -25,14 +41,7 @@ function saveItem<Item extends ContentItem, Input extends ItemInput>(
   const { context, community, operation, input, existing } = request;
   if (existing && definition.isReplay?.(request, existing)) return existing;
 
-  const base = {
-    id: existing?.id ?? input.id ?? randomUUID(),
-    communityId: community.id,
-    version: existing ? existing.version + 1 : FIRST_VERSION,
-    updatedAt: getTimestamp(context),
-  };
-  // Parsing drops input-only fields, such as confirmation flags.
-  const item = definition.itemSchema.parse(definition.buildItem(request, base));
+  const item = buildStoredItem(definition, request);
 
   if (existing) {
     const expectedVersion = input.version ?? (operation === 'create' ? FIRST_VERSION : existing.version);

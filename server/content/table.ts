@@ -119,13 +119,14 @@ export function countItems(context: ServerContext, kind: ContentKind, communityI
   );
 }
 
-/** Call after writing and before the commit, so that exceeding `table.limit` rolls the writes back. */
+/** Call before the commit, so that exceeding `table.limit` rolls back. `pendingCount` is the rows not yet written. */
 export function assertWithinLimit<Item extends ContentItem>(
   context: ServerContext,
   { kind, limit }: ContentTable<Item>,
-  communityId: string
+  communityId: string,
+  pendingCount = 0
 ): void {
-  if (limit && countItems(context, kind, communityId, limit.condition) > limit.maxCount) {
+  if (limit && countItems(context, kind, communityId, limit.condition) + pendingCount > limit.maxCount) {
     throw new ApiError(
       'item_limit_reached',
       `A community can have up to ${formatCount(limit.maxCount, limit.noun)}. Delete some first.`

@@ -6,7 +6,7 @@ import { createFieldError } from './api-error';
 
 export const UPLOAD_FIELD = 'file';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const TEXT_FIELD_LIMITS = { fields: 20, fieldSize: 16 * 1024 };
 
 /** Reads one multipart file of at most `maxBytes` into memory. Text fields become `request.body`. */

@@ -1,0 +1,21 @@
+// The entry point of the worker thread. Each export is a task that file-tasks.ts runs by name.
+import { writeWorkbook } from '../export/write-workbook';
+import { ApiError } from '../http/api-error';
+import { parseFile } from './parse-file';
+
+/** An error loses its class and properties between threads, so a refusal is returned as data. */
+export type TaskResult<Value> = { value: Value } | { refusal: Pick<ApiError, 'code' | 'message' | 'details'> };
+
+function defineTask<Task, Value>(run: (task: Task) => Promise<Value>): (task: Task) => Promise<TaskResult<Value>> {
+  return async (task) => {
+    try {
+      return { value: await run(task) };
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      return { refusal: { code: error.code, message: error.message, details: error.details } };
+    }
+  };
+}
+
+export const parseFileTask = defineTask(parseFile);
+export const writeWorkbookTask = defineTask(writeWorkbook);
