@@ -2,6 +2,8 @@ import type { z } from 'zod';
 
 import { type ManagerAlert, managerAlertSchema } from '@domain/alerts/manager-schema';
 import { createPageSchema, type Page } from '@domain/common/schema';
+import type { PlaceStatusInput } from '@domain/places/input';
+import { type Place, placeSchema } from '@domain/places/schema';
 import { type ContentKind, type ItemByKind, itemSchemas } from '@domain/sync/content-kinds';
 
 import { noContentSchema } from '../stored-session';
@@ -64,4 +66,17 @@ export function deleteItem(
 ): Promise<void> {
   const url = `/communities/${communityId}/${kind}/${itemId}`;
   return sendManagerRequest(noContentSchema, { method: 'DELETE', url, params });
+}
+
+export type OrderedKind = Extract<ContentKind, 'contacts' | 'guidance'>;
+
+/** The items in `ids` swap among the positions that they already hold. */
+export function reorderItems(communityId: string, kind: OrderedKind, ids: string[]): Promise<void> {
+  const url = `/communities/${communityId}/${kind}/order`;
+  return sendManagerRequest(noContentSchema, { method: 'PUT', url, data: { ids } });
+}
+
+export function updatePlaceStatus(place: Place, data: PlaceStatusInput): Promise<Place> {
+  const url = `/communities/${place.communityId}/places/${place.id}/status`;
+  return sendManagerRequest(placeSchema, { method: 'PUT', url, data });
 }

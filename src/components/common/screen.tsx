@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,8 @@ import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 /** Keeps a focused field's error and character count above the keyboard. */
 const KEYBOARD_CLEARANCE = 72;
 
+export type ScreenScrollView = ComponentRef<typeof KeyboardAwareScrollView>;
+
 export interface ScreenProps extends ScreenFrameProps {
   /** The cached kinds on screen. The offline banner shows the oldest of their sync times. */
   contentKinds?: readonly CacheKind[];
@@ -22,6 +24,7 @@ export interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
   /** An action bar fixed beneath the scrolling body. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScreenScrollView>;
   children: ReactNode;
 }
 
@@ -31,6 +34,7 @@ export function Screen({
   communityId,
   onRefresh,
   footer,
+  scrollRef,
   children,
   ...frameProps
 }: ScreenProps): ReactElement {
@@ -39,6 +43,7 @@ export function Screen({
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -19,3 +19,14 @@ export { ManageAlertScreen, NewAlertScreen } from './alerts/manage-alert-screen'
 export { CommunitySettingsScreen } from './settings/community-settings-screen';
 export { CommunityDetailsScreen } from './settings/community-details-screen';
 export { MembersScreen } from './members/members-screen';
+export { OutlineScreen } from './outline/outline-screen';
+export { NewsListScreen } from './news/news-list-screen';
+export { NewsFormScreen } from './news/news-form-screen';
+export { EventListScreen } from './events/event-list-screen';
+export { EventFormScreen } from './events/event-form-screen';
+export { PlaceListScreen } from './places/place-list-screen';
+export { PlaceFormScreen } from './places/place-form-screen';
+export { ContactListScreen } from './contacts/contact-list-screen';
+export { ContactFormScreen } from './contacts/contact-form-screen';
+export { GuidanceListScreen } from './guidance/guidance-list-screen';
+export { GuidanceFormScreen } from './guidance/guidance-form-screen';

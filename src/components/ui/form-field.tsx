@@ -14,6 +14,17 @@ export interface FormFieldProps {
   counter?: { length: number; limit: number };
 }
 
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <View role="alert" aria-live="polite" className="flex-row items-center gap-1.5">
+      <Icon as={CircleAlert} color="urgent-ink" size={16} />
+      <Text variant="caption" className="flex-1 text-urgent-ink">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 /** The label and hint above a control, and its error and character count beneath. */
 export function FormField({
   label,
@@ -36,14 +47,7 @@ export function FormField({
         {hint ? <Text variant="secondary">{hint}</Text> : null}
       </View>
       {children}
-      {error ? (
-        <View role="alert" aria-live="polite" className="flex-row items-center gap-1.5">
-          <Icon as={CircleAlert} color="urgent-ink" size={16} />
-          <Text variant="caption" className="flex-1 text-urgent-ink">
-            {error}
-          </Text>
-        </View>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {counter ? (
         <Text
           variant="secondary"

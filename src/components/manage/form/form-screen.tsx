@@ -6,7 +6,7 @@ import { type FieldValues, FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Screen } from '@/components/common/screen';
+import { Screen, type ScreenProps } from '@/components/common/screen';
 import type { ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -29,7 +29,7 @@ export interface FormStatus {
   tone: Tone;
 }
 
-interface FormScreenProps<Values extends FieldValues, Input> {
+interface FormScreenProps<Values extends FieldValues, Input> extends Pick<ScreenProps, 'scrollRef'> {
   editor: GuardedForm<Values, Input>;
   title: string;
   primaryAction: FormAction;
@@ -46,7 +46,7 @@ function StatusLine({ message, tone }: FormStatus): ReactElement {
   return (
     <View role="alert" aria-live="polite" className="flex-row items-center gap-2 pb-3">
       <Icon as={CircleAlert} color={`${tone}-ink`} />
-      <Text variant="caption" className={`flex-1 ${TONE_CLASSES[tone].ink}`}>
+      <Text variant="caption" className={`min-w-0 flex-1 ${TONE_CLASSES[tone].ink}`}>
         {message}
       </Text>
     </View>
@@ -61,6 +61,7 @@ export function FormScreen<Values extends FieldValues, Input>({
   secondaryActions = [],
   onDelete,
   status,
+  scrollRef,
   children,
 }: FormScreenProps<Values, Input>): ReactElement {
   const { t } = useTranslation();
@@ -100,7 +101,7 @@ export function FormScreen<Values extends FieldValues, Input>({
 
   return (
     <FormProvider {...editor.form}>
-      <Screen title={title} backHref={editor.exitHref} footer={footer}>
+      <Screen title={title} backHref={editor.exitHref} footer={footer} scrollRef={scrollRef}>
         <View className="gap-4">
           {children}
           {isWideScreen ? null : secondaryButtons}

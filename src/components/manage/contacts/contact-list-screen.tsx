@@ -1,0 +1,25 @@
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+
+import { MetaLine } from '@/components/common/meta-line';
+import { Pill } from '@/components/ui/pill';
+
+import { ImportButton } from '../list/import-button';
+import { ContentRow } from '../list/item-row';
+import { OrderedListScreen } from '../list/ordered-list-screen';
+
+export function ContactListScreen(): ReactElement {
+  return (
+    <OrderedListScreen
+      kind="contacts"
+      actions={<ImportButton kind="contacts" />}
+      getRowText={({ name, category }) => ({ name, detail: category })}
+      renderItem={(contact) => (
+        <ContentRow kind="contacts" item={contact} title={contact.name}>
+          <Pill tone="info" label={contact.category} />
+          {contact.phone ? <MetaLine icon={Phone} text={contact.phone} /> : null}
+        </ContentRow>
+      )}
+    />
+  );
+}
