@@ -47,11 +47,10 @@ function buildNewsContent(scope: RenderScope, itemId: string): PageContent {
   };
 }
 
-function renderFactRow(appearance: Appearance, label: string, detail: string, action?: HtmlValue): TrustedHtml {
+function renderFactRow(appearance: Appearance, label: string, detail: HtmlValue): TrustedHtml {
   return html`<div class="row">
     ${renderIconTile(appearance)}
     <p class="grow"><b>${label}</b><br />${detail}</p>
-    ${action}
   </div>`;
 }
 
@@ -74,7 +73,7 @@ function buildEventContent(scope: RenderScope, itemId: string): PageContent {
       ${renderEventState(event, scope.nowMs)}
       ${renderCard([
         renderFactRow({ icon: Clock, tone }, schedule.dates, schedule.times),
-        location && renderFactRow({ icon: MapPin, tone }, location, 'Location', place && renderDirectionsLink(place)),
+        location && renderFactRow({ icon: MapPin, tone }, location, place ? renderDirectionsLink(place) : 'Location'),
         event.organiser && renderFactRow({ icon: Users, tone }, event.organiser, 'Organiser'),
       ])}
       ${!isOver && html`<a class="button primary" href="${calendarPath}">${renderIcon(CalendarPlus)}Add to calendar</a>`}

@@ -32,13 +32,16 @@ const PLACE_STATUS_TONES: Record<PlaceStatus, Tone> = {
 
 function renderPlaceStatus({ community, nowMs }: RenderScope, { status, statusNote, statusSetAt }: Place): HtmlValue {
   if (!status || !statusSetAt) return null;
+  const tone = PLACE_STATUS_TONES[status];
   const age =
     nowMs - Date.parse(statusSetAt) < MINUTE_MS
       ? 'just now'
       : formatDistanceStrict(statusSetAt, nowMs, { addSuffix: true, roundingMethod: 'floor' });
   // The time stays true on a page that is left open, where the age does not.
-  return html`<p>${renderPill(PLACE_STATUS_TONES[status], labels.placeStatus[status])} ${statusNote}</p>
-    <p class="meta">Updated ${age} (${formatDateTime(statusSetAt, community.timeZone)})</p>`;
+  return html`<div class="status ${tone}">
+    <p>${renderPill(tone, labels.placeStatus[status])} ${statusNote}</p>
+    <small>Updated ${age} (${formatDateTime(statusSetAt, community.timeZone)})</small>
+  </div>`;
 }
 
 export function renderDirectionsLink({ name, lat, lng }: Place): TrustedHtml {
@@ -95,7 +98,7 @@ export function renderNewsRow(scope: RenderScope, item: NewsItem): TrustedHtml {
     buildPath(scope, 'news', item.id),
     html`<p class="meta">${formatDate(item.publishedAt ?? item.updatedAt, scope.community.timeZone)}</p>
       <h3>${item.title}</h3>
-      <p>${item.summary}</p>`
+      <p class="meta">${item.summary}</p>`
   );
 }
 

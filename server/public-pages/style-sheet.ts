@@ -19,6 +19,7 @@ h1{font-size:1.625rem;letter-spacing:-.02em}
 h2{font-size:1.25rem;letter-spacing:-.01em}
 h3,b{font-size:1.0625rem}
 a{color:inherit}
+small{display:block;font-size:.875rem}
 :focus-visible{outline:3px solid var(--info-ink);outline-offset:-3px;box-shadow:inset 0 0 0 5px var(--card)}
 svg{flex:none;width:20px;height:20px;fill:none;stroke:currentColor;stroke-width:2;stroke-linecap:round;stroke-linejoin:round}
 img{width:100%;border-radius:12px;aspect-ratio:auto 16/9;background:var(--neutral-tint)}
@@ -64,7 +65,7 @@ footer{border-top:1px solid var(--divider);margin-top:16px}
 .alert.urgent{border-color:var(--urgent-deep);background:var(--fill);color:var(--on-fill);--title:var(--on-fill)}
 .alert.urgent .pill{background:var(--on-fill);color:var(--urgent-deep)}
 .alert h3{font-size:1.25rem}
-.alert small{font-size:.875rem}
+.row .status{margin:8px 0;padding:10px 12px;border-radius:8px;background:var(--tint)}
 .empty{align-items:center;gap:16px;max-width:420px;padding-top:15vh;text-align:center}
 .empty .tile{width:80px;height:80px;border-radius:24px}
 .empty svg{width:40px;height:40px;stroke-width:1.5}

@@ -5,7 +5,7 @@ import { fetchContentPage } from '@/api/content';
 import type { Page } from '@domain/common/schema';
 import type { NewsItem } from '@domain/news/schema';
 
-import { getContentEntry, useContentStore } from './content/store';
+import { useContentStore } from './content/store';
 
 export interface NewsArchive {
   /** Every page fetched so far, from the first. It is displayed instead of the cached page, never joined to it. */

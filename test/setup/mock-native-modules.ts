@@ -12,3 +12,6 @@ jest.mock(
 
 // MMKV switches to its own in-memory store under Jest, but still imports the native bridge.
 jest.mock('react-native-nitro-modules', () => ({}));
+
+// The web view ships no mock, and requires its native module on import.
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,13 @@ const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
 };
 
 /** Both keys are dates in the community's time zone, as `formatDateKey` writes them. */
-export function DayHeading({ dateKey, todayKey }: { dateKey: string; todayKey: string }): ReactElement {
+export const DayHeading = memo(function DayHeading({
+  dateKey,
+  todayKey,
+}: {
+  dateKey: string;
+  todayKey: string;
+}): ReactElement {
   const { t } = useTranslation();
   const date = parseISO(dateKey);
   const today = parseISO(todayKey);
@@ -28,4 +34,4 @@ export function DayHeading({ dateKey, todayKey }: { dateKey: string; todayKey: s
       {relativeDayKey ? <Text className="shrink text-meta">{dateText}</Text> : null}
     </View>
   );
-}
+});

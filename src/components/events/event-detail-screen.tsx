@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useContentItem } from '@/hooks/use-content-item';
-import { navigateFromRoot } from '@/lib/navigation';
 import { useNow } from '@/stores/clock';
 import { selectCommunity } from '@/stores/follows/store';
 import type { Community } from '@domain/communities/schema';
@@ -22,6 +21,7 @@ import { Screen } from '../common/screen';
 import { Section } from '../common/section';
 import { ShareItemButton } from '../common/share-item-button';
 import { UnavailableItem } from '../common/unavailable-item';
+import { openPlaceOnMap } from '../places/open-place';
 import { ListRow, RowGroup } from '../ui/list-row';
 import { Notice } from '../ui/notice';
 import { Heading } from '../ui/text';
@@ -33,7 +33,7 @@ import { useEventPlace } from './use-event-place';
 function showOnMap(place: Place): void {
   // The event may belong to a followed community other than the selected one.
   selectCommunity(place.communityId);
-  navigateFromRoot(`/map?place=${place.id}`);
+  openPlaceOnMap(place.id);
 }
 
 function EventDetails({ event, community }: { event: CommunityEvent; community: Community }): ReactElement {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,13 @@ import type { EventCategory } from '@domain/events/schema';
 
 import { Pill } from '../ui/pill';
 
-export function EventPills({ category, state }: { category: EventCategory; state: EventState }): ReactElement {
+export const EventPills = memo(function EventPills({
+  category,
+  state,
+}: {
+  category: EventCategory;
+  state: EventState;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-1.5">
@@ -18,4 +24,4 @@ export function EventPills({ category, state }: { category: EventCategory; state
       <Pill tone={EVENT_CATEGORY_TONES[category]} label={t(`labels.eventCategory.${category}`)} />
     </View>
   );
-}
+});

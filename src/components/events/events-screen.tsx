@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContent, useSync, useTimeZone } from '@/hooks/use-content';
@@ -39,10 +39,12 @@ export function EventsScreen(): ReactElement {
   const timeZone = useTimeZone();
   const nowMs = useNow();
   const [category, setCategory] = useState<CategoryChoice>('all');
+  // The filter control responds first, and the rows follow.
+  const listedCategory = useDeferredValue(category);
 
   const todayKey = formatDateKey(nowMs, timeZone);
   const days = useMemo(() => groupEventsByDay(events ?? [], nowMs, timeZone), [events, nowMs, timeZone]);
-  const rows = useMemo(() => days.flatMap((day) => buildDayRows(day, category)), [days, category]);
+  const rows = useMemo(() => days.flatMap((day) => buildDayRows(day, listedCategory)), [days, listedCategory]);
   const options = useMemo(() => {
     const listedEvents = days.flatMap((day) => day.events);
     return CATEGORY_CHOICES.map((value) => ({
@@ -75,7 +77,7 @@ export function EventsScreen(): ReactElement {
     <ListScreen
       title={t('events.title')}
       actions={<RefreshButton />}
-      contentKinds={['events', 'places']}
+      contentKinds={events ? ['events', 'places'] : undefined}
       onRefresh={refresh}
       items={rows}
       getKey={(row) => row.key}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
 import { usePalette } from '@/hooks/use-palette';
@@ -24,26 +24,25 @@ export function NewsBody({ bodyHtml }: { bodyHtml: string }): ReactElement {
   }
 
   return (
-    <View style={{ height }}>
-      <WebView
-        key={mountCount}
-        testID="news-body"
-        source={{ html: buildBodyDocument(bodyHtml, palette, fontScale) }}
-        injectedJavaScript={BODY_BRIDGE_SCRIPT}
-        onMessage={handleMessage}
-        // The library hands any URL outside this list to the system, without asking the handler below.
-        originWhitelist={['*']}
-        onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-        onContentProcessDidTerminate={() => setMountCount(mountCount + 1)}
-        onRenderProcessGone={() => setMountCount(mountCount + 1)}
-        // The document already applies `fontScale`, which Android would otherwise apply again.
-        textZoom={100}
-        scrollEnabled={false}
-        showsVerticalScrollIndicator={false}
-        overScrollMode="never"
-        allowsLinkPreview={false}
-        style={{ backgroundColor: palette.page }}
-      />
-    </View>
+    <WebView
+      key={mountCount}
+      testID="news-body"
+      source={{ html: buildBodyDocument(bodyHtml, palette, fontScale) }}
+      injectedJavaScript={BODY_BRIDGE_SCRIPT}
+      onMessage={handleMessage}
+      // The library hands any URL outside this list to the system, without asking the handler below.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+      onContentProcessDidTerminate={() => setMountCount(mountCount + 1)}
+      onRenderProcessGone={() => setMountCount(mountCount + 1)}
+      // The document already applies `fontScale`, which Android would otherwise apply again.
+      textZoom={100}
+      scrollEnabled={false}
+      showsVerticalScrollIndicator={false}
+      overScrollMode="never"
+      allowsLinkPreview={false}
+      containerStyle={{ flex: 0, height }}
+      style={{ backgroundColor: palette.page }}
+    />
   );
 }

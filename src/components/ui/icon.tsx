@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/hooks/use-palette';
@@ -14,11 +14,11 @@ interface IconProps {
 }
 
 /** Decorative: the text or control around it carries the meaning. */
-export function Icon({ as: Glyph, color = 'meta', size = 20, strokeWidth }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ as: Glyph, color = 'meta', size = 20, strokeWidth }: IconProps): ReactElement {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
