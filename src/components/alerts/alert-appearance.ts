@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { DisplaySeverity } from '@domain/alerts/state';
@@ -9,7 +9,7 @@ import type { Tone } from '@domain/common/palette';
 
 /** Keyed by the result of `getDisplaySeverity`. */
 export const ALERT_APPEARANCES: Record<DisplaySeverity, { icon: LucideIcon; tone: Tone }> = {
-  urgent: { icon: OctagonAlert, tone: 'urgent' },
+  urgent: { icon: Siren, tone: 'urgent' },
   warning: { icon: TriangleAlert, tone: 'warning' },
   info: { icon: Info, tone: 'info' },
   all_clear: { icon: CircleCheck, tone: 'good' },

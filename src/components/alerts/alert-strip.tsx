@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
+import { useFollowsStore } from '@/stores/follows/store';
 import type { Alert } from '@domain/alerts/schema';
 import { getDisplaySeverity } from '@domain/alerts/state';
 
@@ -14,13 +15,15 @@ import { ALERT_APPEARANCES } from './alert-appearance';
 
 interface AlertStripProps {
   alert: Alert;
-  communityName: string;
   onPress: () => void;
 }
 
 /** An active alert from a followed community other than the one on screen. */
-export function AlertStrip({ alert, communityName, onPress }: AlertStripProps): ReactElement {
+export function AlertStrip({ alert, onPress }: AlertStripProps): ReactElement {
   const { t } = useTranslation();
+  const communityName = useFollowsStore(
+    ({ follows }) => follows.find(({ communityId }) => communityId === alert.communityId)?.community.name
+  );
   const severity = getDisplaySeverity(alert);
   const { icon, tone } = ALERT_APPEARANCES[severity];
   const { tint, ink } = TONE_CLASSES[tone];

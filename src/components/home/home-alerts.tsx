@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useContentEntry, useSync } from '@/hooks/use-content';
 import { useFollowedAlerts } from '@/hooks/use-followed-alerts';
-import { useNow } from '@/stores/clock';
+import { useClockStore, useNow } from '@/stores/clock';
 import type { FollowedCommunity } from '@/stores/follows/store';
 import { selectActiveAlerts } from '@domain/alerts/state';
 import { formatDateTime } from '@domain/common/date-format';
@@ -24,8 +24,9 @@ const CONFIRMATION_MAX_AGE_MS = 5 * MINUTE_MS;
 function NoAlertsRow({ community, syncedAt }: { community: Community; syncedAt: string }): ReactElement {
   const { t } = useTranslation();
   const { failure, isSyncing } = useSync();
+  const { nowMs, isReliable } = useClockStore();
   // On a weak signal a sync runs until its timeout before it fails, and proves nothing meanwhile.
-  const isStale = useNow() - Date.parse(syncedAt) > CONFIRMATION_MAX_AGE_MS;
+  const isStale = !isReliable || nowMs - Date.parse(syncedAt) > CONFIRMATION_MAX_AGE_MS;
   const isConfirmed = failure === null && !(isSyncing && isStale);
   return (
     <RowGroup>
@@ -40,7 +41,7 @@ function NoAlertsRow({ community, syncedAt }: { community: Community; syncedAt: 
         <ListRow
           icon={Clock}
           label={t('home.alerts.noneAsOf', { time: formatDateTime(syncedAt, community.timeZone) })}
-          description={t('home.alerts.unconfirmedMessage')}
+          description={t('home.alerts.unconfirmedMessage', { community: community.name })}
         />
       )}
     </RowGroup>
@@ -52,8 +53,12 @@ export function HomeAlerts({ follow }: { follow: FollowedCommunity }): ReactElem
   const { t } = useTranslation();
   const nowMs = useNow();
   const entry = useContentEntry('alerts');
-  const otherGroups = useFollowedAlerts().filter((group) => group.follow.communityId !== follow.communityId);
-  const activeAlerts = selectActiveAlerts(entry?.data ?? [], nowMs);
+  const allActiveAlerts = selectActiveAlerts(
+    useFollowedAlerts().flatMap(({ alerts }) => alerts),
+    nowMs
+  );
+  const activeAlerts = allActiveAlerts.filter(({ communityId }) => communityId === follow.communityId);
+  const otherAlerts = allActiveAlerts.filter(({ communityId }) => communityId !== follow.communityId);
 
   function renderEmptyState(): ReactElement | null {
     if (activeAlerts.length > 0 || follow.isDeleted) return null;
@@ -74,16 +79,9 @@ export function HomeAlerts({ follow }: { follow: FollowedCommunity }): ReactElem
           onPress={() => router.navigate(`/alerts/${alert.id}`)}
         />
       ))}
-      {otherGroups.flatMap((group) =>
-        selectActiveAlerts(group.alerts, nowMs).map((alert) => (
-          <AlertStrip
-            key={alert.id}
-            alert={alert}
-            communityName={group.follow.community.name}
-            onPress={() => router.navigate(`/alerts/${alert.id}`)}
-          />
-        ))
-      )}
+      {otherAlerts.map((alert) => (
+        <AlertStrip key={alert.id} alert={alert} onPress={() => router.navigate(`/alerts/${alert.id}`)} />
+      ))}
       {renderEmptyState()}
     </Section>
   );

@@ -28,37 +28,41 @@ export function Masthead({ community }: { community: Community }): ReactElement 
       <HeroHills />
       <ContentColumn
         width="wide"
-        className={`flex-row items-center justify-between gap-2 ${isWideScreen ? 'py-6' : 'pb-5 pt-4'}`}
+        className={`flex-row flex-wrap items-center gap-2 ${isWideScreen ? 'py-6' : 'pb-5 pt-4'}`}
       >
-        <Pressable
-          role="button"
-          aria-label={t('home.switcher.label', { community: community.name, area: community.area })}
-          onPress={() => setIsSwitcherOpen(true)}
-          className={`shrink flex-row items-center rounded-xl active:opacity-70 ${isWideScreen ? 'gap-5' : 'gap-3'}`}
-        >
-          <CommunityBadge community={community} size={isWideScreen ? 'large' : 'medium'} />
-          <View className="shrink">
-            <View className="flex-row items-center gap-1.5">
-              <Heading
-                level={1}
-                variant="display"
-                numberOfLines={2}
+        {/* The basis moves the bell to its own row before the name becomes unreadable. */}
+        <View className="shrink grow basis-48 flex-row">
+          <Pressable
+            role="button"
+            onPress={() => setIsSwitcherOpen(true)}
+            className={`shrink flex-row items-center rounded-xl active:opacity-70 ${isWideScreen ? 'gap-5' : 'gap-3'}`}
+          >
+            <CommunityBadge community={community} size={isWideScreen ? 'large' : 'medium'} />
+            <View className="shrink">
+              <View className="flex-row items-center gap-1.5">
+                <Heading
+                  level={1}
+                  variant="display"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  className={`shrink text-on-hero ${isWideScreen ? '' : 'text-[24px] leading-[28px]'}`}
+                >
+                  {community.name}
+                </Heading>
+                <View role="img" aria-label={t('home.switcher.label')}>
+                  <Icon as={ChevronDown} color="on-hero" />
+                </View>
+              </View>
+              <Text
+                numberOfLines={1}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                className={`shrink text-on-hero ${isWideScreen ? '' : 'text-[24px] leading-[28px]'}`}
+                className={`text-on-hero-muted ${isWideScreen ? '' : 'text-[14px] leading-[20px]'}`}
               >
-                {community.name}
-              </Heading>
-              <Icon as={ChevronDown} color="on-hero" />
+                {community.area}
+              </Text>
             </View>
-            <Text
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              className={`text-on-hero-muted ${isWideScreen ? '' : 'text-[14px] leading-[20px]'}`}
-            >
-              {community.area}
-            </Text>
-          </View>
-        </Pressable>
+          </Pressable>
+        </View>
         <BellButton />
       </ContentColumn>
       {isSwitcherOpen ? (

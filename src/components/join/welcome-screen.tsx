@@ -19,6 +19,8 @@ import { VillageIllustration } from './village-illustration';
 
 /** Fractions of the window's height, which keep "Scan QR" in view on a small phone. */
 const ILLUSTRATION_HEIGHT_RATIOS = { narrow: 0.23, wide: 0.44 };
+/** The headline is already large. At 200% it would push every action off the screen. */
+const HEADLINE_MAX_FONT_SCALE = 1.2;
 
 function WelcomeHero(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,7 @@ function WelcomeHero(): ReactElement {
     <View className={`bg-hero ${isWideScreen ? 'w-[56%]' : 'grow'}`}>
       <ContentColumn
         width={isWideScreen ? 'reading' : 'narrow'}
-        className={`grow gap-4 ${isWideScreen ? 'px-14 pt-10' : 'px-6 pt-5'}`}
+        className={`grow gap-4 ${isWideScreen ? 'px-14 pt-10' : 'pt-5'}`}
       >
         <View className="flex-row items-center gap-3">
           <BrandMark size={40} />
@@ -40,7 +42,8 @@ function WelcomeHero(): ReactElement {
           <Heading
             level={1}
             variant="display"
-            className={`text-on-hero ${isWideScreen ? 'text-5xl leading-[3.5rem]' : ''}`}
+            maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}
+            className={`text-on-hero ${isWideScreen ? 'text-5xl leading-[3.5rem]' : 'text-[32px] leading-[38px]'}`}
           >
             {t('join.welcome.headline')}
           </Heading>

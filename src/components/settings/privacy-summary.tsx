@@ -34,7 +34,7 @@ function PrivacyTopic({ topic }: { topic: keyof typeof TOPIC_ICONS }): ReactElem
 /** Names a third party only when this build is configured to contact it. */
 export function PrivacySummary(): ReactElement {
   const { t } = useTranslation();
-  const { googleMapsApiKey, sentryDsn } = getBuildSettings();
+  const { googleMapsApiKey } = getBuildSettings();
   return (
     <Section title={t('settings.privacy.title')}>
       <RowGroup>
@@ -42,7 +42,7 @@ export function PrivacySummary(): ReactElement {
         <PrivacyTopic topic="server" />
         <PrivacyTopic topic="never" />
         {googleMapsApiKey ? <PrivacyTopic topic="maps" /> : null}
-        {sentryDsn ? <PrivacyTopic topic="crashReports" /> : null}
+        {process.env.EXPO_PUBLIC_SENTRY_DSN ? <PrivacyTopic topic="crashReports" /> : null}
       </RowGroup>
     </Section>
   );
