@@ -2,7 +2,7 @@ import type { Nation } from '../communities/schema';
 import { getNationalNumber, type NationalNumberId } from '../contacts/national-numbers';
 import type { AlertSeverity } from './schema';
 
-export const ALERT_TEMPLATE_IDS = ['power', 'flood', 'storm', 'snow', 'water', 'gas', 'wildfire', 'heat'] as const;
+export const ALERT_TEMPLATE_IDS = ['power', 'flood', 'storm', 'cold', 'water', 'gas', 'fire', 'heat'] as const;
 export type AlertTemplateId = (typeof ALERT_TEMPLATE_IDS)[number];
 
 export interface AlertTemplate {
@@ -39,7 +39,7 @@ export function getAlertTemplates(nation: Nation): Record<AlertTemplateId, Alert
         'Stay indoors during the storm, and drive only if you must. Keep clear of trees, walls and the shore. ' +
         `Never touch a fallen cable: report it on ${getPhone('power')}. If anyone is in danger, call 999.`,
     },
-    snow: {
+    cold: {
       severity: 'warning',
       title: 'Snow and ice',
       message:
@@ -62,7 +62,7 @@ export function getAlertTemplates(nation: Nation): Record<AlertTemplateId, Alert
         `If the smell is indoors, open doors and windows and get out. Call ${getPhone('gas')} from outside. ` +
         'If anyone is in danger, call 999.',
     },
-    wildfire: {
+    fire: {
       severity: 'urgent',
       title: 'Wildfire in the area',
       message:

@@ -1,16 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CloudRainWind from 'lucide-react-native/icons/cloud-rain-wind';
-import DropletOff from 'lucide-react-native/icons/droplet-off';
-import Flame from 'lucide-react-native/icons/flame';
-import FlameKindling from 'lucide-react-native/icons/flame-kindling';
-import Snowflake from 'lucide-react-native/icons/snowflake';
-import Sun from 'lucide-react-native/icons/sun';
-import Wind from 'lucide-react-native/icons/wind';
-import ZapOff from 'lucide-react-native/icons/zap-off';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { GUIDANCE_ICON_STYLES } from '@/components/prepare/guidance-icons';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { requestConfirmation } from '@/stores/manage/dialog';
 import type { AlertFormValues } from '@domain/alerts/input';
@@ -18,17 +10,6 @@ import { ALERT_TEMPLATE_IDS, type AlertTemplateId, getAlertTemplates } from '@do
 
 import { FormCard } from '../form/form-card';
 import { useManagedCommunity } from '../shell/managed-community';
-
-const TEMPLATE_ICONS: Record<AlertTemplateId, LucideIcon> = {
-  power: ZapOff,
-  flood: CloudRainWind,
-  storm: Wind,
-  snow: Snowflake,
-  water: DropletOff,
-  gas: Flame,
-  wildfire: FlameKindling,
-  heat: Sun,
-};
 
 export function TemplatePicker(): ReactElement {
   const { t } = useTranslation();
@@ -64,7 +45,7 @@ export function TemplatePicker(): ReactElement {
         options={ALERT_TEMPLATE_IDS.map((id) => ({
           value: id,
           label: t(`manageAlerts.templates.names.${id}`),
-          icon: TEMPLATE_ICONS[id],
+          icon: GUIDANCE_ICON_STYLES[id].icon,
         }))}
         value={selectedId}
         onChange={applyTemplate}

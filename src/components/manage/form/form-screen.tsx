@@ -46,7 +46,7 @@ function StatusLine({ message, tone }: FormStatus): ReactElement {
   return (
     <View role="alert" aria-live="polite" className="flex-row items-center gap-2 pb-3">
       <Icon as={CircleAlert} color={`${tone}-ink`} />
-      <Text variant="caption" className={`min-w-0 flex-1 ${TONE_CLASSES[tone].ink}`}>
+      <Text variant="caption" className={`flex-1 ${TONE_CLASSES[tone].ink}`}>
         {message}
       </Text>
     </View>

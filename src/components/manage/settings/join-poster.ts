@@ -26,7 +26,7 @@ const STYLES = trustHtml(`<style>
   h1, strong { color: ${colors.title}; font-weight: 600 }
   h1 { font-size: 44pt; line-height: 1.1; letter-spacing: -0.02em }
   h1.long { font-size: 26pt }
-  header img { width: 20mm; height: 20mm; object-fit: contain }
+  header img { width: 20mm; height: 20mm; border-radius: 4mm; object-fit: contain }
   header p { margin-top: 3mm; font-size: 19pt }
   .code { flex: 0 1 98mm; min-height: 0; aspect-ratio: 1; padding: 2mm; border: 1.5mm solid ${colors.brass};
     border-radius: 8mm }

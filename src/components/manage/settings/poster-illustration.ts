@@ -27,7 +27,12 @@ export function renderVillageIllustration(): TrustedHtml {
     ${[renderCottage(30, 40), renderCottage(62, 39), renderCottage(132, 39), renderCottage(166, 40)]}
     ${[renderTree(14, 41), renderTree(22, 40), renderTree(54, 39), renderTree(157, 39), renderTree(194, 41)]}
     <g transform="translate(105 39)">
-      <path d="M-13 0v-14l8.5-6.5V-31L0-34.5 4.5-31v10.5L13-14V0z" fill="${colors.card}" />
+      <path
+        d="M-13 0v-14l8.5-6.5V-31L0-34.5 4.5-31v10.5L13-14V0z"
+        fill="${colors.card}"
+        stroke="${colors.hero}"
+        stroke-width="0.5"
+      />
       <path
         d="M-15-12.5l10.5-8M15-12.5l-10.5-8M-6-30l6-5 6 5"
         fill="none"
