@@ -2,6 +2,7 @@ import sanitizeHtml from 'sanitize-html';
 
 import { buildMaxLengthMessage, cleanText } from '@domain/common/input';
 import { NEWS_BODY_REQUIRED_MESSAGE, NEWS_LIMITS } from '@domain/news/input';
+import { NEWS_LINK_PATTERN } from '@domain/news/link-address';
 
 import { createFieldError } from '../http/api-error';
 
@@ -19,7 +20,6 @@ const EQUIVALENT_TAGS = {
   s: ['strike', 'del'],
 };
 
-const LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 const TEXT_BOUNDARY_PATTERN = new RegExp(`</?(${[...BLOCK_TAGS, ...TABLE_TAGS].join('|')})\\b[^>]*>`, 'g');
 const SUMMARY_MAX_LENGTH = 160;
 
@@ -59,7 +59,7 @@ const TAG_TRANSFORMS: sanitizeHtml.IOptions['transformTags'] = {
   // Google Docs wraps a whole paste in <b style="font-weight:normal">.
   b: (_tagName, { style = '' }) => createBareTag(/(^|[\s;])font-weight:\s*normal/i.test(style) ? 'span' : 'strong'),
   a: (tagName, { href = '' }) =>
-    LINK_PATTERN.test(href.trim()) ? { tagName, attribs: { href: href.trim() } } : createBareTag('span'),
+    NEWS_LINK_PATTERN.test(href.trim()) ? { tagName, attribs: { href: href.trim() } } : createBareTag('span'),
 };
 
 function convertPastedTags(html: string): string {
