@@ -43,8 +43,8 @@ export function Scanner(): ReactElement | null {
         title={t('join.scan.denied.title')}
         message={t('join.scan.denied.message')}
       >
-        <SearchButton variant="secondary" />
-        <OpenSettingsButton permission="camera" />
+        <SearchButton />
+        <OpenSettingsButton permission="camera" variant="secondary" />
         {access === 'refused' ? (
           <Button variant="ghost" label={t('join.scan.tryAgain')} onPress={requestAccess} />
         ) : null}

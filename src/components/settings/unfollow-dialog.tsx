@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { navigateFromRoot } from '@/lib/navigation';
 import { unfollowCommunity } from '@/stores/follows/actions';
-import { getFollows } from '@/stores/follows/store';
+import { getFollow, getFollows } from '@/stores/follows/store';
 import { showToast } from '@/stores/toast';
 import type { Community } from '@domain/communities/schema';
 
@@ -17,6 +17,7 @@ interface UnfollowDialogProps {
 
 export function UnfollowDialog({ community, onCancel, onUnfollowed }: UnfollowDialogProps): ReactElement {
   const { t } = useTranslation();
+  const isDeleted = getFollow(community.id)?.isDeleted;
 
   function handleConfirm(): void {
     unfollowCommunity(community.id);
@@ -30,7 +31,9 @@ export function UnfollowDialog({ community, onCancel, onUnfollowed }: UnfollowDi
       isOpen
       isDestructive
       title={t('settings.unfollow.title')}
-      message={t('settings.unfollow.message', { community: community.name })}
+      message={t(isDeleted ? 'settings.unfollow.deletedMessage' : 'settings.unfollow.message', {
+        community: community.name,
+      })}
       confirmLabel={t('settings.unfollow.action')}
       cancelLabel={t('settings.unfollow.cancel')}
       onConfirm={handleConfirm}

@@ -29,8 +29,8 @@ interface CameraFixtures {
 /** The standard fixtures, in a Chromium that has a fake camera. */
 export const test = baseTest.extend<CameraFixtures, { videoPath: string }>({
   videoPath: [
-    async ({ browserName }, provide) => {
-      const directory = await mkdtemp(path.join(os.tmpdir(), `bellcote-${browserName}-camera-`));
+    async ({}, provide) => {
+      const directory = await mkdtemp(path.join(os.tmpdir(), 'bellcote-camera-'));
       const videoPath = path.join(directory, 'camera.y4m');
       // Chromium lists the device only if the file is a valid video.
       const blankImage = sharp({ create: { width: 1, height: 1, channels: 3, background: 'grey' } });

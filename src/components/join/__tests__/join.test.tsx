@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { getLinkingURL, openSettings } from 'expo-linking';
@@ -7,7 +9,9 @@ import { Linking } from 'react-native';
 import { httpClient } from '@/api/common/client';
 import { followCommunity } from '@/stores/follows/actions';
 import { getFollows } from '@/stores/follows/store';
+import { MAX_FOLLOWED_COMMUNITIES } from '@domain/subscriptions/input';
 import { deleteCommunity } from '@server/communities/service';
+import { buildCommunity } from '@test/builders/content';
 import { setUpAppState } from '@test/fakes/app-state';
 import { pressButton } from '@test/phone/actions';
 import { nodeHttpAdapter } from '@test/phone/http-adapter';
@@ -182,6 +186,17 @@ describe('preview', () => {
     await pressButton('Retry');
 
     expect(await screen.findByRole('heading', { name: 'Test Village' })).toBeVisible();
+  });
+
+  test('Follow is refused at the limit of followed communities', async () => {
+    for (let index = 0; index < MAX_FOLLOWED_COMMUNITIES; index += 1) {
+      await followCommunity(buildCommunity({ id: randomUUID(), slug: `village-${index}` }));
+    }
+
+    await launchApp('/join/testvillage');
+
+    expect(await screen.findByText(/the most allowed/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Follow' })).toBeDisabled();
   });
 
   test('a followed community opens without a connection', async () => {
