@@ -3,11 +3,11 @@ import type { Page } from '@playwright/test';
 import { VALID_INPUTS } from '@test/server/inputs';
 
 import { expect, test } from './support/fixtures';
-import { openAsFollower, relaunchOffline } from './support/resident';
+import { openAsFollower } from './support/resident';
 
 const NEW_TOPIC = { ...VALID_INPUTS.guidance, steps: Array.from({ length: 10 }, () => 'Move uphill. '.repeat(30)) };
 
-/** Uses up the browser's real localStorage quota, once the first sync has stored its last list. */
+/** Uses up the browser's real localStorage quota, once the first sync has stored the news. */
 async function fillLocalStorage(page: Page) {
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('cache/news/')));
   await page.evaluate(() => {
@@ -21,6 +21,13 @@ async function fillLocalStorage(page: Page) {
       }
     }
   });
+}
+
+/** Unlike `relaunchOffline`, does not wait for every list, since some may have been evicted. */
+async function reloadOffline(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+  await page.reload();
 }
 
 test('with storage full, old news gives way to new guidance', async ({ page, village }) => {
@@ -38,7 +45,7 @@ test('with storage full, old news gives way to new guidance', async ({ page, vil
   await page.getByRole('button', { name: 'Refresh' }).click();
   await expect(page.getByRole('button', { name: NEW_TOPIC.title })).toBeVisible();
 
-  await relaunchOffline(page, village.community);
+  await reloadOffline(page);
   await expect(page.getByRole('button', { name: NEW_TOPIC.title })).toContainText('Available offline');
 });
 
@@ -51,7 +58,7 @@ test('guidance that cannot be stored loses its badge, and the saved copy survive
   await expect(page.getByText('Storage on this device is full')).toBeVisible();
   await expect(page.getByRole('button', { name: NEW_TOPIC.title })).toContainText('Not saved');
 
-  await relaunchOffline(page, village.community);
+  await reloadOffline(page);
   await expect(page.getByRole('button', { name: /^Flooding/ })).toContainText('Available offline');
 });
 
@@ -75,7 +82,7 @@ test('a tab removes its content when another tab removes the follow', async ({ p
   await secondPage.goto('/health');
   await secondPage.evaluate((id) => localStorage.removeItem(`bellcote\\follow/${id}`), village.community.id);
 
-  await expect(page.getByRole('checkbox')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Follow a community first' })).toBeVisible();
   expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('cache')))).toEqual([]);
 });
 

@@ -1,8 +1,10 @@
 import { type FailureKind, getFailureKind, hasErrorCode } from '@/api/common/api-error';
+import { syncPictures } from '@/services/picture-cache';
 import { COMMUNITY_NOT_FOUND } from '@domain/common/api-error';
 
-import { getFollow, getFollows, updateFollow } from '../follows/store';
+import { getFollow, getFollows, subscribeToUnfollows, updateFollow } from '../follows/store';
 import { downloadChanges } from './download-changes';
+import { removeCommunityContent } from './store';
 import { IDLE_SYNC_STATUS, updateSyncStatus } from './sync-status';
 
 interface SyncRun {
@@ -62,3 +64,10 @@ export function cancelSync(communityId: string): void {
   activeSyncs.delete(communityId);
   updateSyncStatus(communityId, IDLE_SYNC_STATUS);
 }
+
+// Every open tab cleans up, because each may have a sync of its own in flight.
+subscribeToUnfollows((communityId) => {
+  cancelSync(communityId);
+  removeCommunityContent(communityId);
+  void syncPictures(communityId, []);
+});

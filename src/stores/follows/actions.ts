@@ -1,12 +1,10 @@
 import { requestPersistentStorage } from '@/services/app-cache';
-import { syncPictures } from '@/services/picture-cache';
 import { readServerClock } from '@/services/server-clock';
 import type { Community } from '@domain/communities/schema';
 
 import { removeChecklists } from '../checklists';
-import { removeCommunityContent } from '../content/store';
-import { cancelSync, syncCommunity } from '../content/sync';
-import { addFollow, getFollow, getFollows, removeFollow, selectCommunity, subscribeToUnfollows } from './store';
+import { syncCommunity } from '../content/sync';
+import { addFollow, getFollow, getFollows, removeFollow, selectCommunity } from './store';
 
 /** Follows and selects `community` at once. The promise resolves when its first sync has ended. */
 export function followCommunity(community: Community): Promise<void> {
@@ -27,15 +25,8 @@ export function followCommunity(community: Community): Promise<void> {
   return syncCommunity(community.id);
 }
 
-/** Needs no connection. A response that is still in flight is discarded. */
+/** Needs no connection. Removing the follow also cancels its sync and removes its content; see content/sync.ts. */
 export function unfollowCommunity(communityId: string): void {
   removeFollow(communityId);
-}
-
-// Every open tab cleans up, because each may have a sync of its own in flight.
-subscribeToUnfollows((communityId) => {
-  cancelSync(communityId);
-  removeCommunityContent(communityId);
   removeChecklists(communityId);
-  void syncPictures(communityId, []);
-});
+}
