@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../common/search-text';
-import { splitCoordinatePair } from './coordinates';
+import { parsePositionCell } from './coordinates';
 import type { ColumnMapping, ImportColumn, ImportField, ImportKind } from './schema';
 import { type Cell, isBlankCell, normalizeCellText, type Table, type TableRow, truncateText } from './table';
 
@@ -105,7 +105,7 @@ export function matchColumns(kind: ImportKind, table: Table, corrections: Column
       if (!pattern.test(heading) || Object.values(mapping).includes(index)) return false;
       // Only its values tell whether "Location" holds coordinates or words.
       const isAmbiguous = field === 'coordinates' && heading === 'location';
-      return !isAmbiguous || splitCoordinatePair(findFirstValue(table, index)) !== undefined;
+      return !isAmbiguous || parsePositionCell(findFirstValue(table, index)) !== null;
     });
     if (columnIndex >= 0) mapping[field] = columnIndex;
   }

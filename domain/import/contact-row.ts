@@ -9,6 +9,7 @@ const ROUNDED_PATTERN = /0{5}$/;
 const UK_NUMBER_PATTERN = /^(44)?[12378]\d{9}$/;
 
 const RETYPE_ADVICE = 'Format the column as Text and type the whole number again';
+const NAME_ONLY_NOTE = 'This row has only a name. If it is a heading or a footnote, delete it from the file.';
 
 export interface PhoneReading {
   phone: string;
@@ -37,6 +38,7 @@ export function draftContact({ getText, isVerbatim }: MappedRow, defaultCategory
   const { phone, note, error }: PhoneReading = isVerbatim(phoneField)
     ? { phone: phoneText }
     : repairPhoneNumber(phoneText);
+  const hasDetails = [phoneText, getText('category'), getText('web'), getText('description')].some(Boolean);
 
   return {
     values: {
@@ -47,6 +49,6 @@ export function draftContact({ getText, isVerbatim }: MappedRow, defaultCategory
       description: getText('description'),
     },
     errors: error ? { phone: error } : {},
-    note,
+    note: hasDetails ? note : NAME_ONLY_NOTE,
   };
 }

@@ -2,7 +2,7 @@ import { labels } from '../common/labels';
 import { normalizeSearchText } from '../common/search-text';
 import { PLACE_CATEGORIES, type PlaceCategory } from '../places/schema';
 import { normalizeHeading } from './columns';
-import { parseDegrees, splitCoordinatePair } from './coordinates';
+import { parseCoordinateCells, parsePositionCell } from './coordinates';
 import type { MappedRow, RowDraft } from './row-draft';
 import { truncateText } from './table';
 
@@ -41,21 +41,16 @@ export function describeMissingPositions(headings: string[]): string {
 }
 
 function readPosition({ getText }: MappedRow): Pick<RowDraft, 'values' | 'errors'> {
-  const pairText = getText('lat') || getText('lng') ? '' : getText('coordinates');
-  const texts = pairText ? splitCoordinatePair(pairText) : { lat: getText('lat'), lng: getText('lng') };
-  if (!texts) {
-    return { values: {}, errors: { coordinates: 'Enter a latitude and then a longitude, such as 57.2, -3.07' } };
-  }
-  if (!texts.lat && !texts.lng) {
-    return { values: {}, errors: { coordinates: 'Enter a latitude and longitude for this place' } };
-  }
+  const hasSeparateCells = getText('lat') !== '' || getText('lng') !== '';
+  const position = hasSeparateCells
+    ? parseCoordinateCells(getText('lat'), getText('lng'))
+    : parsePositionCell(getText('coordinates'));
 
-  const values = { lat: parseDegrees(texts.lat, 'lat'), lng: parseDegrees(texts.lng, 'lng') };
-  const isGridPosition = values.lat > MIN_GRID_COORDINATE && values.lng > MIN_GRID_COORDINATE;
-  return {
-    values,
-    errors: isGridPosition ? { coordinates: `These look like eastings and northings. ${GRID_ADVICE}` } : {},
-  };
+  if (!position) return { values: {}, errors: { coordinates: 'Enter a latitude and longitude, such as 57.2, -3.07' } };
+  if (position.lat > MIN_GRID_COORDINATE && position.lng > MIN_GRID_COORDINATE) {
+    return { values: {}, errors: { coordinates: `These look like eastings and northings. ${GRID_ADVICE}` } };
+  }
+  return { values: { ...position }, errors: {} };
 }
 
 export function draftPlace(row: MappedRow, defaultCategory: string | null): RowDraft {

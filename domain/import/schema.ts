@@ -7,7 +7,9 @@ import { placeSchema } from '../places/schema';
 export const IMPORT_KINDS = ['places', 'contacts'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
-export const IMPORT_LIMITS = { megabytes: 10, inflatedMegabytes: 50, rowCount: 5000, columnCount: 500 } as const;
+export const IMPORT_LIMITS = { megabytes: 10, inflatedMegabytes: 20, rowCount: 5000, columnCount: 500 } as const;
+
+export const IMPORT_MAX_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 
 /** What a column can hold, in display order. */
 export const IMPORT_FIELDS = {
@@ -40,7 +42,7 @@ const importedRowSchema = z.object({
   /** As a spreadsheet numbers it. For GeoJSON, the feature's position counting from 1. */
   row: z.int(),
   outcome: z.enum(ROW_OUTCOMES),
-  /** Explains a value that was corrected. */
+  /** Explains a correction or a doubt that does not prevent saving. */
   note: z.string().optional(),
 });
 

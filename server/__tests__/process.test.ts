@@ -132,6 +132,16 @@ test('SIGTERM stops the server cleanly while a live connection is open', async (
   expect(exitCode).toBe(0);
 });
 
+test('the built server runs its file worker', async () => {
+  const { client, communityId } = await startNewInstallation();
+
+  await client
+    .post(`/communities/${communityId}/contacts/import`)
+    .attach('file', Buffer.from('Name,Category\nVet,Animals'), 'contacts.csv')
+    .expect(200, /"outcome":"new"/);
+  await client.get(`/communities/${communityId}/export`).expect(200);
+});
+
 test('an unknown admin command prints the usage and fails', () => {
   expect(runAdminCommand(createDirectory(), 'help')).toMatchObject({
     status: 1,

@@ -16,7 +16,7 @@ import type { ParsedFile, ParseFileTask } from './parse-file';
 const WORKER_FILE = path.join(__dirname, `file-worker${path.extname(__filename)}`);
 const TASK_TIMEOUT_MS = 30 * SECOND_MS;
 const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
-const MAX_HEAP_MEGABYTES = 384;
+const MAX_HEAP_MEGABYTES = 256;
 
 interface NamedTask {
   name: keyof typeof fileWorker;

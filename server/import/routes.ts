@@ -5,7 +5,7 @@ import { contactMatchRules, placeMatchRules } from '@domain/import/match-rows';
 import {
   contactValuesSchema,
   IMPORT_KINDS,
-  IMPORT_LIMITS,
+  IMPORT_MAX_BYTES,
   type ImportKind,
   importResultSchema,
   placeValuesSchema,
@@ -17,7 +17,7 @@ import { authorizeRequest } from '../accounts/access';
 import { getCommunity } from '../communities/store';
 import { contactsDefinition } from '../contacts/definition';
 import { defineCommunityRoute, type Route } from '../http/route';
-import { BYTES_PER_MEGABYTE, getUploadedFile } from '../http/upload';
+import { getUploadedFile } from '../http/upload';
 import { formatCount } from '../lib/format-count';
 import { placesDefinition } from '../places/definition';
 import { parseFileInWorker } from './file-tasks';
@@ -49,7 +49,7 @@ function defineImportRoute<Kind extends ImportKind>(kind: Kind): Route {
     access: MEMBER_ROLES,
     query: importQuerySchema,
     body: importOptionsSchema,
-    maxUploadBytes: IMPORT_LIMITS.megabytes * BYTES_PER_MEGABYTE,
+    maxUploadBytes: IMPORT_MAX_BYTES,
     response: importResultSchema.extend(errorResponseSchema.partial().shape),
     handle: async ({ context, community: { id: communityId }, caller, request, response, query, body: options }) => {
       const { originalname: fileName, buffer: bytes } = getUploadedFile(request);

@@ -15,3 +15,6 @@ jest.mock('react-native-nitro-modules', () => ({}));
 
 // The web view ships no mock, and requires its native module on import.
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+
+// A phone has React Native's FormData, which holds a file by its URI. Jest would otherwise keep Node's.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;

@@ -217,10 +217,10 @@ describe('limits', () => {
     await postPreview({ name: 'list.csv', buffer: Buffer.alloc(10 * 1024 * 1024 + 1, 'a') }).expect(413, /10 MB/);
   });
 
-  test('refuses a small workbook that inflates beyond 50 MB', async () => {
-    const bytes = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(51 * 1024 * 1024) }, { level: 1 });
+  test('refuses a small workbook that inflates beyond 20 MB', async () => {
+    const bytes = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(21 * 1024 * 1024) }, { level: 1 });
 
-    await postPreview({ name: 'list.xlsx', buffer: Buffer.from(bytes) }).expect(413, /50 MB once opened/);
+    await postPreview({ name: 'list.xlsx', buffer: Buffer.from(bytes) }).expect(413, /20 MB once opened/);
   });
 
   test('refuses a workbook with a stray value in its last cell, and reads the next file', async () => {

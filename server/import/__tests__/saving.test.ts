@@ -171,6 +171,12 @@ describe('contacts', () => {
     expect(await getOutcomes(importContacts(['Vet,Animals,1632960111']))).toEqual(['existing']);
   });
 
+  test('flag a row that may be a footnote', async () => {
+    const { body } = await importContacts(['Updated in May'], { category: 'Clubs' }).query({ preview: true });
+
+    expect(body.items[0].note).toMatch(/only a name/);
+  });
+
   test('take a name from two columns, and the mobile where there is no other phone', async () => {
     const file = buildCsvFile('First name,Surname,Phone,Mobile', 'Ann,Reid,,07700 900123');
 

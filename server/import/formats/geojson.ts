@@ -12,7 +12,8 @@ type Position = [lng: number, lat: number];
 
 const POSITION_HEADINGS = ['Latitude (map)', 'Longitude (map)'];
 const PIN_PRECISION_RATIO = 0.001;
-const NO_POSITION_MESSAGE = 'This is not a single point or an area, so it has no position for a pin.';
+const NO_POSITION_MESSAGE =
+  'This is not a single point or an area, or its coordinates are not numbers, so it cannot be pinned.';
 
 const positionSchema = z.tuple([z.number(), z.number()], z.unknown()).transform(([lng, lat]): Position => [lng, lat]);
 const polygonSchema = z.array(z.array(positionSchema).min(3)).min(1);

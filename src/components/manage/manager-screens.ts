@@ -30,3 +30,4 @@ export { ContactListScreen } from './contacts/contact-list-screen';
 export { ContactFormScreen } from './contacts/contact-form-screen';
 export { GuidanceListScreen } from './guidance/guidance-list-screen';
 export { GuidanceFormScreen } from './guidance/guidance-form-screen';
+export { DataScreen } from './data/data-screen';

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@/components/common/section';
+import { Card } from '@/components/ui/card';
+import { ChipGroup } from '@/components/ui/chip-group';
+import { FormField } from '@/components/ui/form-field';
+import { RowGroup } from '@/components/ui/list-row';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { CONFLICT_ACTIONS, type ImportResult } from '@domain/import/schema';
+import { PLACE_LIMITS } from '@domain/places/input';
+
+import { PreviewRows } from './preview-rows';
+import type { Importer } from './use-import';
+
+export function PreviewSection({ importer, result }: { importer: Importer; result: ImportResult }): ReactElement {
+  const { t } = useTranslation();
+  const { settings, changeSettings } = importer;
+  const hasDistantPlaces = settings.confirmDistance || result.problems.some(({ code }) => code === 'place_too_far');
+  const conflictLabel = t('manageData.preview.conflicts', { count: result.conflictCount });
+
+  return (
+    <Section title={t('manageData.preview.title')}>
+      {hasDistantPlaces ? (
+        <RowGroup>
+          <SwitchRow
+            label={t('manageData.preview.confirmDistance')}
+            description={t('manageData.preview.confirmDistanceHint', { distance: PLACE_LIMITS.distanceKm })}
+            value={settings.confirmDistance}
+            onChange={(confirmDistance) => changeSettings({ confirmDistance })}
+          />
+        </RowGroup>
+      ) : null}
+      {result.conflictCount > 0 ? (
+        <Card>
+          <FormField label={conflictLabel}>
+            <ChipGroup
+              layout="wrap"
+              label={conflictLabel}
+              options={CONFLICT_ACTIONS.map((value) => ({ value, label: t(`manageData.conflictActions.${value}`) }))}
+              value={settings.onConflict}
+              onChange={(onConflict) => changeSettings({ onConflict })}
+            />
+          </FormField>
+        </Card>
+      ) : null}
+      <PreviewRows result={result} />
+    </Section>
+  );
+}
