@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import { httpClient } from '@/api/common/client';
+import { syncAllCommunities } from '@/stores/content/sync';
 import { followCommunity } from '@/stores/follows/actions';
 import { getFollows } from '@/stores/follows/store';
 import { MAX_FOLLOWED_COMMUNITIES } from '@domain/subscriptions/input';
@@ -144,6 +145,7 @@ describe('scanning', () => {
     scanCodes('cr-join:testvillage');
 
     await pressButton('Follow');
+    await act(syncAllCommunities);
 
     expect(await screen.findByText('No upcoming events yet')).toBeVisible();
     expect(router.canGoBack()).toBe(false);
@@ -205,6 +207,7 @@ describe('preview', () => {
     await launchApp('/join/testvillage');
 
     await pressButton('Open');
+    await act(syncAllCommunities);
 
     expect(await screen.findByText('No news yet')).toBeVisible();
   });
