@@ -23,7 +23,8 @@ test('a resident browses contacts, then searches them and their nation’s numbe
   await expect(surgeryButton).toBeHidden();
 
   await relaunchOffline(page, village.community);
-  await page.getByRole('searchbox').fill('power cut');
+  await page.getByRole('searchbox').pressSequentially('power cut');
+  await expect(page.getByRole('searchbox')).toHaveValue('power cut');
   await expect(page.getByText('1 match')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call NIE Networks on 03457 643 643' })).toBeVisible();
 

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContent, useSync } from '@/hooks/use-content';
@@ -12,6 +12,7 @@ import { getNationalNumbers } from '@domain/contacts/national-numbers';
 
 import { EmptyState } from '../common/empty-state';
 import { ListScreen } from '../common/list-screen';
+import { OptimisticControl } from '../common/optimistic-control';
 import { PendingContent } from '../common/pending-content';
 import { RefreshButton } from '../common/refresh-button';
 import { Button } from '../ui/button';
@@ -42,7 +43,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
   const contacts = useContent('contacts');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('all');
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = searchText.trim();
 
   const groups = useMemo(() => groupContacts(contacts ?? []), [contacts]);
   const nationalNumbers = useMemo(() => getNationalNumbers(nation), [nation]);
@@ -81,7 +82,13 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
       renderItem={renderRow}
       listHeader={
         <>
-          <SearchField label={t('contacts.search')} value={searchText} onChangeText={setSearchText} />
+          <OptimisticControl
+            value={searchText}
+            onChange={setSearchText}
+            renderControl={(value, onChange) => (
+              <SearchField label={t('contacts.search')} value={value} onChangeText={onChange} />
+            )}
+          />
           {renderListSummary()}
         </>
       }

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContent, useSync, useTimeZone } from '@/hooks/use-content';
@@ -11,6 +11,7 @@ import { type CommunityEvent, EVENT_CATEGORIES } from '@domain/events/schema';
 
 import { EmptyState } from '../common/empty-state';
 import { ListScreen } from '../common/list-screen';
+import { OptimisticControl } from '../common/optimistic-control';
 import { PendingContent } from '../common/pending-content';
 import { RefreshButton } from '../common/refresh-button';
 import { Button } from '../ui/button';
@@ -39,12 +40,10 @@ export function EventsScreen(): ReactElement {
   const timeZone = useTimeZone();
   const nowMs = useNow();
   const [category, setCategory] = useState<CategoryChoice>('all');
-  // The filter control responds first, and the rows follow.
-  const listedCategory = useDeferredValue(category);
 
   const todayKey = formatDateKey(nowMs, timeZone);
   const days = useMemo(() => groupEventsByDay(events ?? [], nowMs, timeZone), [events, nowMs, timeZone]);
-  const rows = useMemo(() => days.flatMap((day) => buildDayRows(day, listedCategory)), [days, listedCategory]);
+  const rows = useMemo(() => days.flatMap((day) => buildDayRows(day, category)), [days, category]);
   const options = useMemo(() => {
     const listedEvents = days.flatMap((day) => day.events);
     return CATEGORY_CHOICES.map((value) => ({
@@ -91,7 +90,13 @@ export function EventsScreen(): ReactElement {
       }
       listHeader={
         days.length > 0 ? (
-          <CategoryFilter label={t('events.filter.label')} options={options} value={category} onChange={setCategory} />
+          <OptimisticControl
+            value={category}
+            onChange={setCategory}
+            renderControl={(value, onChange) => (
+              <CategoryFilter label={t('events.filter.label')} options={options} value={value} onChange={onChange} />
+            )}
+          />
         ) : null
       }
       placeholder={renderPlaceholder()}
