@@ -19,8 +19,6 @@ export const outlineInputSchema = z.object({
   credit: createRequiredTextSchema(OUTLINE_LIMITS.credit, 'Enter the credit line for this map data'),
 });
 
-export type OutlineInput = z.output<typeof outlineInputSchema>;
-
 export const outlineUploadQuerySchema = z.object({
   preview: z.enum(['true', 'false'], 'Choose true or false').default('false'),
 });

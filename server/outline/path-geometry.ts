@@ -1,7 +1,8 @@
-import { calculateBounds, containsBounds, createSquareBounds, intersectsBounds } from '@domain/map/bounds';
-import type { Point } from '@domain/places/geometry';
 import { bboxClip } from '@turf/bbox-clip';
 import simplify from 'simplify-js';
+
+import { calculateBounds, containsBounds, createSquareBounds, intersectsBounds } from '@domain/map/bounds';
+import type { Point } from '@domain/places/geometry';
 
 import { yieldToEventLoop } from './time-slicing';
 

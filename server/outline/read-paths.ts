@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { OUTLINE_LIMITS } from '@domain/outline/input';
 import { type FeatureKind, isAreaKind } from '@domain/outline/schema';
 import { type Coordinates, type Point, projectCoordinates } from '@domain/places/geometry';
-import { z } from 'zod';
 
 import { classifyFeature } from './classify-feature';
 import { createFileError } from './file-errors';

@@ -1,5 +1,6 @@
-import { OUTLINE_LIMITS } from '@domain/outline/input';
 import { JSONParser, TokenType } from '@streamparser/json';
+
+import { OUTLINE_LIMITS } from '@domain/outline/input';
 
 import { ApiError } from '../http/api-error';
 import { createFileError } from './file-errors';

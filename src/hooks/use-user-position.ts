@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@domain/common/durations';
 import type { Coordinates } from '@domain/places/geometry';
 
 /** With no network assistance, a first satellite fix can take most of a minute. */
-export const POSITION_TIMEOUT_MS = MINUTE_MS;
+const POSITION_TIMEOUT_MS = MINUTE_MS;
 
 /** `locating`, `denied` and `unavailable` occur only after `requestPosition`. */
 export type PositionStatus = 'idle' | 'locating' | 'located' | 'denied' | 'unavailable';

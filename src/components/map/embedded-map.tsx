@@ -1,4 +1,4 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,8 @@ function MeasuredEmbeddedMap({
   const { origin, pins, points } = usePins(community, places);
   const point = value && Number.isFinite(value.lat + value.lng) ? projectCoordinates(origin, value) : undefined;
   const overviewCamera = useMemo(() => createOverviewCamera(points, viewport), [points, viewport]);
-  const [camera, setCamera] = useState(point ? focusCamera(overviewCamera, point) : overviewCamera);
+  const [movedCamera, setCamera] = useState(point && focusCamera(overviewCamera, point));
+  const camera = movedCamera ?? overviewCamera;
   const clusters = useMemo(() => clusterPins(pins, camera.scale), [pins, camera.scale]);
 
   // A pasted position may be outside the view. A pressed one is not, and must not move the map.
@@ -58,7 +59,7 @@ function MeasuredEmbeddedMap({
 
   const actions: MapAction[] = [
     { icon: Maximize, label: t('map.controls.recentre'), onPress: () => setCamera(overviewCamera) },
-    ...(onChange ? [{ icon: Crosshair, label: t('map.picker.useCentre'), onPress: () => choosePoint(camera) }] : []),
+    ...(onChange ? [{ icon: MapPinPlus, label: t('map.picker.useCentre'), onPress: () => choosePoint(camera) }] : []),
   ];
   const scene: MapScene = {
     label: t('map.canvas', { community: community.name }),

@@ -54,7 +54,7 @@ export function PlaceCard({ place, centre, position, onClose }: PlaceCardProps):
   }, [label]);
 
   return (
-    <View role="region" aria-label={label} className="max-h-[58%] border-t border-divider bg-card">
+    <View role="region" aria-label={label} className="max-h-[58%] border-t border-outline bg-card">
       <ScrollView contentContainerClassName="gap-3 p-4" {...KEYBOARD_SCROLL_PROPS}>
         <View className="gap-1.5">
           <Heading className="pr-10">{place.name}</Heading>

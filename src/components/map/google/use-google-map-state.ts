@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
+import { useSync } from '@/hooks/use-content';
 import { getBuildSettings } from '@/lib/build-settings';
-import { i18n } from '@/lib/i18n';
 import { createPersistedStore } from '@/stores/common/persisted-store';
 import { useIsOnline } from '@/stores/connectivity';
-import { showToast } from '@/stores/toast';
 import { SECOND_MS } from '@domain/common/durations';
 
 export const GOOGLE_LOAD_TIMEOUT_MS = 8 * SECOND_MS;
@@ -24,7 +23,10 @@ export interface GoogleMapState {
 }
 
 export function useGoogleMapState(): GoogleMapState {
-  const apiKey = useIsOnline() ? getBuildSettings().googleMapsApiKey : undefined;
+  const isOnline = useIsOnline();
+  // In a power cut, a phone can have a network that reaches nothing.
+  const { failure } = useSync();
+  const apiKey = isOnline && failure !== 'offline' ? getBuildSettings().googleMapsApiKey : undefined;
   const prefersGrid = useMapPreferenceStore((state) => state.prefersGrid);
   const [outcome, setOutcome] = useState<'loaded' | 'timeout' | null>(null);
 
@@ -34,10 +36,7 @@ export function useGoogleMapState(): GoogleMapState {
 
   useEffect(() => {
     if (status !== 'loading') return;
-    const timer = setTimeout(() => {
-      setOutcome('timeout');
-      showToast(i18n.t('map.googleFailed'));
-    }, GOOGLE_LOAD_TIMEOUT_MS);
+    const timer = setTimeout(() => setOutcome('timeout'), GOOGLE_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [status]);
 

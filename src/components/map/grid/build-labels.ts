@@ -28,6 +28,8 @@ export const LINE_HEIGHT_RATIO = 1.2;
 const PLACE_FONT_SIZE = 13;
 const FEATURE_FONT_SIZE = 12;
 const USER_DOT_SIZE = 22;
+/** One name says little about a larger cluster. */
+const MAX_LABELLED_PIN_COUNT = 6;
 
 interface LabelLine {
   text: string;
@@ -39,6 +41,8 @@ export interface MapLabel extends LabelPosition {
   key: string;
   lines: LabelLine[];
   fontSize: number;
+  /** Aligns the lines toward a marker at their side. `x` is relative to `centre`. */
+  alignment?: { textAnchor: 'start' | 'end'; x: number };
   /** The marker that a press on this label activates. */
   cluster?: Cluster;
 }
@@ -63,6 +67,11 @@ function measureLabel(lines: LabelLine[], fontSize: number): Size {
     width: Math.max(...lines.map(({ text }) => estimateTextWidth(text, fontSize))),
     height: lines.length * fontSize * LINE_HEIGHT_RATIO,
   };
+}
+
+function getAlignment({ centre }: LabelPosition, { width }: Size, marker: Bounds): MapLabel['alignment'] {
+  if (centre.x - width / 2 > marker.maxX) return { textAnchor: 'start', x: -width / 2 };
+  return centre.x + width / 2 < marker.minX ? { textAnchor: 'end', x: width / 2 } : undefined;
 }
 
 function buildPlaceLines(place: Place, pinCount: number, nowMs: number): LabelLine[] {
@@ -115,11 +124,15 @@ export function buildLabels(scene: MapScene, { shapes, obstacles, labelScale, no
   const labels = new Map<string, MapLabel>();
 
   for (const { key, bounds, place, cluster } of markers) {
-    if (!place || !containsPoint(viewportBounds, getBoundsCentre(bounds))) continue;
-    const lines = buildPlaceLines(place, cluster?.pins.length ?? 1, nowMs);
+    const pinCount = cluster?.pins.length ?? 1;
+    if (!place || pinCount > MAX_LABELLED_PIN_COUNT || !containsPoint(viewportBounds, getBoundsCentre(bounds)))
+      continue;
+    const lines = buildPlaceLines(place, pinCount, nowMs);
     const fontSize = PLACE_FONT_SIZE * labelScale;
-    const position = layout.positionBesideMarker(bounds, measureLabel(lines, fontSize));
-    if (position) labels.set(key, { key, lines, fontSize, cluster, ...position });
+    const size = measureLabel(lines, fontSize);
+    const position = layout.positionBesideMarker(bounds, size);
+    if (!position) continue;
+    labels.set(key, { key, lines, fontSize, cluster, alignment: getAlignment(position, size, bounds), ...position });
   }
 
   for (const [kind, color] of NAME_COLORS) {

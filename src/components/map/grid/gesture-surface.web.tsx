@@ -1,13 +1,11 @@
-import { createUseGesture, dragAction, pinchAction, wheelAction } from '@use-gesture/react';
 import { type KeyboardEvent, type ReactElement, useLayoutEffect, useRef } from 'react';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { type Camera, interpolateCamera, panCamera, toScreenPoint, ZOOM_STEP, zoomCamera } from '@domain/map/camera';
-import type { Point } from '@domain/places/geometry';
 
-import { CAMERA_ANIMATION_MS, DRAG_THRESHOLD, type GestureSurfaceProps } from './surface-props';
+import { CAMERA_ANIMATION_MS, type GestureSurfaceProps } from './surface-props';
+import { useBrowserGestures } from './use-browser-gestures';
 
-const WHEEL_PIXELS_PER_ZOOM_STEP = 240;
 const KEY_PAN_PIXELS = 96;
 
 const KEY_ACTIONS: Record<string, (camera: Camera) => Camera> = {
@@ -20,17 +18,9 @@ const KEY_ACTIONS: Record<string, (camera: Camera) => Camera> = {
   '-': (camera) => zoomCamera(camera, 1 / ZOOM_STEP),
 };
 
-// A fraction of the download of Gesture Handler and Reanimated, and it handles the wheel.
-const useMapGestures = createUseGesture([dragAction, pinchAction, wheelAction]);
-
 function transformLayer(layer: HTMLElement | null, layoutCamera: Camera, liveCamera: Camera): void {
   const { x, y } = toScreenPoint(liveCamera, layoutCamera);
   layer?.style.setProperty('transform', `translate(${x}px, ${y}px) scale(${liveCamera.scale / layoutCamera.scale})`);
-}
-
-function toSurfacePoint(surface: HTMLElement | null, clientX: number, clientY: number): Point {
-  const { left, top, width, height } = surface?.getBoundingClientRect() ?? new DOMRect();
-  return { x: clientX - left - width / 2, y: clientY - top - height / 2 };
 }
 
 export function GestureSurface({
@@ -66,41 +56,20 @@ export function GestureSurface({
     return () => cancelAnimationFrame(frameId);
   }, [camera, isMotionReduced]);
 
-  function updateGesture(liveCamera: Camera, isLast: boolean): void {
-    isGestureActiveRef.current = !isLast;
-    liveCameraRef.current = liveCamera;
-    transformLayer(layerRef.current, camera, liveCamera);
-    if (isLast) onCameraChange(liveCamera);
-  }
-
-  useMapGestures(
-    {
-      onDrag: ({ delta: [x, y], tap, pinching, last }) => {
-        if (!tap && !pinching) updateGesture(panCamera(liveCameraRef.current, last ? { x: 0, y: 0 } : { x, y }), last);
-      },
-      onPinch: ({ origin, movement: [factor], memo, last }) => {
-        const focus = toSurfacePoint(surfaceRef.current, ...origin);
-        const previous: { focus: Point; factor: number } = memo ?? { focus, factor: 1 };
-        const offset = { x: focus.x - previous.focus.x, y: focus.y - previous.focus.y };
-        updateGesture(zoomCamera(panCamera(liveCameraRef.current, offset), factor / previous.factor, focus), last);
-        return { focus, factor };
-      },
-      onWheel: ({ event, delta: [, deltaY], ctrlKey, last }) => {
-        // With Ctrl held, the pinch gesture takes the wheel.
-        if (ctrlKey) return;
-        if (!last) event.preventDefault();
-        const factor = last ? 1 : ZOOM_STEP ** (-deltaY / WHEEL_PIXELS_PER_ZOOM_STEP);
-        const focus = toSurfacePoint(surfaceRef.current, event.clientX, event.clientY);
-        updateGesture(zoomCamera(liveCameraRef.current, factor, focus), last);
-      },
+  const gestureHandlers = useBrowserGestures({
+    surfaceRef,
+    isEmbedded,
+    onPress,
+    onMove: (moveCamera) => {
+      isGestureActiveRef.current = true;
+      liveCameraRef.current = moveCamera(liveCameraRef.current);
+      transformLayer(layerRef.current, camera, liveCameraRef.current);
     },
-    {
-      target: surfaceRef,
-      eventOptions: { passive: false },
-      drag: { filterTaps: true, tapsThreshold: DRAG_THRESHOLD, pointer: { keys: false } },
-      wheel: { enabled: !isEmbedded },
-    }
-  );
+    onEnd: () => {
+      isGestureActiveRef.current = false;
+      onCameraChange(liveCameraRef.current);
+    },
+  });
 
   function handleKeyDown(event: KeyboardEvent): void {
     const moveCamera = KEY_ACTIONS[event.key];
@@ -119,7 +88,7 @@ export function GestureSurface({
       aria-keyshortcuts="ArrowUp ArrowDown ArrowLeft ArrowRight = -"
       tabIndex={0}
       onKeyDown={handleKeyDown}
-      onClick={(event) => onPress(toSurfacePoint(surfaceRef.current, event.clientX, event.clientY))}
+      {...gestureHandlers}
       style={{ position: 'absolute', inset: 0, overflow: 'clip', touchAction: 'none', cursor: 'grab' }}
     >
       <div

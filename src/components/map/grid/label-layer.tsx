@@ -9,7 +9,8 @@ import { LINE_HEIGHT_RATIO, type MapLabel } from './build-labels';
 const BASELINE_OFFSET = 0.35;
 const HALO_WIDTH = 3.5;
 
-function Label({ label: { lines, fontSize, centre, angleDegrees } }: { label: MapLabel }): ReactElement {
+function Label({ label }: { label: MapLabel }): ReactElement {
+  const { lines, fontSize, centre, angleDegrees, alignment } = label;
   const palette = usePalette();
   return (
     <G transform={`translate(${centre.x.toFixed(1)} ${centre.y.toFixed(1)}) rotate(${angleDegrees.toFixed(1)})`}>
@@ -19,6 +20,7 @@ function Label({ label: { lines, fontSize, centre, angleDegrees } }: { label: Ma
           fontSize,
           fontFamily: isStrong ? 'Inter-SemiBold' : 'Inter-Regular',
           textAnchor: 'middle' as const,
+          ...alignment,
         };
         // react-native-svg has no paint-order, so the halo is a second copy beneath the text.
         return (

@@ -26,12 +26,13 @@ export function OutlineLayer({ shapes, camera, worldBounds }: OutlineLayerProps)
     return buildPathData(kindShapes, camera, worldBounds);
   }
 
+  const areas = AREA_KINDS.map((kind) => ({ kind, pathData: buildKindPath(kind) })).filter(({ pathData }) => pathData);
   const lines = LINE_KINDS.map((kind) => ({
     ...LINE_STYLES[kind],
     key: kind,
     pathData: buildKindPath(kind),
     width: calculateLineWidth(LINE_STYLES[kind], camera.scale),
-  }));
+  })).filter(({ pathData }) => pathData);
   // Every road's edge lies beneath every road's surface, so that junctions merge.
   const strokes = [
     ...lines.filter(({ edgeColor }) => !edgeColor),
@@ -43,8 +44,8 @@ export function OutlineLayer({ shapes, camera, worldBounds }: OutlineLayerProps)
 
   return (
     <G>
-      {AREA_KINDS.map((kind) => (
-        <Path key={kind} d={buildKindPath(kind)} fill={palette[AREA_COLORS[kind]]} />
+      {areas.map(({ kind, pathData }) => (
+        <Path key={kind} d={pathData} fill={palette[AREA_COLORS[kind]]} />
       ))}
       {strokes.map(({ key, pathData, color, width, dashPattern }) => (
         <Path

@@ -1,0 +1,209 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { PLACE_LIMITS } from '@domain/places/input';
+import { offsetTestCentre, STREET_FILE } from '@test/builders/geojson';
+import type { TestCommunity } from '@test/server/fixtures';
+import { publishItem } from '@test/server/publish-item';
+
+import { expectAccessibleScreen } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { signInAs } from './support/manager';
+import { openAsFollower, relaunchOffline } from './support/resident';
+
+const HALL = { name: 'Hall', category: 'warm_space', ...offsetTestCentre(-60, 0) };
+const PHONE_BOX = {
+  name: 'Phone box',
+  category: 'defibrillator',
+  accessNotes: 'Call 999 for the code.',
+  ...offsetTestCentre(40, 80),
+};
+
+async function publishPlaces(village: TestCommunity) {
+  return {
+    hall: await publishItem(village, 'places', HALL),
+    phoneBox: await publishItem(village, 'places', PHONE_BOX),
+  };
+}
+
+function getHallPin(page: Page) {
+  return page.getByLabel(/^Hall, Warm space/);
+}
+
+function getPhoneBoxPin(page: Page) {
+  return page.getByLabel(/^Phone box, Defibrillator/);
+}
+
+async function getCentre(locator: Locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function measurePinDistance(page: Page) {
+  const [first, second] = [await getCentre(getHallPin(page)), await getCentre(getPhoneBoxPin(page))];
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+test('Acceptance check 9: filtering by defibrillator leaves one pin, which shows its access notes', async ({
+  page,
+  village,
+}) => {
+  await publishPlaces(village);
+  await openAsFollower(page, [village.community], '/map');
+  await expect(getHallPin(page)).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Defibrillators (1)' }).click();
+  await expect(page.getByRole('group', { name: 'Map of Test Village' }).getByRole('button')).toHaveCount(1);
+  await getPhoneBoxPin(page).click();
+
+  await expect(page.getByRole('region', { name: 'Details of Phone box' })).toContainText(PHONE_BOX.accessNotes);
+});
+
+test('offline, a map that was never opened shows streets, statuses and the user', async ({
+  page,
+  context,
+  village,
+}) => {
+  const { hall } = await publishPlaces(village);
+  const { client } = village.admin;
+  await client
+    .put(`${village.path}/places/${hall.id}/status`)
+    .send({ status: 'open', statusNote: 'Hot food' })
+    .expect(200);
+  await client
+    .put(`${village.path}/outline`)
+    .field('credit', '<b>Parish survey</b>')
+    .attach('file', STREET_FILE, 'streets.geojson')
+    .expect(200);
+  const { lat, lng } = offsetTestCentre(40, 130);
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: lat, longitude: lng });
+  await openAsFollower(page, [village.community]);
+  await relaunchOffline(page, village.community);
+
+  await page.getByRole('navigation').getByText('Map').click();
+  await expect(page.getByRole('main').getByRole('status')).toContainText('Offline – showing information from');
+  await expect(page.getByText('High Street').last()).toBeVisible();
+  await expect(page.getByText('<b>Parish survey</b>')).toBeVisible();
+  await expect(getHallPin(page)).toHaveAccessibleName(/Open · (just now|1 min ago)/);
+  await expect(page.getByRole('img', { name: 'You are here' })).toBeInViewport();
+
+  await page.getByRole('button', { name: 'List', exact: true }).click();
+  await expect(page.getByRole('button', { name: /\d m / })).toHaveText([
+    /Phone box50 m south/,
+    /Hall160 m south-west.*Hot food/,
+  ]);
+});
+
+test('the grid follows the mouse, keyboard, buttons and fingers', async ({ page, context, village }) => {
+  await publishPlaces(village);
+  await openAsFollower(page, [village.community], '/map');
+  const pin = getHallPin(page);
+
+  async function expectZoomFactor(expectedFactor: number, action: () => Promise<unknown>) {
+    const startDistance = await measurePinDistance(page);
+    await action();
+    await expect.poll(async () => (await measurePinDistance(page)) / startDistance).toBeCloseTo(expectedFactor, 1);
+    await expect.poll(async () => (await pin.boundingBox()).width).toBeCloseTo(48);
+  }
+
+  await test.step('a drag that starts on a pin pans and selects nothing', async () => {
+    const { x, y } = await getCentre(pin);
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y + 100, { steps: 5 });
+    await page.mouse.up();
+    expect((await getCentre(pin)).y).toBeGreaterThan(y + 90);
+    await expect(page).toHaveURL(/map$/);
+  });
+
+  await test.step('an arrow key pans', async () => {
+    const { x } = await getCentre(pin);
+    await page.keyboard.press('ArrowLeft');
+    await expect.poll(async () => (await getCentre(pin)).x).toBeGreaterThan(x + 90);
+  });
+
+  await test.step('the wheel zooms', () => expectZoomFactor(0.5, () => page.mouse.wheel(0, 240)));
+
+  await test.step('a button zooms', () => expectZoomFactor(2, () => page.getByLabel('Zoom in').click()));
+
+  await test.step('a pinch zooms', () =>
+    expectZoomFactor(0.5, async () => {
+      const session = await context.newCDPSession(page);
+      for (const spread of [80, 60, 40]) {
+        const touchPoints = [-1, 1].map((side, id) => ({ id, x: 195 + side * spread, y: 260 }));
+        await session.send('Input.dispatchTouchEvent', {
+          type: spread === 80 ? 'touchStart' : 'touchMove',
+          touchPoints,
+        });
+      }
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    }));
+
+  await test.step('Fit brings every pin back', async () => {
+    await page.getByRole('group', { name: 'Map of Test Village' }).focus();
+    for (const key of Array(5).fill('ArrowLeft')) await page.keyboard.press(key);
+    await expect(pin).not.toBeInViewport();
+    await page.getByLabel('Fit all places').click();
+    await expect(pin).toBeInViewport();
+    await expect(getPhoneBoxPin(page)).toBeInViewport();
+  });
+});
+
+test('places at one spot are each reachable, and every view is accessible with the longest text', async ({
+  page,
+  village,
+}) => {
+  const name = 'Memorial hall '.repeat(20).slice(0, PLACE_LIMITS.name);
+  await publishPlaces(village);
+  await publishItem(village, 'places', { ...HALL, name, accessNotes: 'W'.repeat(PLACE_LIMITS.accessNotes) });
+  await openAsFollower(page, [village.community], '/map');
+
+  await page.getByRole('button', { name: /^2 places, including/ }).click();
+  await expectAccessibleScreen(page);
+
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expectAccessibleScreen(page);
+
+  await page.getByRole('button', { name: 'List', exact: true }).click();
+  await expect(page.getByRole('button', { name })).toContainText('60 m west');
+  await expectAccessibleScreen(page);
+});
+
+test('on a laptop, a link centres its place on the map beside the list', async ({ page, village }) => {
+  const { phoneBox } = await publishPlaces(village);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAsFollower(page, [village.community], `/map?place=${phoneBox.id}`);
+
+  await expect(page.getByRole('heading', { name: 'Phone box' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /60 m west/ })).toBeVisible();
+  const { x, y } = await getCentre(page.getByRole('group', { name: 'Map of Test Village' }));
+  expect(await getCentre(getPhoneBoxPin(page))).toEqual({ x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) });
+  await expectAccessibleScreen(page);
+});
+
+test('an admin previews, saves and removes the offline streets', async ({ page, server, village }) => {
+  const getOutline = async () => (await server.anonymous.get(`${village.path}/outline`)).body.outline;
+  async function chooseFile(buffer: Buffer) {
+    const fileChooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Choose a file' }).click();
+    await (await fileChooser).setFiles({ name: 'export.geojson', mimeType: 'application/geo+json', buffer });
+  }
+  await signInAs(page, village.admin, `/manage/${village.community.id}/outline`);
+
+  await chooseFile(Buffer.from('<osm/>'));
+  await expect(page.getByText('This file could not be read as GeoJSON')).toBeVisible();
+
+  await chooseFile(STREET_FILE);
+  await expect(page.getByText('High Street').last()).toBeVisible();
+  expect(await getOutline()).toBeNull();
+  await expectAccessibleScreen(page);
+
+  await page.getByRole('button', { name: 'Save map' }).click();
+  await expect.poll(getOutline).toMatchObject({ credit: '© OpenStreetMap contributors' });
+
+  await page.getByRole('button', { name: /^Offline map/ }).click();
+  await page.getByRole('button', { name: 'Remove streets' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(page.getByText('Your places are on a plain grid')).toBeVisible();
+});
