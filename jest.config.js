@@ -37,8 +37,6 @@ const TRANSPILED_PACKAGES = [
   'lucide-react-native',
   '@sentry/react-native',
   '@shopify/flash-list',
-  'supercluster',
-  'kdbush',
 ];
 
 function createPhoneProject(platform) {
