@@ -18,3 +18,9 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
 
 // A phone has React Native's FormData, which holds a file by its URI. Jest would otherwise keep Node's.
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+
+// On Android, the date picker requires these native modules on import, so no manager screen loads without them.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
