@@ -25,5 +25,5 @@ export function parsePositionCell(text: string): Coordinates | null {
 
 /** Rounds to about 1 cm. */
 export function roundDegrees(degrees: number): number {
-  return Number(degrees.toFixed(7));
+  return Math.round(degrees * 1e7) / 1e7;
 }

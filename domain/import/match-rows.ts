@@ -48,6 +48,8 @@ function pairByKeys<Values, Stored extends Values>(
   storedByRow: Map<Values, Stored>,
   listKeys: (values: Values) => string[]
 ): void {
+  if (storedByRow.size === rows.length || storedByRow.size === storedItems.length) return;
+
   const pairedItems = new Set(storedByRow.values());
   const stacksByKey = new Map<string, Stored[]>();
   for (const stored of storedItems.filter((item) => !pairedItems.has(item)).reverse()) {

@@ -52,10 +52,13 @@ function planRow<Values, Item extends Values, Input extends Values & object>(
   if (match.type !== 'matched') return { outcome: match.type, input };
 
   const existing = match.stored;
+  const storedKey = getContentKey(existing);
+  if (getContentKey(input) === storedKey) return { outcome: 'existing', input, existing };
+
   // A blank cell never erases a stored detail.
   const filledEntries = Object.entries(input).filter(([, value]) => value !== null);
   const mergedInput = { ...input, ...existing, ...Object.fromEntries(filledEntries) };
-  if (getContentKey(mergedInput) === getContentKey(existing)) return { outcome: 'existing', input, existing };
+  if (getContentKey(mergedInput) === storedKey) return { outcome: 'existing', input, existing };
 
   if (onConflict === 'add') return { outcome: 'new', input, isConflict: true };
   if (onConflict === 'update') return { outcome: 'updated', input: mergedInput, existing, isConflict: true };
@@ -87,7 +90,11 @@ export function importRows<
   return context.database.runTransaction(() => {
     const inputs = file.rows.map(({ input }) => input);
     const getMatch = matchRows<Values, Item>(matchRules, inputs, listItems(context, table, community.id));
-    const plans = file.rows.map((row) => ({ ...row, ...planRow(matchRules, options, row.input, getMatch(row.input)) }));
+    const plans = file.rows.map(({ row, note, input }) => ({
+      row,
+      note,
+      ...planRow(matchRules, options, input, getMatch(input)),
+    }));
     const newPlans = plans.filter(({ outcome }) => outcome === 'new');
     assertWithinLimit(context, table, community.id, newPlans.length);
 

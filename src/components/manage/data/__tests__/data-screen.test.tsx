@@ -7,6 +7,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { clearLocalSession, storeSession } from '@/api/stored-session';
+import { queryClient } from '@/stores/manage/query-client';
 import { pressButton } from '@test/phone/actions';
 import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
 import { signIn } from '@test/server/fixtures';
@@ -36,6 +37,7 @@ test('an editor previews and saves a file from the document picker', async () =>
   await pressButton('Save 1 contact');
 
   await screen.findByText('1 contact saved');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   const response = await context.server.anonymous.get(`${context.village.path}/contacts`);
   expect(response.body.items).toMatchObject([{ name: 'Vet', phone: '01632960111' }]);
 });
