@@ -1,7 +1,8 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
-import { formatDateKey, type Instant } from '../common/date-format';
+import type { Instant } from '../common/date-format';
 
 /** A wall-clock reading, such as `2027-01-08` and `19:30`. A part is empty while a browser's input is incomplete. */
 export interface LocalDateTime {
@@ -10,7 +11,9 @@ export interface LocalDateTime {
 }
 
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
-  return { date: formatDateKey(instant, timeZone), time: formatInTimeZone(instant, timeZone, 'HH:mm') };
+  // Formatting the time directly would be an hour out during the device's own clock change.
+  const offsetMs = getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
+  return decodeFromUtc(new Date(instant).getTime() + offsetMs);
 }
 
 /** Returns an empty string if a part is missing or invalid. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DEFAULT_ICON_BY_KIND, type GuidanceFormValues, guidanceInputSchema } from './input';
+import { DEFAULT_ICON_BY_KIND, type GuidanceInput, guidanceInputSchema } from './input';
 import type { GuidanceTopic } from './schema';
 import { groupGuidanceSteps, type GuidanceStep, serializeGuidanceStep, STEP_SECTIONS, type StepSection } from './steps';
 
@@ -9,12 +9,17 @@ export interface TopicValues extends Pick<GuidanceTopic, 'kind' | 'icon' | 'titl
   steps: GuidanceStep[];
 }
 
-export const topicValuesSchema = z
-  .transform((values: TopicValues): GuidanceFormValues => ({
-    ...values,
-    steps: values.steps.map(serializeGuidanceStep),
-  }))
-  .pipe(guidanceInputSchema);
+/** Applies `guidanceInputSchema` to the serialised steps, and reports each step's error at its `text`. */
+export const topicValuesSchema = z.transform((values: TopicValues, context): GuidanceInput => {
+  const result = guidanceInputSchema.safeParse({ ...values, steps: values.steps.map(serializeGuidanceStep) });
+  if (result.success) return result.data;
+
+  for (const { path, message } of result.error.issues) {
+    const isStepIssue = typeof path.at(-1) === 'number';
+    context.issues.push({ code: 'custom', path: isStepIssue ? [...path, 'text'] : path, message, input: values });
+  }
+  return z.NEVER;
+});
 
 export function toTopicValues(topic: GuidanceTopic | undefined): TopicValues {
   if (!topic) return { kind: 'other', icon: DEFAULT_ICON_BY_KIND.other, title: '', steps: [] };

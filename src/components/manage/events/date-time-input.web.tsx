@@ -19,7 +19,7 @@ export function DateTimeInput({ mode, label, value, onChange, isInvalid, ref }: 
       max={mode === 'date' ? MAX_DATE : undefined}
       value={value}
       onChange={(event) => onChange(event.target.value)}
-      className={inputStyle({ isInvalid, class: `max-w-full ${WIDTH_CLASSES[mode]}` })}
+      className={inputStyle({ isInvalid, class: `max-w-full scroll-mb-12 ${WIDTH_CLASSES[mode]}` })}
       style={{ colorScheme: use(ColorSchemeContext) }}
     />
   );

@@ -14,7 +14,7 @@ import { ControlledChipsField, ControlledTextField } from '../form/fields';
 import { FormCard } from '../form/form-card';
 import { FormScreen } from '../form/form-screen';
 import { ItemLoader } from '../form/item-loader';
-import { buildDraftActions, type FormActions } from '../form/publish-actions';
+import { type FormActions, useDraftActions } from '../form/use-draft-actions';
 import { useItemEditor } from '../form/use-item-editor';
 import { useManagedCommunity } from '../shell/managed-community';
 import { PlaceField } from './place-field';
@@ -43,27 +43,25 @@ function EventForm({ item }: { item: CommunityEvent | undefined }): ReactElement
     });
   }
 
-  function buildActions(): FormActions {
-    if (status === 'draft') return buildDraftActions(saveWithStatus);
-    const cancelAction = {
-      label: t('manageContent.events.cancel'),
-      onPress: () => saveWithStatus('cancelled', t('manageContent.events.cancelled')),
-    };
-    const reinstateAction = {
-      label: t('manageContent.events.reinstate'),
-      onPress: () => saveWithStatus('published', t('manageContent.events.reinstated')),
-    };
-    return {
-      primaryAction: { label: t('manage.form.save'), onPress: () => saveWithStatus(status) },
-      secondaryActions: [status === 'cancelled' ? reinstateAction : cancelAction],
-    };
-  }
+  const draftActions = useDraftActions(saveWithStatus);
+  const cancelAction = {
+    label: t('manageContent.events.cancel'),
+    onPress: () => saveWithStatus('cancelled', t('manageContent.events.cancelled')),
+  };
+  const reinstateAction = {
+    label: t('manageContent.events.reinstate'),
+    onPress: () => saveWithStatus('published', t('manageContent.events.reinstated')),
+  };
+  const publishedActions: FormActions = {
+    primaryAction: { label: t('manage.form.save'), onPress: () => saveWithStatus(status) },
+    secondaryActions: [status === 'cancelled' ? reinstateAction : cancelAction],
+  };
 
   return (
     <FormScreen
       editor={editor}
       title={t(item ? 'manageContent.events.editTitle' : 'manageContent.events.newTitle')}
-      {...buildActions()}
+      {...(status === 'draft' ? draftActions : publishedActions)}
       onDelete={item && (() => confirmAndDeleteEvent(item))}
     >
       {status === 'cancelled' ? (

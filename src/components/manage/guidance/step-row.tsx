@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -32,13 +32,11 @@ interface StepRowProps {
 export function StepRow({ index, section, name, isFirst, isLast, onMove, onOpenOptions }: StepRowProps): ReactElement {
   const { t } = useTranslation();
   const isWideScreen = useIsWideScreen();
-  // The schema validates each step as one string, so its error belongs to the step and not to `text`.
-  const stepPath = `steps.${index}` as const;
-  const { ref, value, onChange, onBlur } = useController<TopicValues, `steps.${number}.text`>({
-    name: `${stepPath}.text`,
-    rules: { deps: stepPath },
-  }).field;
-  const error = useFormState<TopicValues>({ name: stepPath }).errors.steps?.[index]?.message;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<TopicValues, `steps.${number}.text`>({ name: `steps.${index}.text` });
+  const error = fieldState.error?.message;
   const { length } = serializeGuidanceStep({ section, text: value });
 
   return (

@@ -13,7 +13,7 @@ import { FormCard } from '../form/form-card';
 import { FormScreen } from '../form/form-screen';
 import { ImageField } from '../form/image-field';
 import { ItemLoader } from '../form/item-loader';
-import { buildDraftActions, type FormActions } from '../form/publish-actions';
+import { type FormActions, useDraftActions } from '../form/use-draft-actions';
 import { useItemEditor } from '../form/use-item-editor';
 import type { EditorHostHandle } from './editor/editor-host';
 import { StoryCard } from './story-card';
@@ -46,6 +46,7 @@ function NewsForm({ item }: { item: NewsItem | undefined }): ReactElement {
     await editor.save({ overrides: { status: newStatus }, successMessage });
   }
 
+  const draftActions = useDraftActions(saveWithStatus);
   const publishedActions: FormActions = {
     primaryAction: { label: t('manage.form.save'), onPress: () => saveWithStatus('published') },
     secondaryActions: [
@@ -60,7 +61,7 @@ function NewsForm({ item }: { item: NewsItem | undefined }): ReactElement {
     <FormScreen
       editor={editor}
       title={t(item ? 'manageContent.news.editTitle' : 'manageContent.news.newTitle')}
-      {...(status === 'draft' ? buildDraftActions(saveWithStatus) : publishedActions)}
+      {...(status === 'draft' ? draftActions : publishedActions)}
       onDelete={item && (() => confirmAndDeleteItem('news', item, item.title))}
       scrollRef={scrollRef}
     >

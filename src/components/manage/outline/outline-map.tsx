@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { fetchContentPage } from '@/api/content';
 import { LocationPickerMap } from '@/components/map/location-picker-map';
 import type { MapOutline } from '@domain/outline/schema';
 
-import { useScreenQuery } from '../common/use-screen-query';
+import { usePublishedItems } from '../common/use-published-items';
 import { useManagedCommunity } from '../shell/managed-community';
 
 /** `outline` beneath the community's places. */
 export function OutlineMap({ outline }: { outline: MapOutline | null }): ReactElement {
   const { community } = useManagedCommunity();
-  const placesQuery = useScreenQuery(['outline-places', community.id], () => fetchContentPage(community.id, 'places'));
-  return <LocationPickerMap community={community} outline={outline} places={placesQuery.data?.items} />;
+  const places = usePublishedItems('places').data;
+  return <LocationPickerMap community={community} outline={outline} places={places} />;
 }

@@ -1,4 +1,4 @@
-import { i18n } from '@/lib/i18n';
+import { useTranslation } from 'react-i18next';
 
 import type { FormAction } from './form-screen';
 
@@ -8,18 +8,19 @@ export interface FormActions {
 }
 
 /** Publish and Save as draft, for an item that residents cannot see yet. */
-export function buildDraftActions(
+export function useDraftActions(
   saveWithStatus: (status: 'draft' | 'published', successMessage: string) => Promise<void>
 ): FormActions {
+  const { t } = useTranslation();
   return {
     primaryAction: {
-      label: i18n.t('manageContent.publish'),
-      onPress: () => saveWithStatus('published', i18n.t('manageContent.published')),
+      label: t('manageContent.publish'),
+      onPress: () => saveWithStatus('published', t('manageContent.published')),
     },
     secondaryActions: [
       {
-        label: i18n.t('manageContent.saveDraft'),
-        onPress: () => saveWithStatus('draft', i18n.t('manageContent.draftSaved')),
+        label: t('manageContent.saveDraft'),
+        onPress: () => saveWithStatus('draft', t('manageContent.draftSaved')),
       },
     ],
   };
