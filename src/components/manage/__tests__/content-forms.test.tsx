@@ -1,0 +1,158 @@
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { clearLocalSession, storeSession } from '@/api/stored-session';
+import { pressButton } from '@test/phone/actions';
+import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { signIn } from '@test/server/fixtures';
+import { listManagedItems } from '@test/server/list-managed-items';
+import { publishItem } from '@test/server/publish-item';
+
+const mockInjectJavaScript = jest.fn();
+
+jest.mock('@expo/dom-webview', () => ({
+  WebView: ({ ref, ...props }) => {
+    const react = jest.requireActual('react');
+    react.useImperativeHandle(ref, () => ({ injectJavaScript: mockInjectJavaScript }));
+    return react.createElement('DomWebView', props);
+  },
+}));
+
+// Outside a release build, a DOM component loads its page from Metro.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://metro.invalid/' }),
+}));
+
+const context = setUpPhoneTests();
+
+afterEach(clearLocalSession);
+
+async function openAsEditor(path: string) {
+  await storeSession(await signIn(context.server, context.village.editor.email));
+  await launchApp(`/manage/${context.village.community.id}/${path}`);
+}
+
+async function enterText(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+async function selectOption(name: string) {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
+}
+
+/** Presses `buttonName` and waits for the list to show `itemName`. */
+async function submitForm(buttonName: string, itemName: string) {
+  await pressButton(buttonName);
+  await screen.findByLabelText(`Delete ${itemName}`);
+}
+
+/** The pickers are set to UTC, so `timestamp` is the reading that they display. */
+async function pickDateTime(label: string, timestamp: string) {
+  const input = await screen.findByLabelText(label);
+  if (Platform.OS === 'android') {
+    mockAndroidDialogDateChange(new Date(timestamp));
+    await fireEventAsync.press(input);
+  } else {
+    await fireEventAsync(input, 'change', { nativeEvent: { timestamp: Date.parse(timestamp) } });
+  }
+}
+
+describe('the story’s web view', () => {
+  async function postMessage(type: string, data: unknown) {
+    const webView = await screen.findByTestId('story-editor');
+    await fireEventAsync(webView, 'message', { nativeEvent: { data: JSON.stringify({ type, data }) } });
+  }
+
+  function invokeCallback(actionId: string, ...args: unknown[]) {
+    return postMessage('$$native_action', { uid: actionId, actionId, args });
+  }
+
+  test('delivers a keystroke that is still in flight when Publish is pressed', async () => {
+    await openAsEditor('news/new');
+    await enterText('Title', 'Gala');
+    await postMessage('$$register_dom_imperative_handle_props', ['focus', 'flushInput']);
+    await invokeCallback('onChange', '<p>Saturda</p>');
+
+    await pressButton('Publish');
+    expect(mockInjectJavaScript).toHaveBeenCalledWith(expect.stringContaining('flushInput()'));
+    await invokeCallback('onChange', '<p>Saturday</p>');
+    await invokeCallback('onFlush');
+
+    await screen.findByLabelText('Delete Gala');
+    expect(await listManagedItems(context.village, 'news')).toMatchObject([{ bodyHtml: '<p>Saturday</p>' }]);
+  });
+
+  test('restarts with the typed text after the system ends its process', async () => {
+    await openAsEditor('news/new');
+    await invokeCallback('onChange', '<p>Saturday</p>');
+
+    fireEvent(
+      screen.getByTestId('story-editor'),
+      Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone'
+    );
+
+    const { initialProps } = screen.getByTestId('story-editor').props.injectedJavaScriptObject;
+    expect(initialProps.props.initialHtml).toBe('<p>Saturday</p>');
+  });
+});
+
+test('the system’s pickers set an event in the community’s time zone', async () => {
+  await openAsEditor('events/new');
+  await enterText('Title', 'Quiz');
+
+  await pickDateTime('Start date', '2090-07-04T12:00:00Z');
+  await pickDateTime('Start time', '2000-01-15T19:30:00Z');
+  await pickDateTime('End time', '2000-01-15T22:00:00Z');
+  await submitForm('Publish', 'Quiz');
+
+  expect(await listManagedItems(context.village, 'events')).toMatchObject([
+    { startsAt: '2090-07-04T18:30:00.000Z', endsAt: '2090-07-04T21:00:00.000Z' },
+  ]);
+});
+
+test('the place form saves pasted coordinates', async () => {
+  await openAsEditor('places/new');
+  await enterText('Name', 'Phone box');
+  await selectOption('Defibrillator');
+  await enterText('Coordinates', '57.2° N, 3.07° W');
+
+  await submitForm('Save', 'Phone box');
+
+  expect(await listManagedItems(context.village, 'places')).toMatchObject([{ lat: 57.2, lng: -3.07 }]);
+});
+
+test('the status sheet clears a status', async () => {
+  const { village } = context;
+  const place = await publishItem(village, 'places');
+  await village.admin.client.put(`${village.path}/places/${place.id}/status`).send({ status: 'full' }).expect(200);
+  await openAsEditor('places');
+
+  await pressButton('Set status: Village hall');
+  await pressButton('Clear status');
+
+  await waitFor(() => expect(screen.queryByText('Full')).not.toBeOnTheScreen());
+  expect(await listManagedItems(village, 'places')).toMatchObject([{ status: null }]);
+});
+
+test('the contact form saves a suggested category', async () => {
+  await openAsEditor('contacts/new');
+  await enterText('Name', 'Surgery');
+  await selectOption('Health');
+
+  await submitForm('Save', 'Surgery');
+
+  expect(await listManagedItems(context.village, 'contacts')).toMatchObject([{ category: 'Health' }]);
+});
+
+test('the guidance form saves a step with its section', async () => {
+  const [topic] = await listManagedItems(context.village, 'guidance');
+  await openAsEditor(`guidance/${topic.id}`);
+  await enterText('During, step 1', 'Go to the hall.');
+
+  await submitForm('Save', topic.title);
+
+  const [savedTopic] = await listManagedItems(context.village, 'guidance');
+  expect(savedTopic.steps.filter((step) => !topic.steps.includes(step))).toEqual(['During: Go to the hall.']);
+});
