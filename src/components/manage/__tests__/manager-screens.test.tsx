@@ -32,13 +32,13 @@ test('an admin signs in and sends an alert from the dashboard', async () => {
   await launchApp('/manage');
   fireEvent.changeText(await screen.findByLabelText('Email address'), context.village.admin.email);
   fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
-  await pressButton('Sign in');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
   await pressButton('Send an alert');
   const templateChip = await screen.findByRole('radio', { name: 'Power cut' });
   await fireEventAsync.press(templateChip);
   await pressButton('Review and send');
-  await pressButton('Send now');
+  fireEvent.press(screen.getByRole('button', { name: 'Send now' }));
   await pressButton(/Sent today/);
 
   expect(await screen.findByText('When it was sent')).toBeOnTheScreen();
@@ -86,7 +86,7 @@ test('an admin gets a link for a new member', async () => {
   await launchAsAdmin('/members');
   fireEvent.changeText(await screen.findByLabelText('Their email address'), 'clerk@example.org');
 
-  await pressButton('Create invitation link');
+  fireEvent.press(screen.getByRole('button', { name: 'Create invitation link' }));
 
   expect(await screen.findByText(/\/manage\/invitation#/)).toBeOnTheScreen();
 });
