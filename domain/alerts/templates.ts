@@ -28,7 +28,7 @@ export function getAlertTemplates(nation: Nation): Record<AlertTemplateId, Alert
       severity: 'urgent',
       title: 'Flood danger in the area',
       message:
-        'Move people and pets to safety, and leave if you are told to. Never walk or drive through floodwater, ' +
+        'Move people and pets to safety, and leave if you are told to. Never go into floodwater on foot or by car, ' +
         'or touch electrics while standing in water. If anyone is in danger, call 999. ' +
         `${floodLine.name}: ${floodLine.phone}.`,
     },

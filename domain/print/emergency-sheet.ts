@@ -42,8 +42,10 @@ const NOT_FETCHED_TEXT = 'Not saved on the device. Print again when online.';
 const CPR_SECTION = html`<section class="cpr">
   <h2>CPR: if an adult has collapsed</h2>
   <ol>
-    <li>Make sure that you are safe. Speak loudly and gently shake their shoulders.</li>
-    <li><b>No response? Call 999 on speaker.</b> Tilt the head back and check breathing for up to 10 seconds.</li>
+    <li>Make sure that you are safe. Shout to them and give their shoulders a gentle shake.</li>
+    <li>
+      <b>No response? Call 999 on speaker.</b> Tilt the head, lift the chin and check breathing for up to 10 seconds.
+    </li>
     <li><b>Not breathing normally, only gasping, or not sure? Start CPR.</b></li>
     <li>Push the middle of the chest 5 to 6 cm deep, 100 to 120 times a minute.</li>
     <li>If you can, give 2 breaths after every 30 pushes. If not, keep pushing without a pause.</li>

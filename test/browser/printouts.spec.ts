@@ -98,7 +98,7 @@ test('the emergency sheet and the saved household plan print after an offline re
 
   await page.goto('/prepare');
   await page.getByRole('button', { name: 'Print emergency sheet' }).click();
-  await expect(printFrame.contentFrame().locator('body')).toContainText('Never walk or drive through floodwater');
+  await expect(printFrame.contentFrame().locator('body')).toContainText('Never go into floodwater');
 
   await page.goto('about:blank');
   await page.setContent(planHtml);

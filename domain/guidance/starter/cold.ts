@@ -19,7 +19,7 @@ export function buildColdTopic(nation: Nation): TopicTemplate {
         'Keep your main room at 18°C or warmer.',
         'Shut the curtains and the doors inside your home.',
         'Travel only if you have to.',
-        'Check on older or disabled neighbours.',
+        'Ask neighbours who are older or disabled whether they need anything.',
         'If someone has hypothermia, get them under cover while you wait for help.',
         'Take off any wet clothes that they are wearing.',
         'Wrap up their body and head. Do not rub them, or use a hot bath, hot-water bottle or heat lamp.',

@@ -13,7 +13,7 @@ export function buildFloodingTopic(nation: Nation): TopicTemplate {
     sections: {
       danger: [
         `In immediate danger, call ${emergencyNumber}. If you are told to leave, go.`,
-        'Never walk or drive through floodwater. Keep off riverbanks and bridges.',
+        'Never go into floodwater, on foot or by car. Stay away from riverbanks and bridges.',
         'Never touch anything electrical while standing in water.',
       ],
       before: [
@@ -26,7 +26,7 @@ export function buildFloodingTopic(nation: Nation): TopicTemplate {
         'Pack a bag with your medicines and insurance papers.',
         'Find out how to turn off your gas, electricity and water.',
         'Check that your insurance covers flooding.',
-        'Have covers ready for doors and airbricks.',
+        'Keep flood covers for your doors and airbricks to hand.',
       ],
       during: [
         'Move people and pets somewhere safe.',

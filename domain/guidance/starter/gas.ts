@@ -12,7 +12,7 @@ export function buildGasTopic(nation: Nation): TopicTemplate {
     sections: {
       danger: [
         `If you smell gas, get out and call ${gasNumber} from outside. No flames or smoking. Do not touch switches or doorbells.`,
-        `Call ${emergencyNumber} if anyone is struggling to breathe, is confused or has collapsed. Do not go into the fumes.`,
+        `Call ${emergencyNumber} if anyone is struggling to breathe, is confused or has collapsed. Stay out of the fumes yourself.`,
         'Never use a generator, barbecue or camping stove indoors, or run an engine in a garage.',
       ],
       before: [

@@ -12,7 +12,7 @@ export function buildHeatTopic(nation: Nation): TopicTemplate {
       danger: [
         `Call ${emergencyNumber} for any one sign of heatstroke: a very high temperature, hot dry skin, a racing heart, fast or difficult breathing, confusion, clumsiness, a fit or passing out.`,
         'Never leave a child, an older person or a pet in a parked car.',
-        'Open water causes cold shock, even in a heatwave. Lie back and float until your breathing settles.',
+        'However hot the day, open water can give you cold shock. If it does, float on your back until your breathing settles.',
       ],
       before: [
         'Agree who will check on babies and on anyone who is older, ill or alone.',

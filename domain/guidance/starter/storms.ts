@@ -11,13 +11,13 @@ export function buildStormsTopic(nation: Nation): TopicTemplate {
     sections: {
       danger: [
         `Never touch a fallen or hanging cable. Stay far away and call ${getCallTarget(nation, 'power')}, or ${emergencyNumber} if anyone is at risk.`,
-        `Keep away from shores, piers and cliffs. If someone is swept away, call ${emergencyNumber} for the Coastguard.`,
+        `Do not go near the shore, a pier or a cliff. If someone is swept away, call ${emergencyNumber} for the Coastguard.`,
       ],
       before: [
         'Check the weather warnings.',
         'Tie down anything loose outside, such as bins and garden chairs.',
         'Fasten your doors and windows.',
-        'Park away from trees and walls.',
+        'Move your car to where no tree or wall can fall on it.',
       ],
       during: [
         'Stay indoors.',

@@ -1,3 +1,4 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { Screen } from '../common/screen';
 import { Section } from '../common/section';
 import { NationalNumbers } from '../contacts/national-numbers';
 import { ChipGroup } from '../ui/chip-group';
+import { Notice } from '../ui/notice';
 import { CprGuide } from './cpr-guide';
 import { EmergencyCallCard } from './emergency-call-card';
 import { NearestDefibrillators } from './nearest-defibrillators';
@@ -31,6 +33,11 @@ function NumbersSection({ communityNation }: { communityNation?: Nation }): Reac
         />
       )}
       <NationalNumbers nation={communityNation ?? selectedNation} />
+      <Notice
+        icon={MessageSquareText}
+        title={t('emergency.numbers.noVoiceTitle')}
+        message={t('emergency.numbers.noVoice')}
+      />
     </Section>
   );
 }

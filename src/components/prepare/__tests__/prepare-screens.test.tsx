@@ -64,7 +64,7 @@ describe('Prepare', () => {
     await launchAsFollower('/prepare');
     await pressButton('Print emergency sheet');
     const expected = {
-      html: expect.stringContaining('Never walk or drive through floodwater'),
+      html: expect.stringContaining('Never go into floodwater'),
       width: 595,
       height: 842,
       textZoom: 100,
