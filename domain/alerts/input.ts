@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createRequiredTextSchema, createTimestampSchema, idInputSchema, itemInputSchema } from '../common/input';
-import { ALERT_SEVERITIES, ALERT_TYPES } from './schema';
+import { ALERT_SEVERITIES, ALERT_STATES, ALERT_TYPES } from './schema';
 
 export const ALERT_LIMITS = {
   title: 60,
@@ -30,7 +30,8 @@ export const alertInputSchema = itemInputSchema
       .default(DEFAULT_ALERT_DURATION_MINUTES),
     /** Overrides `durationMinutes`. */
     expiresAt: createTimestampSchema('Choose when the alert ends').nullish(),
-    state: z.enum(['draft', 'sent'], 'Choose draft or sent').default('sent'),
+    /** `withdrawn` and `expired` are valid only in a PUT of an alert that has been sent. */
+    state: z.enum(ALERT_STATES, 'Choose draft or sent').default('sent'),
     type: z.enum(ALERT_TYPES, 'Choose alert, update or all-clear').default('alert'),
     /** The active alert that an update or all-clear withdraws. */
     replacesId: idInputSchema.nullable().default(null),

@@ -13,18 +13,18 @@ import { loadPublicAlerts, toPublicAlert } from './public-alerts';
 import { alertsTable } from './table';
 import { withdrawAlert } from './withdrawal';
 
-// An `expiresAt` of exactly one minute ahead is slightly less by the time that the request arrives.
-const TRANSIT_TOLERANCE_MS = 10 * SECOND_MS;
-const MIN_DURATION_MS = ALERT_LIMITS.minDurationMinutes * MINUTE_MS - TRANSIT_TOLERANCE_MS;
+// Allows for transit time and clock skew in an `expiresAt` that the client set exactly at a limit.
+const EXPIRY_TOLERANCE_MS = 20 * SECOND_MS;
+const MIN_DURATION_MS = ALERT_LIMITS.minDurationMinutes * MINUTE_MS;
 const MAX_DURATION_MS = ALERT_LIMITS.maxDurationMinutes * MINUTE_MS;
 
 function getDurationMs(input: AlertInput, nowMs: number): number {
   if (!input.expiresAt) return input.durationMinutes * MINUTE_MS;
   const durationMs = Date.parse(input.expiresAt) - nowMs;
-  if (durationMs < MIN_DURATION_MS || durationMs > MAX_DURATION_MS) {
+  if (durationMs < MIN_DURATION_MS - EXPIRY_TOLERANCE_MS || durationMs > MAX_DURATION_MS + EXPIRY_TOLERANCE_MS) {
     throw createFieldError('expiresAt', ALERT_DURATION_MESSAGE);
   }
-  return durationMs;
+  return Math.min(durationMs, MAX_DURATION_MS);
 }
 
 // An all-clear must not look like a danger, even to a client that ignores `type`.
@@ -32,13 +32,16 @@ function getSeverity(input: AlertInput): AlertInput['severity'] {
   return input.type === 'all_clear' ? 'info' : input.severity;
 }
 
-function matchesSentAlert(input: AlertInput, alert: ManagerAlert): boolean {
+function hasSameDetails(input: AlertInput, alert: ManagerAlert): boolean {
+  const hasSameExpiry =
+    input.expiresAt && alert.expiresAt
+      ? Math.abs(Date.parse(input.expiresAt) - Date.parse(alert.expiresAt)) <= EXPIRY_TOLERANCE_MS
+      : input.durationMinutes === alert.durationMinutes;
   return (
-    input.state !== 'draft' &&
+    hasSameExpiry &&
     input.title === alert.title &&
     input.message === alert.message &&
-    getSeverity(input) === alert.severity &&
-    (input.expiresAt ? input.expiresAt === alert.expiresAt : input.durationMinutes === alert.durationMinutes)
+    getSeverity(input) === alert.severity
   );
 }
 
@@ -49,10 +52,11 @@ function describePushCounts({ followerCount, alertsOnCount, connectionCount }: P
   );
 }
 
-function assertDraft(alert: ManagerAlert): void {
-  if (alert.state !== 'draft') {
-    throw new ApiError('alert_already_sent', 'This alert has been sent, so it cannot be changed or deleted.');
-  }
+function createAlreadySentError(): ApiError {
+  return new ApiError(
+    'alert_already_sent',
+    'This alert has been sent, so it cannot be changed or deleted. An active alert can be withdrawn.'
+  );
 }
 
 export const alertsDefinition: ContentDefinition<ManagerAlert, AlertInput> = {
@@ -60,15 +64,22 @@ export const alertsDefinition: ContentDefinition<ManagerAlert, AlertInput> = {
   itemSchema: managerAlertSchema,
   inputSchema: alertInputSchema,
   writeRoles: ['admin'],
-  retainedFields: ['state', 'durationMinutes'],
+  retainedFields: ['severity', 'title', 'message', 'durationMinutes', 'state', 'type', 'replacesId'],
   isDraft: (alert) => alert.state === 'draft',
   loadPublicList: loadPublicAlerts,
 
-  isReplay: ({ operation, input }, existing) =>
-    existing.state !== 'draft' && (operation === 'create' || matchesSentAlert(input, existing)),
+  handleReadOnlySave({ context, operation, input }, existing) {
+    if (existing.state === 'draft') return undefined;
+    if (operation === 'create') return existing;
+    if (!hasSameDetails(input, existing)) throw createAlreadySentError();
+    // `sent` is a retry of the request that sent the alert, which may have ended since.
+    if (input.state === 'sent' || input.state === existing.state) return existing;
+    if (input.state === 'withdrawn') return withdrawAlert(context, existing);
+    throw createAlreadySentError();
+  },
 
-  buildItem({ context, community, input, existing }, base) {
-    if (existing) assertDraft(existing);
+  buildItem({ context, community, input }, base) {
+    if (input.state !== 'draft' && input.state !== 'sent') throw createFieldError('state', 'Choose draft or sent');
     if (input.replacesId && !findItem(context, alertsTable, community.id, input.replacesId)?.sentAt) {
       throw createFieldError('replacesId', 'Choose an alert that this community has sent');
     }
@@ -108,5 +119,7 @@ export const alertsDefinition: ContentDefinition<ManagerAlert, AlertInput> = {
     if (alert.replacesId) withdrawAlert(context, getItem(context, alertsTable, community.id, alert.replacesId));
   },
 
-  beforeDelete: (_request, alert) => assertDraft(alert),
+  beforeDelete(_request, alert) {
+    if (alert.state !== 'draft') throw createAlreadySentError();
+  },
 };

@@ -6,7 +6,6 @@ import { communitySchema } from '@domain/communities/schema';
 import { ROLES } from '@domain/members/schema';
 
 import { defineCachedRoute } from '../http/cached-route';
-import { retainOmittedFields } from '../http/input';
 import { defineCommunityRoute, defineRoute, type Route } from '../http/route';
 import { getCommunityOverview } from './overview';
 import { searchCommunities } from './search';
@@ -51,10 +50,8 @@ export const communityRoutes: Route[] = [
     access: ['admin', 'operator'],
     body: communityUpdateSchema,
     response: communitySchema,
-    handle: ({ context, community, request, body }) => {
-      const input = retainOmittedFields(body, community, request.body, ['logoUrl', 'timeZone', 'nation']);
-      return updateCommunity(context, community.id, input);
-    },
+    getBodyDefaults: ({ community: { logoUrl, timeZone, nation } }) => ({ logoUrl, timeZone, nation }),
+    handle: ({ context, community, body }) => updateCommunity(context, community.id, body),
   }),
   defineCommunityRoute({
     method: 'delete',

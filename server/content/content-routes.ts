@@ -21,7 +21,14 @@ export interface ContentRoutes {
 export function defineContentRoutes<Item extends ContentItem, Input extends ItemInput>(
   definition: ContentDefinition<Item, Input>
 ): ContentRoutes {
-  const { table, itemSchema, inputSchema, querySchemas = {}, writeRoles = MEMBER_ROLES } = definition;
+  const {
+    table,
+    itemSchema,
+    inputSchema,
+    querySchemas = {},
+    retainedFields = [],
+    writeRoles = MEMBER_ROLES,
+  } = definition;
   const { kind } = table;
   // Parsing with the residents' schema drops the fields that only managers may read.
   const publicItemSchema: z.ZodType<ContentItem> = itemSchemas[kind];
@@ -98,11 +105,15 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
       query: querySchemas.update,
       body: inputSchema,
       response: itemSchema,
+      getBodyDefaults: ({ context, community, request }) => {
+        const item = getItem(context, table, community.id, getPathParameter(request, 'itemId'));
+        return Object.fromEntries(retainedFields.map((field) => [field, item[field]]));
+      },
       handle: ({ context, community, caller, request, query, body }) =>
         updateItem(
           definition,
           { context, community, accountId: caller.account.id, options: query },
-          { itemId: getPathParameter(request, 'itemId'), input: body, requestBody: request.body }
+          { itemId: getPathParameter(request, 'itemId'), input: body }
         ),
     }),
     defineCommunityRoute({

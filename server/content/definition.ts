@@ -56,8 +56,8 @@ export interface ContentDefinition<Item extends ContentItem, Input extends ItemI
   loadPublicList?: (context: ServerContext, communityId: string, cursor?: string) => CacheableData<Page<ContentItem>>;
   getManagerOrder?: (query: ManagerListQuery) => ListOrder;
 
-  /** True if the request repeats one that already produced `existing`, which is then returned unchanged. */
-  isReplay?: (request: SaveRequest<Item, Input>, existing: Item) => boolean;
+  /** Answers a save of an item that can no longer be edited. Returns undefined if `existing` is still editable. */
+  handleReadOnlySave?: (request: SaveRequest<Item, Input>, existing: Item) => Item | undefined;
   /** Checks the input against stored data and returns the item to store. It must not write. */
   buildItem: (request: SaveRequest<Item, Input>, base: ContentItem) => Item;
   /** True if the request would change other rows, although `item` itself equals what is stored. */

@@ -5,7 +5,6 @@ import type { ItemInput } from '@domain/common/input';
 import type { ContentItem } from '@domain/common/schema';
 
 import { createIdConflictError, createVersionConflictError } from '../http/api-error';
-import { retainOmittedFields } from '../http/input';
 import { getTimestamp } from '../lib/time';
 import { recordChange } from '../sync/revisions';
 import type { ContentDefinition, SaveRequest, WriteRequest } from './definition';
@@ -39,7 +38,8 @@ function saveItem<Item extends ContentItem, Input extends ItemInput>(
 ): Item {
   const { table, isDraft } = definition;
   const { context, community, operation, input, existing } = request;
-  if (existing && definition.isReplay?.(request, existing)) return existing;
+  const readOnlyItem = existing && definition.handleReadOnlySave?.(request, existing);
+  if (readOnlyItem) return readOnlyItem;
 
   const item = buildStoredItem(definition, request);
 
@@ -77,17 +77,15 @@ export function createItem<Item extends ContentItem, Input extends ItemInput>(
   });
 }
 
-/** `requestBody` is `input` before schema defaults were applied. */
 export function updateItem<Item extends ContentItem, Input extends ItemInput>(
   definition: ContentDefinition<Item, Input>,
   request: WriteRequest,
-  { itemId, input, requestBody }: { itemId: string; input: Input; requestBody: object }
+  { itemId, input }: { itemId: string; input: Input }
 ): Item {
   const { context, community } = request;
   return context.database.runTransaction(() => {
     const existing = getItem(context, definition.table, community.id, itemId);
-    const mergedInput = retainOmittedFields(input, existing, requestBody, definition.retainedFields ?? []);
-    return saveItem(definition, { ...request, operation: 'update', input: mergedInput, existing });
+    return saveItem(definition, { ...request, operation: 'update', input, existing });
   });
 }
 

@@ -15,14 +15,3 @@ export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): O
   }
   throw new ApiError('invalid_input', 'Some details are missing or not valid. Check them and try again.', { fields });
 }
-
-/** Replaces schema defaults with stored values for those of `fields` that `requestBody` omitted. */
-export function retainOmittedFields<Input, Stored>(
-  input: Input,
-  stored: Stored,
-  requestBody: object,
-  fields: readonly (keyof Input & keyof Stored)[]
-): Input {
-  const omittedFields = fields.filter((field) => !Object.hasOwn(requestBody, field));
-  return { ...input, ...Object.fromEntries(omittedFields.map((field) => [field, stored[field]])) };
-}

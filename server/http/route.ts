@@ -1,7 +1,6 @@
-import { json, type Request, type RequestHandler, type Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 
-import { JSON_BODY_MAX_BYTES } from '@domain/common/input';
 import type { Community } from '@domain/communities/schema';
 
 import { type Access, authorizeRequest } from '../accounts/access';
@@ -9,6 +8,7 @@ import type { Caller } from '../accounts/sessions';
 import { getCommunity } from '../communities/store';
 import type { ServerContext } from '../context';
 import { parseInput } from './input';
+import { parseJsonBody } from './json-body';
 import { createUploadParser } from './upload';
 
 export const COMMUNITY_PATH = '/communities/:communityId';
@@ -55,6 +55,8 @@ interface RouteDefinition<RouteAccess, Query, Body, Result, Scope> extends Route
 > {
   /** Runs after the access check and the body parser, and before validation. Each must call `next`. */
   createMiddleware?: (context: ServerContext) => RequestHandler[];
+  /** Values for the fields that the body omits. They are validated with it, and override the schema's defaults. */
+  getBodyDefaults?: (call: { context: ServerContext; request: Request } & Scope) => object;
   handle: (call: RouteCall<RouteAccess, Query, Body> & Scope) => NoInfer<Result> | Promise<NoInfer<Result>>;
 }
 
@@ -68,7 +70,7 @@ export function getSuccessStatus(route: RouteContract): number {
 
 function createBodyParsers({ body, maxUploadBytes }: RouteContract): RequestHandler[] {
   if (maxUploadBytes) return [createUploadParser(maxUploadBytes)];
-  return body ? [json({ limit: JSON_BODY_MAX_BYTES })] : [];
+  return body ? [parseJsonBody] : [];
 }
 
 function runMiddleware(middleware: RequestHandler, request: Request, response: Response): Promise<void> {
@@ -81,7 +83,7 @@ function buildRoute<RouteAccess extends Access, Query, Body, Result, Scope exten
   definition: RouteDefinition<RouteAccess, Query, Body, Result, Scope>,
   loadScope: (context: ServerContext, request: Request) => Scope
 ): Route {
-  const { handle, createMiddleware, ...contract } = definition;
+  const { handle, createMiddleware, getBodyDefaults, ...contract } = definition;
 
   function createHandler(context: ServerContext): RequestHandler {
     const middlewares = [...createBodyParsers(contract), ...(createMiddleware?.(context) ?? [])];
@@ -96,7 +98,8 @@ function buildRoute<RouteAccess extends Access, Query, Body, Result, Scope exten
       const caller = authorizeRequest(context, request, contract.access, scope.community?.id);
 
       const query = contract.query && parseInput(contract.query, request.query);
-      const body = contract.body && parseInput(contract.body, request.body ?? {});
+      const bodyDefaults = getBodyDefaults?.({ context, request, ...scope });
+      const body = contract.body && parseInput(contract.body, { ...bodyDefaults, ...request.body });
       const call = { context, request, response, caller, query, body } as RouteCall<RouteAccess, Query, Body>;
 
       response.status(getSuccessStatus(contract));

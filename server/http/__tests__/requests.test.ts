@@ -51,6 +51,14 @@ test.each([
   expect(response.text.length).toBeLessThan(5000);
 });
 
+test('a body that is not labelled as JSON is refused rather than ignored', async () => {
+  await fixture.server.anonymous
+    .post('/auth/logout')
+    .type('form')
+    .send('{"refreshToken":"token"}')
+    .expect(400, /Content-Type: application\/json/);
+});
+
 test('a malformed path is a 400', async () => {
   await fixture.server.anonymous.get('/communities/%E0%A4/news').expect(400, /invalid_input/);
 });
