@@ -36,7 +36,7 @@ function restrictImports(files, patterns) {
 const outsideApp = matchRootDirectories(['server', 'push', 'dev', 'test']);
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '**/.expo', 'test-results', 'android', 'ios', '**/expo-env.d.ts']),
+  globalIgnores(['**/dist', '**/.expo', 'test-results', 'android', 'ios', '**/expo-env.d.ts']),
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },

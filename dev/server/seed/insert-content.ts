@@ -23,15 +23,15 @@ interface SeedRequest extends WriteRequest {
   images: RenderedImages;
 }
 
-function backdateRequest(request: SeedRequest, hoursAgo: number): SeedRequest {
+export function backdateRequest(request: WriteRequest, hoursAgo: number): WriteRequest {
   const { context } = request;
   return { ...request, context: { ...context, now: () => context.now() - hoursAgo * HOUR_MS } };
 }
 
 /** Applies the same schema and rules as a POST. */
-function insertItem<Item extends ContentItem, Input extends ItemInput>(
+export function insertItem<Item extends ContentItem, Input extends ItemInput>(
   definition: ContentDefinition<Item, Input>,
-  request: SeedRequest,
+  request: WriteRequest,
   values: object
 ): Item {
   return createItem(definition, request, definition.inputSchema.parse(values)).item;
