@@ -1,8 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
-import type { Instant } from '../common/date-format';
+import { type Instant, toWallClockMs } from '../common/date-format';
 
 /** A wall-clock reading, such as `2027-01-08` and `19:30`. A part is empty while a browser's input is incomplete. */
 export interface LocalDateTime {
@@ -11,9 +9,7 @@ export interface LocalDateTime {
 }
 
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
-  // Formatting the time directly would be an hour out during the device's own clock change.
-  const offsetMs = getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
-  return decodeFromUtc(new Date(instant).getTime() + offsetMs);
+  return decodeFromUtc(toWallClockMs(instant, timeZone));
 }
 
 /** Returns an empty string if a part is missing or invalid. */

@@ -1,7 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { z } from 'zod';
 
+import { toWallClockMs } from '../common/date-format';
 import { DAY_MS } from '../common/durations';
 
 export const RECURRENCE_FREQUENCIES = ['weekly', 'fortnightly', 'monthly'] as const;
@@ -28,10 +28,6 @@ const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 const FIFTH_WEEKDAY = 5;
 
 // "Wall-clock milliseconds" encode a local date and time as if it were UTC, so arithmetic ignores clock changes.
-function toWallClockMs(timestamp: string, timeZone: string): number {
-  return Date.parse(formatInTimeZone(timestamp, timeZone, "yyyy-MM-dd'T'HH:mm:ss.SSS'Z'"));
-}
-
 function fromWallClockMs(wallClockMs: number, timeZone: string): number {
   return fromZonedTime(new Date(wallClockMs).toISOString().slice(0, -1), timeZone).getTime();
 }

@@ -1,6 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-
-import { formatDateKey, formatDay, formatTime } from '../common/date-format';
+import { formatDateKey, formatDay, formatInTimeZone, formatTime } from '../common/date-format';
 import { DAY_MS, HOUR_MS } from '../common/durations';
 import type { Place } from '../places/schema';
 import type { CommunityEvent } from './schema';

@@ -1,8 +1,7 @@
 import { Globe, Navigation, Phone } from '@lucide/icons';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
-import { formatDate, formatDateTime } from '@domain/common/date-format';
+import { formatDate, formatDateTime, formatInTimeZone } from '@domain/common/date-format';
 import { MINUTE_MS } from '@domain/common/durations';
 import { html, type HtmlValue, type TrustedHtml } from '@domain/common/html';
 import { labels } from '@domain/common/labels';

@@ -1,8 +1,8 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
+import { formatInTimeZone } from '@domain/common/date-format';
 import type { Tone } from '@domain/common/palette';
 
 import { Text } from '../ui/text';

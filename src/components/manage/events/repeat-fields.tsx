@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -10,7 +9,7 @@ import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { i18n } from '@/lib/i18n';
 import { useNow } from '@/stores/clock';
-import { formatDate } from '@domain/common/date-format';
+import { formatDate, formatInTimeZone } from '@domain/common/date-format';
 import {
   getDefaultRepeatUntil,
   listRepeatDates,
