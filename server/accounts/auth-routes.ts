@@ -11,7 +11,7 @@ import {
 } from '@domain/accounts/input';
 import { profileSchema, resetPreviewSchema, sessionSchema } from '@domain/accounts/schema';
 
-import { createRateLimiter, getClientKey } from '../http/rate-limit';
+import { createFailureLimiter, getClientKey } from '../http/rate-limit';
 import { defineRoute, type Route } from '../http/route';
 import { changePassword, signIn } from './credentials';
 import { getPasswordReset, resetPassword } from './password-resets';
@@ -25,10 +25,9 @@ const FAILURES_PER_MINUTE_PER_CLIENT = 60;
 // Both keys include the client address, so failures from elsewhere cannot lock an account.
 function createSignInLimiters(): RequestHandler[] {
   return [
-    createRateLimiter({ limit: FAILURES_PER_MINUTE_PER_CLIENT, skipSuccessfulRequests: true }),
-    createRateLimiter({
+    createFailureLimiter({ limit: FAILURES_PER_MINUTE_PER_CLIENT }),
+    createFailureLimiter({
       limit: FAILURES_PER_MINUTE_PER_EMAIL,
-      skipSuccessfulRequests: true,
       keyGenerator: (request) => `${getClientKey(request)} ${emailSchema.safeParse(request.body?.email).data}`,
     }),
   ];
@@ -85,7 +84,7 @@ export const authRoutes: Route[] = [
     summary: 'Change the password and sign out other devices',
     access: 'authenticated',
     body: changePasswordInputSchema,
-    createMiddleware: () => [createRateLimiter({ limit: FAILURES_PER_MINUTE_PER_EMAIL, skipSuccessfulRequests: true })],
+    createMiddleware: () => [createFailureLimiter({ limit: FAILURES_PER_MINUTE_PER_EMAIL })],
     handle: ({ context, caller, body }) => changePassword(context, caller, body),
   }),
   defineRoute({

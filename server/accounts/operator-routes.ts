@@ -2,14 +2,15 @@ import { profileSchema, resetLinkSchema } from '@domain/accounts/schema';
 import { listQuerySchema } from '@domain/common/input';
 import { createPageSchema } from '@domain/common/schema';
 
-import type { Database } from '../database/database';
+import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import { defineRoute, getPathParameter, type Route } from '../http/route';
-import { isLastAdmin } from '../members/store';
+import { expireIssuedInvitations, isLastAdmin } from '../members/store';
 import { createResetLink } from './password-resets';
 import { getAccount, getProfile, listProfiles } from './store';
 
-function deleteAccount(database: Database, accountId: string): void {
+function deleteAccount(context: ServerContext, accountId: string): void {
+  const { database } = context;
   database.runTransaction(() => {
     const { account, memberships } = getProfile(database, accountId);
     const soleMembership = memberships.find(({ community }) => isLastAdmin(database, community.id, accountId));
@@ -19,6 +20,7 @@ function deleteAccount(database: Database, accountId: string): void {
         `This is the only admin of ${soleMembership.community.name}. Give it another admin first.`
       );
     }
+    for (const { community } of memberships) expireIssuedInvitations(context, community.id, accountId);
     database.execute('DELETE FROM password_resets WHERE email = @email', account);
     database.execute('DELETE FROM accounts WHERE id = @id', account);
   });
@@ -54,7 +56,7 @@ export const operatorRoutes: Route[] = [
     handle: ({ context, request, caller }) => {
       const accountId = getPathParameter(request, 'accountId');
       if (accountId === caller.account.id) throw new ApiError('own_account', 'You cannot delete your own account.');
-      deleteAccount(context.database, accountId);
+      deleteAccount(context, accountId);
     },
   }),
 ];

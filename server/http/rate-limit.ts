@@ -12,7 +12,7 @@ export function getClientKey(request: Request): string {
 
 /** A per-minute limit, keyed by client address unless `options` has a `keyGenerator`. */
 export function createRateLimiter(
-  options: Partial<Pick<Options, 'limit' | 'keyGenerator' | 'skip' | 'skipSuccessfulRequests'>>
+  options: Partial<Pick<Options, 'limit' | 'keyGenerator' | 'skip' | 'skipSuccessfulRequests' | 'requestWasSuccessful'>>
 ): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,
@@ -22,5 +22,14 @@ export function createRateLimiter(
     handler: (_request, _response, next) =>
       next(new ApiError('rate_limited', 'Too many attempts. Wait a minute, then try again.')),
     ...options,
+  });
+}
+
+/** Counts only invalid attempts, so that retries after a 429 or a server failure use up nobody's allowance. */
+export function createFailureLimiter(options: Partial<Pick<Options, 'limit' | 'keyGenerator'>>): RequestHandler {
+  return createRateLimiter({
+    ...options,
+    skipSuccessfulRequests: true,
+    requestWasSuccessful: (_request, { statusCode }) => statusCode !== 400 && statusCode !== 401,
   });
 }

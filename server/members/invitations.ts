@@ -19,7 +19,12 @@ import { listMembers, MEMBER_COLUMNS } from './store';
 type PendingMember = Member & { invitationExpiresAt: string };
 
 /** Issues a single-use link. Inviting the same address again revokes its earlier link. */
-export function inviteMember(context: ServerContext, communityId: string, input: InvitationInput): InvitedMember {
+export function inviteMember(
+  context: ServerContext,
+  communityId: string,
+  input: InvitationInput,
+  issuerAccountId: string | null = null
+): InvitedMember {
   const { database } = context;
   return database.runTransaction(() => {
     const members = listMembers(database, communityId);
@@ -43,9 +48,9 @@ export function inviteMember(context: ServerContext, communityId: string, input:
     };
     database.execute(
       `INSERT OR REPLACE INTO members
-         (id, community_id, role, invited_email, status, invitation_token_hash, invitation_expires_at)
-       VALUES (@id, @communityId, @role, @invitedEmail, @status, @tokenHash, @invitationExpiresAt)`,
-      { ...member, tokenHash: hashToken(token) }
+         (id, community_id, role, invited_email, status, invitation_token_hash, invitation_expires_at, issuer_account_id)
+       VALUES (@id, @communityId, @role, @invitedEmail, @status, @tokenHash, @invitationExpiresAt, @issuerAccountId)`,
+      { ...member, tokenHash: hashToken(token), issuerAccountId }
     );
     return { ...member, invitationUrl: `${context.settings.publicUrl}/manage/invitation#${token}` };
   });

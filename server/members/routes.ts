@@ -27,7 +27,7 @@ export const memberRoutes: Route[] = [
     body: invitationInputSchema,
     response: invitedMemberSchema,
     status: 201,
-    handle: ({ context, community, body }) => inviteMember(context, community.id, body),
+    handle: ({ context, community, caller, body }) => inviteMember(context, community.id, body, caller.account.id),
   }),
   defineCommunityRoute({
     method: 'put',
@@ -37,7 +37,7 @@ export const memberRoutes: Route[] = [
     body: memberRoleInputSchema,
     response: memberSchema,
     handle: ({ context, community, request, body }) =>
-      setMemberRole(context.database, community.id, getPathParameter(request, 'memberId'), body.role),
+      setMemberRole(context, community.id, getPathParameter(request, 'memberId'), body.role),
   }),
   defineCommunityRoute({
     method: 'delete',
@@ -45,7 +45,7 @@ export const memberRoutes: Route[] = [
     summary: 'Remove a member or revoke an invitation',
     access: ['admin', 'operator'],
     handle: ({ context, community, request }) =>
-      removeMember(context.database, community.id, getPathParameter(request, 'memberId')),
+      removeMember(context, community.id, getPathParameter(request, 'memberId')),
   }),
   defineRoute({
     method: 'post',

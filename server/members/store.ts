@@ -1,7 +1,9 @@
 import type { Member, MemberRole } from '@domain/members/schema';
 
+import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { ApiError, createNotFoundError } from '../http/api-error';
+import { getTimestamp } from '../lib/time';
 
 export const MEMBER_COLUMNS = `id, community_id AS communityId, account_id AS authSubject, role,
   invited_email AS invitedEmail, status, invitation_expires_at AS invitationExpiresAt`;
@@ -41,19 +43,35 @@ function assertNotLastAdmin(database: Database, member: Member): void {
   }
 }
 
-export function setMemberRole(database: Database, communityId: string, memberId: string, role: MemberRole): Member {
+/** Whoever issued a link can also redeem it, so it must not outlast their right to invite. */
+export function expireIssuedInvitations(context: ServerContext, communityId: string, accountId: string | null): void {
+  context.database.execute(
+    `UPDATE members SET invitation_token_hash = NULL, invitation_expires_at = @now
+     WHERE community_id = @communityId AND issuer_account_id = @accountId AND invitation_expires_at > @now`,
+    { communityId, accountId, now: getTimestamp(context) }
+  );
+}
+
+export function setMemberRole(context: ServerContext, communityId: string, memberId: string, role: MemberRole): Member {
+  const { database } = context;
   return database.runTransaction(() => {
     const member = getMember(database, communityId, memberId);
-    if (role !== 'admin') assertNotLastAdmin(database, member);
+    if (role !== 'admin') {
+      assertNotLastAdmin(database, member);
+      expireIssuedInvitations(context, communityId, member.authSubject);
+    }
     database.execute('UPDATE members SET role = @role WHERE id = @memberId', { memberId, role });
     return { ...member, role };
   });
 }
 
 /** Removes a member or revokes an invitation. */
-export function removeMember(database: Database, communityId: string, memberId: string): void {
+export function removeMember(context: ServerContext, communityId: string, memberId: string): void {
+  const { database } = context;
   database.runTransaction(() => {
-    assertNotLastAdmin(database, getMember(database, communityId, memberId));
+    const member = getMember(database, communityId, memberId);
+    assertNotLastAdmin(database, member);
+    expireIssuedInvitations(context, communityId, member.authSubject);
     database.execute(
       `UPDATE members SET status = 'removed', invitation_token_hash = NULL, invitation_expires_at = NULL
        WHERE id = @memberId`,

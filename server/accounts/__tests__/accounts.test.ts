@@ -40,9 +40,17 @@ describe('signing in', () => {
     await postAnonymously('/auth/login', { email: 'nobody@example.org', password: 'x' }).expect(401, body);
   });
 
+  function postLogin(address: string, email: string, password: string) {
+    return postAnonymously('/auth/login', { email, password }).set('X-Forwarded-For', address);
+  }
+
+  test('throttled retries for one account do not lock out others at the same client address', async () => {
+    for (let count = 0; count < 70; count++) await postLogin('192.0.2.1', fixture.editor.email, '');
+
+    await postLogin('192.0.2.1', fixture.admin.email, TEST_PASSWORD).expect(200);
+  });
+
   test('throttles the client that guesses, and neither the account nor its neighbours', async () => {
-    const postLogin = (address: string, email: string, password: string) =>
-      postAnonymously('/auth/login', { email, password }).set('X-Forwarded-For', address);
     await Promise.all(Array.from({ length: 10 }, () => postLogin('192.0.2.1', fixture.admin.email, 'x').expect(401)));
 
     await postLogin('192.0.2.1', fixture.admin.email, 'x').expect(429).expect('Retry-After', /^\d+$/);

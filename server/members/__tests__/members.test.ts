@@ -105,6 +105,28 @@ test('removal takes effect while the access token is still valid', async () => {
   await client.get(`${fixture.path}/manage/news`).expect(403);
 });
 
+test.each([
+  ['is removed', (client) => client.delete(getMemberPath(fixture.admin)).expect(204)],
+  ['is demoted', (client) => client.put(getMemberPath(fixture.admin)).send({ role: 'editor' }).expect(200)],
+  ['loses their account', (client) => client.delete(`/accounts/${fixture.admin.id}`).expect(204)],
+])('an admin who %s cannot return through a link that they issued', async (_name, revokeAdmin) => {
+  const { client } = await createTestOperator(fixture.server);
+  await client.put(getMemberPath(fixture.editor)).send({ role: 'admin' }).expect(200);
+  const invitation = await createInvitation('second-address@example.org', 'admin');
+
+  await revokeAdmin(client);
+
+  await postRegistration(invitation).expect(410);
+});
+
+test('removing a member leaves the links that others issued', async () => {
+  const invitation = await createInvitation();
+
+  await fixture.admin.client.delete(getMemberPath(fixture.editor)).expect(204);
+
+  await fixture.server.anonymous.post('/invitations/preview').send(invitation).expect(200);
+});
+
 test('a removed member can be invited back', async () => {
   await fixture.admin.client.delete(getMemberPath(fixture.editor)).expect(204);
   const { token } = await createInvitation(fixture.editor.email);
