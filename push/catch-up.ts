@@ -42,7 +42,8 @@ export async function syncStaleCommunities(revisionsByCommunity: Record<string, 
   await Promise.all(
     getFollows().map(async ({ communityId }) => {
       await waitForSync(communityId);
-      if (!isUpToDate(communityId, revisionsByCommunity[communityId])) await syncCommunity(communityId);
+      const hasFailed = getSyncStatus(communityId).failure !== null;
+      if (hasFailed || !isUpToDate(communityId, revisionsByCommunity[communityId])) await syncCommunity(communityId);
     })
   );
 }
@@ -61,4 +62,15 @@ export function scheduleSync(communityId: string): void {
     scheduledCommunityIds.delete(communityId);
     void syncCommunity(communityId);
   }, Math.random() * MAX_SYNC_JITTER_MS);
+}
+
+/**
+ * The fallback while the socket cannot connect. If only WebSockets are blocked, the sync delivers alerts. Otherwise its
+ * failure raises the offline banner, and `startAutoSync` takes over the retries.
+ */
+export function pollCommunities(): void {
+  for (const { communityId } of getFollows()) {
+    const { failure, isSyncing } = getSyncStatus(communityId);
+    if (!failure && !isSyncing) void syncCommunity(communityId);
+  }
 }

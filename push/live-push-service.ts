@@ -12,7 +12,7 @@ import { LIVE_PATH, type LiveMessage } from '@domain/live/messages';
 import { MAX_FOLLOWED_COMMUNITIES } from '@domain/subscriptions/input';
 
 import { getBackgroundMode, setBackgroundTaskEnabled } from './background-task';
-import { listFailedCommunityIds, scheduleSync, syncStaleCommunities } from './catch-up';
+import { listFailedCommunityIds, pollCommunities, scheduleSync, syncStaleCommunities } from './catch-up';
 import { createDeviceNotifications, subscribeToPermissionChanges } from './device-notifications';
 import { createEmitter, type Emitter } from './emitter';
 import { createForegroundService } from './foreground-service';
@@ -82,6 +82,7 @@ export function createLivePushService(): PushService {
     getSecret: getSubscriptionSecret,
     onMessage: (message) => handleMessage(message, emitters),
     onConnectionChange: statusChanges.emit,
+    onConnectFailure: pollCommunities,
   });
 
   subscribeToPermissionChanges(statusChanges.emit);

@@ -15,6 +15,8 @@ interface LiveSocketOptions {
   getSecret: () => string;
   onMessage: (message: LiveMessage) => void;
   onConnectionChange: () => void;
+  /** An attempt ended before any message arrived. */
+  onConnectFailure: () => void;
 }
 
 /** Returns undefined for a message that this version does not understand. */
@@ -100,6 +102,7 @@ export class LiveSocket {
   }
 
   private scheduleReconnect(): void {
+    if (!this.isConnected) this.options.onConnectFailure();
     this.disconnect();
     const maxDelayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;

@@ -32,7 +32,12 @@ beforeEach(() => {
     }
   };
   onMessage = jest.fn();
-  liveSocket = new LiveSocket({ getSecret: () => 'secret', onMessage, onConnectionChange: jest.fn() });
+  liveSocket = new LiveSocket({
+    getSecret: () => 'secret',
+    onMessage,
+    onConnectionChange: jest.fn(),
+    onConnectFailure: jest.fn(),
+  });
   liveSocket.setUrl('ws://127.0.0.1/live');
 });
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, WebSocketRoute } from '@playwright/test';
 
 import { createTestCommunity, type TestCommunity } from '@test/server/fixtures';
 import { VALID_INPUTS } from '@test/server/inputs';
@@ -144,6 +144,35 @@ test('Acceptance check 4: an alert sent during a dropped connection arrives on r
 
   await expect(page.getByText('Bridge closed')).toBeVisible();
   await expect.poll(() => notifiedTitles).toEqual([ALERT_NOTIFICATION_TITLE]);
+});
+
+test('an alert arrives on a network that blocks WebSockets', async ({ page, village }) => {
+  await page.routeWebSocket(/\/live/, (socket) => socket.close());
+  await openAsFollower(page, [village.community]);
+  await expect(page.getByText('No upcoming events yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Refresh' })).toHaveAttribute('aria-busy', 'false');
+
+  await sendAlert(village);
+
+  await expect(page.getByText('Bridge closed')).toBeVisible({ timeout: 30_000 });
+});
+
+test('an open Home stops saying plain "No alerts" once the server is unreachable', async ({ page, village }) => {
+  const sockets: WebSocketRoute[] = [];
+  let isReachable = true;
+  await page.routeWebSocket(/\/live/, (socket) => {
+    if (!isReachable) return socket.close();
+    socket.connectToServer();
+    sockets.push(socket);
+  });
+  await openAsFollower(page, [village.community]);
+  await expect(page.getByText('No upcoming events yet')).toBeVisible();
+
+  isReachable = false;
+  await page.context().route('**/communities/**', (route) => route.abort());
+  await sockets[0].close();
+
+  await expect(page.getByText(/^No alerts as of /)).toBeVisible();
 });
 
 test('Acceptance check 4: two tabs notify once', async ({ page, context, server, village }) => {

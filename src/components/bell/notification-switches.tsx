@@ -28,16 +28,18 @@ export function NotificationSwitches(): ReactElement {
         {t(hasPermission ? 'bell.switches.title' : 'bell.switches.pendingTitle')}
       </Heading>
       <RowGroup>
-        {follows.map(({ communityId, community, alertsOn }) => (
-          <SwitchRow
-            key={communityId}
-            leading={showsBadges ? <CommunityBadge community={community} size="small" /> : null}
-            label={community.name}
-            description={t('bell.switches.community')}
-            value={alertsOn}
-            onChange={(isOn) => setCommunityAlerts(communityId, isOn)}
-          />
-        ))}
+        {follows
+          .filter(({ isDeleted }) => !isDeleted)
+          .map(({ communityId, community, alertsOn }) => (
+            <SwitchRow
+              key={communityId}
+              leading={showsBadges ? <CommunityBadge community={community} size="small" /> : null}
+              label={community.name}
+              description={t('bell.switches.community')}
+              value={alertsOn}
+              onChange={(isOn) => setCommunityAlerts(communityId, isOn)}
+            />
+          ))}
         <SwitchRow
           icon={showsBadges ? Newspaper : undefined}
           tone="info"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import type { PermissionState } from '@/services/push-service';
-import { useCurrentFollow } from '@/stores/follows/store';
+import { useCurrentFollow, useFollowsStore } from '@/stores/follows/store';
 import { enableAlerts } from '@/stores/notifications/actions';
 import type { BellState } from '@/stores/notifications/bell-state';
 import { useBellState, usePermissionState } from '@/stores/notifications/store';
@@ -17,10 +17,11 @@ import { BELL_STYLES, BellIcon } from './bell-icon';
 
 const TONES = { on: 'good', off: 'neutral', blocked: 'warning' } as const;
 
-type StatusKey = 'on' | 'blocked' | 'unsupported' | 'muted' | 'unasked';
+type StatusKey = 'on' | 'blocked' | 'unsupported' | 'muted' | 'unasked' | 'deleted';
 
-function getStatusKey(bellState: BellState, permission: PermissionState | undefined): StatusKey {
+function getStatusKey(bellState: BellState, permission: PermissionState | undefined, hasCommunity: boolean): StatusKey {
   if (bellState !== 'off') return bellState;
+  if (!hasCommunity) return 'deleted';
   if (permission === 'unsupported') return 'unsupported';
   return permission === 'on' ? 'muted' : 'unasked';
 }
@@ -28,9 +29,12 @@ function getStatusKey(bellState: BellState, permission: PermissionState | undefi
 /** The bell's state in words, with the one action that improves it. */
 export function StatusCard(): ReactElement {
   const { t } = useTranslation();
-  const follow = useCurrentFollow();
+  const currentFollow = useCurrentFollow();
+  const follow = useFollowsStore(({ follows }) =>
+    currentFollow?.isDeleted ? follows.find(({ isDeleted }) => !isDeleted) : currentFollow
+  );
   const bellState = useBellState();
-  const statusKey = getStatusKey(bellState, usePermissionState());
+  const statusKey = getStatusKey(bellState, usePermissionState(), follow !== undefined);
   const { tint, ink } = TONE_CLASSES[TONES[bellState]];
   const canEnable = statusKey === 'unasked' || statusKey === 'muted';
 

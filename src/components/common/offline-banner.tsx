@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useOldestSyncTime, useSync, useTimeZone } from '@/hooks/use-content';
 import type { CacheKind } from '@/services/content-cache';
+import { useClockStore } from '@/stores/clock';
 import { formatDateTime } from '@domain/common/date-format';
 
 import { Button } from '../ui/button';
@@ -26,6 +27,7 @@ export function OfflineBanner({ kinds, communityId, width, className = '' }: Off
   const { failure, isSyncing, refresh } = useSync(communityId);
   const syncedAt = useOldestSyncTime(kinds, communityId);
   const timeZone = useTimeZone(communityId);
+  const isClockReliable = useClockStore((state) => state.isReliable);
   if (!failure || !syncedAt) return null;
 
   return (
@@ -33,9 +35,16 @@ export function OfflineBanner({ kinds, communityId, width, className = '' }: Off
       <ContentColumn width={width} className="flex-row flex-wrap items-center justify-end gap-x-3 py-1">
         <View className="shrink grow basis-[12rem] flex-row items-center gap-3">
           <Icon as={WifiOff} color="warning-ink" />
-          <Text variant="caption" className="flex-1 text-warning-ink">
-            {t('common.offlineBanner', { time: formatDateTime(syncedAt, timeZone) })}
-          </Text>
+          <View className="flex-1 py-1">
+            <Text variant="caption" className="text-warning-ink">
+              {t('common.offlineBanner', { time: formatDateTime(syncedAt, timeZone) })}
+            </Text>
+            {isClockReliable ? null : (
+              <Text variant="secondary" className="text-warning-ink">
+                {t('common.wrongDate')}
+              </Text>
+            )}
+          </View>
         </View>
         <Button
           variant="ghost"

@@ -96,6 +96,7 @@ export function EventDetailScreen(): ReactElement {
       title={t('events.detailTitle')}
       backHref="/events"
       contentKinds={isFound ? ['events', 'places'] : undefined}
+      communityId={isFound ? lookup.community.id : undefined}
       actions={isFound ? <ShareItemButton kind="events" item={lookup.item} slug={lookup.community.slug} /> : null}
     >
       {isFound ? (

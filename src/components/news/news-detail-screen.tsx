@@ -57,6 +57,7 @@ export function NewsDetailScreen(): ReactElement {
       title={t('news.title')}
       backHref="/news"
       contentKinds={isFound ? ['news'] : undefined}
+      communityId={isFound ? lookup.community.id : undefined}
       actions={isFound ? <ShareItemButton kind="news" item={lookup.item} slug={lookup.community.slug} /> : null}
     >
       {isFound ? <NewsArticle {...lookup} /> : <UnavailableItem kind="news" {...lookup} />}

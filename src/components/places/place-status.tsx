@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatAge } from '@/lib/time-text';
-import { useNow } from '@/stores/clock';
+import { useAgeFormatter } from '@/hooks/use-age-formatter';
 import type { Place } from '@domain/places/schema';
 
 import { Pill } from '../ui/pill';
@@ -13,7 +12,7 @@ import { PLACE_STATUS_APPEARANCE } from './place-appearance';
 /** The status with its age and note. Renders nothing for a place with no status. */
 export function PlaceStatusSummary({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation();
-  const nowMs = useNow();
+  const formatAge = useAgeFormatter();
   if (!place.status || !place.statusSetAt) return null;
 
   return (
@@ -21,7 +20,7 @@ export function PlaceStatusSummary({ place }: { place: Place }): ReactElement | 
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
         <Pill label={t(`labels.placeStatus.${place.status}`)} {...PLACE_STATUS_APPEARANCE[place.status]} />
         <Text variant="secondary" className="shrink">
-          {t('map.statusAge', { age: formatAge(place.statusSetAt, nowMs) })}
+          {t('map.statusAge', { age: formatAge(place.statusSetAt) })}
         </Text>
       </View>
       {place.statusNote ? <Text>{place.statusNote}</Text> : null}

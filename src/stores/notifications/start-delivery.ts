@@ -6,6 +6,7 @@ import type { PushPreferences } from '@/services/push-service';
 
 import { receiveAlert } from '../content/receive-alert';
 import { type FollowedCommunity, getFollow, getFollows, useFollowsStore } from '../follows/store';
+import { canRaiseAlerts } from './bell-state';
 import { clearCommunityNotifications } from './notifier';
 import { refreshNotificationStatus, useNotificationSettingsStore } from './store';
 import { watchContent } from './watch-content';
@@ -20,7 +21,7 @@ function refreshStatus(): void {
 
 function updateInstantAlerts(): void {
   const { isInstantAlertsOn } = useNotificationSettingsStore.getState();
-  const isNeeded = isInstantAlertsOn && getFollows().some((follow) => follow.alertsOn);
+  const isNeeded = isInstantAlertsOn && getFollows().some(canRaiseAlerts);
   getPushService().instantAlerts?.setEnabled(isNeeded).catch(reportError);
 }
 

@@ -5,6 +5,7 @@ import { RootErrorBoundary } from '@/components/navigation/root-error-boundary';
 import { syncAllCommunities } from '@/stores/content/sync';
 import { followCommunity } from '@/stores/follows/actions';
 import { setCommunityAlerts } from '@/stores/notifications/actions';
+import { deleteCommunity } from '@server/communities/service';
 import { setUpAppState } from '@test/fakes/app-state';
 import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
 import { createTestCommunity } from '@test/server/fixtures';
@@ -38,6 +39,16 @@ test('Acceptance check 3: a blocked bell offers "Open phone settings", which ope
   await pressControl('button', 'Open phone settings');
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the bell is off when the only followed community has been deleted', async () => {
+  await launchAsFollower('on');
+  deleteCommunity(context.server.context, context.village.community.id);
+  await act(syncAllCommunities);
+
+  await pressControl('button', 'Alerts off');
+
+  expect(screen.getByText('No alerts can arrive')).toBeVisible();
 });
 
 test('the bell is recomputed on return from settings', async () => {

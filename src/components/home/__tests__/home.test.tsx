@@ -30,6 +30,13 @@ async function launchAsFollower(path?: string) {
   await launchApp(path);
 }
 
+function resumeWithDeviceDate(date: string) {
+  const deviceClock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(date));
+  estimateFromDeviceClock();
+  deviceClock.mockRestore();
+  act(refreshClock);
+}
+
 describe('Home', () => {
   test('shows three news items and three events', async () => {
     for (const number of [1, 2, 3, 4]) {
@@ -77,14 +84,22 @@ describe('Home', () => {
       const alert = await publishItem(context.village, 'alerts');
       await launchAsFollower();
 
-      const deviceClock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(date));
-      estimateFromDeviceClock();
-      deviceClock.mockRestore();
-      act(refreshClock);
+      resumeWithDeviceDate(date);
 
       expect(screen.getByRole('button', { name: new RegExp(alert.title) })).toHaveTextContent(/may have ended/);
     }
   );
+
+  test('gives a place status its date, not an age, when the phone wakes with the wrong date', async () => {
+    const { admin, path } = context.village;
+    const hall = await publishItem(context.village, 'places');
+    await admin.client.put(`${path}/places/${hall.id}/status`).send({ status: 'open' }).expect(200);
+    await launchAsFollower();
+
+    resumeWithDeviceDate('1970-01-01');
+
+    expect(screen.getByRole('button', { name: /Village hall/ })).toHaveTextContent(/Updated \w{3} \d+ \w{3}, /);
+  });
 
   test('an alert in another followed community shows as a strip that opens it', async () => {
     const otherVillage = await createTestCommunity(context.server, { name: 'Newton' });

@@ -2,8 +2,8 @@ import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { type AgeFormatter, useAgeFormatter } from '@/hooks/use-age-formatter';
 import { ColorSchemeContext } from '@/hooks/use-palette';
-import { useNow } from '@/stores/clock';
 import { calculateBaseScale, clampScale, isPointVisible, isSameView } from '@domain/map/camera';
 import { type Cluster, MARKER_SIZE } from '@domain/map/clusters';
 import { projectCoordinates, unprojectPoint } from '@domain/places/geometry';
@@ -17,9 +17,9 @@ import type { GoogleCamera, GoogleMarker } from './google-map-props';
 
 const CAPTION_HEIGHT = 16;
 
-function createClusterMarker(cluster: Cluster, nowMs: number, onPress: () => void): GoogleMarker {
-  const label = describeCluster(cluster, nowMs);
-  const caption = cluster.pins.length === 1 ? formatPinStatus(cluster.place, nowMs) : undefined;
+function createClusterMarker(cluster: Cluster, formatAge: AgeFormatter, onPress: () => void): GoogleMarker {
+  const label = describeCluster(cluster, formatAge);
+  const caption = cluster.pins.length === 1 ? formatPinStatus(cluster.place, formatAge) : undefined;
   return {
     key: `${cluster.place.id}/${label}`,
     coordinates: cluster.place,
@@ -51,14 +51,14 @@ export function GoogleScene({ scene, apiKey, onLoaded }: GoogleSceneProps): Reac
   const { origin, camera, viewport, selection, userPoint } = scene;
   const { t } = useTranslation();
   const colorScheme = use(ColorSchemeContext);
-  const nowMs = useNow();
+  const formatAge = useAgeFormatter();
   const baseScale = calculateBaseScale(origin.lat);
 
   const markerArea = { width: 2 * viewport.width, height: 2 * viewport.height };
   const markers = scene.clusters
     .filter(({ point }) => isPointVisible(camera, markerArea, point))
     .filter(({ place, pins }) => pins.length > 1 || place.id !== selection?.place?.id)
-    .map((cluster) => createClusterMarker(cluster, nowMs, () => scene.onPressCluster?.(cluster)));
+    .map((cluster) => createClusterMarker(cluster, formatAge, () => scene.onPressCluster?.(cluster)));
   if (userPoint) {
     markers.push({
       key: 'user',

@@ -1,3 +1,4 @@
+import type { AgeFormatter } from '@/hooks/use-age-formatter';
 import { i18n } from '@/lib/i18n';
 import type { ColorToken } from '@domain/common/palette';
 import {
@@ -52,7 +53,7 @@ interface LabelOptions {
   /** The controls that cover the map, in screen points. */
   obstacles: Bounds[];
   labelScale: number;
-  nowMs: number;
+  formatAge: AgeFormatter;
 }
 
 interface LabelledMarker {
@@ -74,9 +75,9 @@ function getAlignment({ centre }: LabelPosition, { width }: Size, marker: Bounds
   return centre.x + width / 2 < marker.minX ? { textAnchor: 'end', x: width / 2 } : undefined;
 }
 
-function buildPlaceLines(place: Place, pinCount: number, nowMs: number): LabelLine[] {
+function buildPlaceLines(place: Place, pinCount: number, formatAge: AgeFormatter): LabelLine[] {
   const lines = wrapLabelText(place.name).map((text): LabelLine => ({ text, color: 'title', isStrong: true }));
-  const statusText = formatPinStatus(place, nowMs);
+  const statusText = formatPinStatus(place, formatAge);
   if (pinCount > 1) return [...lines, { text: i18n.t('map.clusterMore', { total: pinCount - 1 }), color: 'body' }];
   if (!place.status || !statusText) return lines;
   return [...lines, { text: statusText, color: `${PLACE_STATUS_APPEARANCE[place.status].tone}-ink` }];
@@ -111,7 +112,7 @@ function positionFeatureName(
 }
 
 /** Names as many places, and then streets, waters and woods, as fit without touching. */
-export function buildLabels(scene: MapScene, { shapes, obstacles, labelScale, nowMs }: LabelOptions): MapLabel[] {
+export function buildLabels(scene: MapScene, { shapes, obstacles, labelScale, formatAge }: LabelOptions): MapLabel[] {
   const { camera, viewport, userPoint } = scene;
   const markers = listMarkers(scene);
   const viewportBounds = createBounds(viewport);
@@ -127,7 +128,7 @@ export function buildLabels(scene: MapScene, { shapes, obstacles, labelScale, no
     const pinCount = cluster?.pins.length ?? 1;
     if (!place || pinCount > MAX_LABELLED_PIN_COUNT || !containsPoint(viewportBounds, getBoundsCentre(bounds)))
       continue;
-    const lines = buildPlaceLines(place, pinCount, nowMs);
+    const lines = buildPlaceLines(place, pinCount, formatAge);
     const fontSize = PLACE_FONT_SIZE * labelScale;
     const size = measureLabel(lines, fontSize);
     const position = layout.positionBesideMarker(bounds, size);

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { PixelRatio, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { useNow } from '@/stores/clock';
+import { useAgeFormatter } from '@/hooks/use-age-formatter';
 import { type Bounds, containsPoint, intersectsBounds, type Size } from '@domain/map/bounds';
 import { getWorldBounds, toWorldPoint } from '@domain/map/camera';
 import type { MapOutline } from '@domain/outline/schema';
@@ -42,7 +42,7 @@ interface GridMapProps {
 /** The map that needs no connection: a grid, the community's outline if it has one, and the markers. */
 export function GridMap({ scene, outline, controlBounds, isEmbedded = false }: GridMapProps): ReactElement {
   const { origin, camera, viewport } = scene;
-  const nowMs = useNow();
+  const formatAge = useAgeFormatter();
   const labelScale = useLabelScale();
   const allShapes = useMemo(() => (outline ? decodeShapes(outline, origin) : []), [outline, origin]);
 
@@ -53,7 +53,7 @@ export function GridMap({ scene, outline, controlBounds, isEmbedded = false }: G
   );
   const layerScene = { ...scene, clusters: scene.clusters.filter(({ point }) => containsPoint(worldBounds, point)) };
   const obstacles = [...controlBounds, ...getLegendBounds(viewport, outline?.credit)];
-  const labels = buildLabels(layerScene, { shapes, obstacles, labelScale, nowMs });
+  const labels = buildLabels(layerScene, { shapes, obstacles, labelScale, formatAge });
 
   function handlePress(screenPoint: Point): void {
     const pressedLabel = labels.find(({ boxes }) => boxes.some((box) => containsPoint(box, screenPoint)));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
-import { useNow } from '@/stores/clock';
+import { useAgeFormatter } from '@/hooks/use-age-formatter';
 import { type Bounds, containsPoint, type Size } from '@domain/map/bounds';
 import { isPointVisible, toScreenPoint } from '@domain/map/camera';
 import { type Cluster, MARKER_SIZE } from '@domain/map/clusters';
@@ -21,7 +21,7 @@ interface MarkerLayerProps {
 export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProps): ReactElement {
   const { camera, viewport, clusters, selection, userPoint, onPressCluster } = scene;
   const { t } = useTranslation();
-  const nowMs = useNow();
+  const formatAge = useAgeFormatter();
 
   function getMarkerStyle(point: Point, anchorY = MARKER_SIZE / 2): ViewStyle {
     const { x, y } = toScreenPoint(camera, point);
@@ -47,7 +47,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
       <Pressable
         key={place.id}
         role="button"
-        aria-label={describeCluster(cluster, nowMs)}
+        aria-label={describeCluster(cluster, formatAge)}
         aria-hidden={isHidden}
         tabIndex={isHidden ? -1 : 0}
         onPress={() => onPressCluster(cluster)}
