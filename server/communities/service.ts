@@ -13,7 +13,7 @@ import { insertStarterTopics, localizeStarterTopics } from '../guidance/starter-
 import { createFieldError, createIdConflictError, createVersionConflictError } from '../http/api-error';
 import { getTimestamp } from '../lib/time';
 import { publishMessage } from '../live/publish';
-import { assertOwnImage } from '../media/store';
+import { assertOwnImage, deleteImageIfUnused } from '../media/store';
 import { inviteMember } from '../members/invitations';
 import { recordChange } from '../sync/revisions';
 import { indexCommunity } from './search-index';
@@ -72,6 +72,7 @@ export function updateCommunity(context: ServerContext, communityId: string, inp
     const community = { ...existing, ...input, version: existing.version + 1 };
     upsertCommunity(database, community);
     indexCommunity(database, community);
+    deleteImageIfUnused(database, existing.logoUrl);
     recordChange(context, communityId, 'community');
     if (community.nation !== existing.nation) {
       localizeStarterTopics(context, community);

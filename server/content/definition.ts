@@ -64,4 +64,5 @@ export interface ContentDefinition<Item extends ContentItem, Input extends ItemI
   hasRelatedChanges?: (request: SaveRequest<Item, Input>, item: Item) => boolean;
   afterSave?: (request: SaveRequest<Item, Input>, item: Item) => void;
   beforeDelete?: (request: WriteRequest, item: Item) => void;
+  afterDelete?: (request: WriteRequest, item: Item) => void;
 }

@@ -100,6 +100,7 @@ export function deleteItem<Item extends ContentItem, Input extends ItemInput>(
     const item = getItem(context, table, community.id, itemId);
     definition.beforeDelete?.(request, item);
     context.database.execute(`DELETE FROM ${table.kind} WHERE id = @id`, { id: item.id });
+    definition.afterDelete?.(request, item);
     if (!definition.isDraft?.(item)) recordChange(context, community.id, table.kind);
   });
 }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -76,6 +76,10 @@ export class Database {
 /** Opens or creates `databaseFile`, which may be `:memory:`, and brings its schema up to date. */
 export function openDatabase(databaseFile: string): Database {
   mkdirSync(path.dirname(databaseFile), { recursive: true, mode: 0o700 });
+  // SQLite would let every local user read the token key. Its WAL files inherit this mode.
+  if (databaseFile !== ':memory:' && !existsSync(databaseFile)) {
+    writeFileSync(databaseFile, '', { flag: 'a', mode: 0o600 });
+  }
   const connection = new Sqlite(databaseFile);
   try {
     connection.pragma('journal_mode = WAL');

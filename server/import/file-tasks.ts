@@ -7,10 +7,10 @@ import type { ImportKind } from '@domain/import/schema';
 
 import type { WorkbookTask } from '../export/write-workbook';
 import { ApiError } from '../http/api-error';
+import { createOversizedFileError } from '../http/upload';
 import { getErrorProperty } from '../lib/errors';
 import { createTaskQueue } from '../lib/task-queue';
 import type * as fileWorker from './file-worker';
-import { createOversizedFileError } from './formats/file-errors';
 import type { ParsedFile, ParseFileTask } from './parse-file';
 
 const WORKER_FILE = path.join(__dirname, `file-worker${path.extname(__filename)}`);

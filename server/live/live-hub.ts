@@ -28,6 +28,11 @@ function parseIdentifySecret(data: RawData): string | undefined {
   }
 }
 
+/** ws answers every ping, so a peer that pings without reading would otherwise queue pongs without bound. */
+function dropPeerIfBacklogged(this: WebSocket): void {
+  if (this.bufferedAmount > MAX_BUFFERED_BYTES) this.terminate();
+}
+
 /** Serialises `message` once. A reader that has fallen behind is dropped; it reconnects and syncs. */
 function sendMessage(connections: Iterable<Connection>, message: LiveMessage): void {
   const payload = Buffer.from(JSON.stringify(message));
@@ -57,9 +62,14 @@ export class LiveHub {
   addConnection(socket: WebSocket, communityIds: string[]): void {
     const connection: Connection = { socket, channels: [], isIdentified: false, isAwaitingPong: false };
     this.connections.add(connection);
-    communityIds.forEach((communityId) => this.joinChannel(connection, communityId));
+    for (const communityId of communityIds) {
+      // A channel for an unknown ID would cost memory and never carry a message.
+      const isKnown = this.connectionsByChannel.has(communityId) || this.findRevisions(communityId) !== undefined;
+      if (isKnown) this.joinChannel(connection, communityId);
+    }
 
     socket.on('message', (data) => this.identifyConnection(connection, data));
+    socket.on('ping', dropPeerIfBacklogged);
     socket.on('pong', () => {
       connection.isAwaitingPong = false;
     });

@@ -6,7 +6,7 @@ import { defineCommunityRoute, defineRoute, getPathParameter, type Route } from 
 import { getUploadedFile } from '../http/upload';
 import { IMMUTABLE_CACHE_CONTROL } from '../http/web-app';
 import { resizeImage } from './resize-image';
-import { findImageData, insertImage } from './store';
+import { assertUploadAllowed, findImageData, insertImage } from './store';
 
 export const mediaRoutes: Route[] = [
   defineCommunityRoute({
@@ -20,6 +20,8 @@ export const mediaRoutes: Route[] = [
     response: uploadedImageSchema,
     status: 201,
     handle: async ({ context, community, request, query }) => {
+      // Also checked on insert. This check spares the resize.
+      assertUploadAllowed(context, community.id);
       const image = await resizeImage({ source: getUploadedFile(request).buffer, purpose: query.purpose });
       return insertImage(context, community.id, image);
     },

@@ -14,19 +14,26 @@ const UPLOADS_PER_DAY = 200;
 // Leaves time to finish the form that a picture was uploaded for.
 const UNUSED_IMAGE_LIFETIME_MS = 7 * DAY_MS;
 
+const UNUSED_IMAGE_CONDITION = `NOT EXISTS (SELECT 1 FROM news WHERE image_url = media.url)
+  AND NOT EXISTS (SELECT 1 FROM communities WHERE id = media.community_id AND logo_url = media.url)`;
+
+export function assertUploadAllowed(context: ServerContext, communityId: string): void {
+  const recentCount = context.database.selectNumber(
+    'SELECT count(*) FROM media WHERE community_id = @communityId AND created_at > @since',
+    { communityId, since: getTimestamp(context, -DAY_MS) }
+  );
+  if (recentCount >= UPLOADS_PER_DAY) {
+    throw new ApiError('item_limit_reached', `A community can upload up to ${UPLOADS_PER_DAY} pictures in 24 hours.`);
+  }
+}
+
 export function insertImage(context: ServerContext, communityId: string, image: ResizedImage): UploadedImage {
   const { database } = context;
   const url = `/media/${randomUUID()}.webp`;
   database.runTransaction(() => {
     // The community may have been deleted during the resize.
     getCommunity(database, communityId);
-    const recentCount = database.selectNumber(
-      'SELECT count(*) FROM media WHERE community_id = @communityId AND created_at > @since',
-      { communityId, since: getTimestamp(context, -DAY_MS) }
-    );
-    if (recentCount >= UPLOADS_PER_DAY) {
-      throw new ApiError('item_limit_reached', `A community can upload up to ${UPLOADS_PER_DAY} pictures in 24 hours.`);
-    }
+    assertUploadAllowed(context, communityId);
     database.execute(
       'INSERT INTO media (url, community_id, created_at, data) VALUES (@url, @communityId, @now, @data)',
       {
@@ -52,11 +59,13 @@ export function assertOwnImage(database: Database, communityId: string, url: str
   }
 }
 
+/** Call after removing a reference to `url`, so that a picture that was taken down is no longer served. */
+export function deleteImageIfUnused(database: Database, url: string | null): void {
+  database.execute(`DELETE FROM media WHERE url = @url AND ${UNUSED_IMAGE_CONDITION}`, { url });
+}
+
 export function deleteUnusedImages(context: ServerContext): void {
-  context.database.execute(
-    `DELETE FROM media WHERE created_at < @cutoff
-       AND NOT EXISTS (SELECT 1 FROM news WHERE image_url = media.url)
-       AND url NOT IN (SELECT logo_url FROM communities WHERE logo_url IS NOT NULL)`,
-    { cutoff: getTimestamp(context, -UNUSED_IMAGE_LIFETIME_MS) }
-  );
+  context.database.execute(`DELETE FROM media WHERE created_at < @cutoff AND ${UNUSED_IMAGE_CONDITION}`, {
+    cutoff: getTimestamp(context, -UNUSED_IMAGE_LIFETIME_MS),
+  });
 }

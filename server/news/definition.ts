@@ -8,7 +8,7 @@ import { listItemPage } from '../content/table';
 import type { ServerContext } from '../context';
 import type { CacheableData } from '../http/cached-route';
 import { publishAnnouncement } from '../live/publish';
-import { assertOwnImage } from '../media/store';
+import { assertOwnImage, deleteImageIfUnused } from '../media/store';
 import { sanitizeBody, summarizeBody } from './sanitize-body';
 import { newsTable, PUBLISHED_NEWS_ORDER } from './table';
 
@@ -45,6 +45,7 @@ export const newsDefinition: ContentDefinition<NewsItem, NewsInput> = {
   },
 
   afterSave({ context, community, existing }, item) {
+    if (existing) deleteImageIfUnused(context.database, existing.imageUrl);
     if (item.publishedAt && !existing?.publishedAt) {
       publishAnnouncement(context, community, {
         kind: 'news',
@@ -54,4 +55,6 @@ export const newsDefinition: ContentDefinition<NewsItem, NewsInput> = {
       });
     }
   },
+
+  afterDelete: ({ context }, item) => deleteImageIfUnused(context.database, item.imageUrl),
 };

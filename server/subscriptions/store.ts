@@ -4,10 +4,27 @@ import { type SubscriptionInput, subscriptionPreferenceSchema } from '@domain/su
 
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { ApiError } from '../http/api-error';
+import { formatCount } from '../lib/format-count';
 import { getTimestamp } from '../lib/time';
 
 const SUBSCRIPTION_LIFETIME_MS = 365 * DAY_MS;
 const DEFAULT_PREFERENCE = subscriptionPreferenceSchema.parse({});
+
+/** Bounds the storage that anonymous requests can use. Alerts are delivered with or without a subscription. */
+export const MAX_TAG_COUNT = 200_000;
+
+function countTags(database: Database, secretHash: string): number {
+  return database.selectNumber('SELECT count(*) FROM subscription_tags WHERE secret_hash = @secretHash', {
+    secretHash,
+  });
+}
+
+function assertWithinTagLimit(database: Database): void {
+  if (database.selectNumber('SELECT count(*) FROM subscription_tags') > MAX_TAG_COUNT) {
+    throw new ApiError('item_limit_reached', `This server can count up to ${formatCount(MAX_TAG_COUNT, 'follower')}.`);
+  }
+}
 
 export function hasSubscription(database: Database, secretHash: string): boolean {
   return database.hasRow('SELECT 1 FROM subscriptions WHERE secret_hash = @secretHash', { secretHash });
@@ -17,6 +34,7 @@ export function hasSubscription(database: Database, secretHash: string): boolean
 export function saveSubscription(context: ServerContext, secretHash: string, input: SubscriptionInput): void {
   const { database } = context;
   database.runTransaction(() => {
+    const previousTagCount = countTags(database, secretHash);
     database.execute(
       `INSERT INTO subscriptions (secret_hash, last_seen_date) VALUES (@secretHash, date(@now))
        ON CONFLICT DO UPDATE SET last_seen_date = date(@now) WHERE last_seen_date != date(@now)`,
@@ -37,6 +55,10 @@ export function saveSubscription(context: ServerContext, secretHash: string, inp
         { communityId, secretHash, alertsOn: Number(alertsOn), newsOn: Number(newsOn) }
       );
     }
+
+    const tagCount = countTags(database, secretHash);
+    if (tagCount === 0) deleteSubscription(database, secretHash);
+    if (tagCount > previousTagCount) assertWithinTagLimit(database);
   });
 }
 

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -17,6 +17,10 @@ function createDatabaseFile(sql = '') {
   openDatabase(databaseFile).connection.exec(sql).close();
   return databaseFile;
 }
+
+test('a new database is readable only by its owner', () => {
+  expect(statSync(createDatabaseFile()).mode & 0o777).toBe(0o600);
+});
 
 describe('migrations', () => {
   test('a failed migration is rolled back, and applies once corrected', () => {

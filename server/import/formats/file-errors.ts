@@ -1,15 +1,11 @@
 import { IMPORT_LIMITS } from '@domain/import/schema';
 
 import { type ApiError, createFieldError } from '../../http/api-error';
-import { UPLOAD_FIELD } from '../../http/upload';
+import { createOversizedFileError, UPLOAD_FIELD } from '../../http/upload';
 import { formatCount } from '../../lib/format-count';
 
 export function createUnreadableFileError(message: string): ApiError {
   return createFieldError(UPLOAD_FIELD, message);
-}
-
-export function createOversizedFileError(message: string): ApiError {
-  return createFieldError(UPLOAD_FIELD, message, 'payload_too_large');
 }
 
 export function assertRowCount(rowCount: number): void {

@@ -6,8 +6,8 @@ import { IMPORT_LIMITS, type ImportKind } from '@domain/import/schema';
 import type { Cell, Table } from '@domain/import/table';
 
 import { ApiError } from '../../http/api-error';
-import { BYTES_PER_MEGABYTE } from '../../http/upload';
-import { createOversizedFileError, createUnreadableFileError } from './file-errors';
+import { BYTES_PER_MEGABYTE, createOversizedFileError } from '../../http/upload';
+import { createUnreadableFileError } from './file-errors';
 
 /** Reads only the zip directory. The universal reader never inflates an entry beyond the size declared there. */
 function assertInflatedSize(bytes: Uint8Array): void {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 
 import { setUpCommunityFixture, START_TIME } from '@test/server/community-fixture';
 import { connectLiveClient } from '@test/server/live-client';
@@ -53,6 +54,29 @@ test('a slow reader is dropped', async () => {
   for (let count = 0; count < 50; count++) fixture.server.context.liveHub.broadcastMessage(communityId, largeMessage);
 
   expect(await waitForCloseCode(socket)).toBe(ABNORMAL_CLOSE_CODE);
+});
+
+test('a peer that pings without reading is dropped', async () => {
+  const { socket } = await fixture.connectLive();
+  const { liveHub } = fixture.server.context;
+  const payload = Buffer.alloc(125);
+  socket.on('error', () => undefined).pause();
+
+  for (let batch = 0; batch < 500 && liveHub.totalConnectionCount > 0; batch++) {
+    for (let count = 0; count < 1000; count++) socket.ping(payload);
+    await setImmediate();
+  }
+
+  expect(liveHub.totalConnectionCount).toBe(0);
+  socket.terminate();
+});
+
+test('an unknown community ID gets no channel', async () => {
+  const unknownId = randomUUID();
+
+  await connectLiveClient(fixture.server.url, [unknownId]);
+
+  expect(fixture.server.context.liveHub.countConnections(unknownId)).toBe(0);
 });
 
 test.each([

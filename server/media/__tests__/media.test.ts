@@ -52,6 +52,13 @@ test('refuses too many bytes', async () => {
   await postFile(Buffer.alloc(IMAGE_MAX_BYTES + 1)).expect(413, /20 MB/);
 });
 
+test('refuses a declared size over the limit without waiting for the body', async () => {
+  await fixture.editor.client
+    .post(`${fixture.path}/media`)
+    .set({ 'Content-Type': 'multipart/form-data; boundary=x', 'Content-Length': String(10 * IMAGE_MAX_BYTES) })
+    .expect(413, /20 MB/);
+});
+
 test('refuses too many pixels from the header alone', async () => {
   const photo = await createPlainImage().jpeg().toBuffer();
   const frameHeaderIndex = photo.indexOf(Buffer.from([0xff, 0xc0]));
@@ -71,6 +78,45 @@ test('news and logos accept only the community’s own uploads', async () => {
       .send({ ...fixture.community, logoUrl: url })
       .expect(400, /logoUrl/);
   }
+});
+
+describe('a picture that is taken down', () => {
+  test('is deleted with its news item', async () => {
+    const item = await fixture.createItem('news', { imageUrl: await uploadImage() });
+
+    await fixture.deleteItem('news', item).expect(204);
+
+    await fixture.server.anonymous.get(item.imageUrl).expect(404);
+  });
+
+  test('is deleted when it is removed from a news item', async () => {
+    const item = await fixture.createItem('news', { imageUrl: await uploadImage() });
+
+    await fixture.putItem('news', item, { imageUrl: null }).expect(200);
+
+    await fixture.server.anonymous.get(item.imageUrl).expect(404);
+  });
+
+  test('is deleted when it stops being the logo', async () => {
+    const logoUrl = await uploadImage();
+    const { body: community } = await fixture.admin.client.put(fixture.path).send({ ...fixture.community, logoUrl });
+
+    await fixture.admin.client
+      .put(fixture.path)
+      .send({ ...community, logoUrl: null })
+      .expect(200);
+
+    await fixture.server.anonymous.get(logoUrl).expect(404);
+  });
+
+  test('stays while another item uses it', async () => {
+    const item = await fixture.createItem('news', { imageUrl: await uploadImage() });
+    await fixture.createItem('news', { imageUrl: item.imageUrl });
+
+    await fixture.deleteItem('news', item).expect(204);
+
+    await fixture.server.anonymous.get(item.imageUrl).expect(200);
+  });
 });
 
 test('maintenance deletes only pictures that are unused and a week old', async () => {

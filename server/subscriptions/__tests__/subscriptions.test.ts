@@ -5,6 +5,7 @@ import { SUBSCRIPTION_SECRET_HEADER } from '@domain/subscriptions/input';
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 
 import { runMaintenance } from '../../maintenance';
+import { MAX_TAG_COUNT } from '../store';
 
 const fixture = setUpCommunityFixture();
 const [SECRET, OTHER_SECRET] = [randomUUID(), randomUUID()];
@@ -43,6 +44,25 @@ test('omitting a tag removes it, and an unknown tag is ignored', async () => {
   await putSubscription(SECRET, { tags: [randomUUID()] }).expect(204);
 
   expect((await fixture.getOverview()).followerCount).toBe(0);
+});
+
+test('a subscription to no known community is not stored', async () => {
+  await putSubscription(SECRET, { tags: [randomUUID()] }).expect(204);
+
+  expect(fixture.server.context.database.selectRows('SELECT * FROM subscriptions')).toEqual([]);
+});
+
+test('at the server’s limit, only known devices can subscribe', async () => {
+  const { database } = fixture.server.context;
+  database.execute(
+    `WITH RECURSIVE numbers (value) AS (SELECT 1 UNION ALL SELECT value + 1 FROM numbers LIMIT ${MAX_TAG_COUNT - 1})
+     INSERT INTO subscriptions SELECT value, '2027-01-08' FROM numbers`
+  );
+  database.execute('INSERT INTO subscription_tags SELECT @id, secret_hash, 1, 0 FROM subscriptions', fixture.community);
+  await putSubscription(SECRET).expect(204);
+
+  await putSubscription(OTHER_SECRET).expect(409, /up to 200,000 followers/);
+  await putSubscription(SECRET, { preferences: { [fixture.community.id]: { alertsOn: false } } }).expect(204);
 });
 
 test('deleting is idempotent and affects only that device', async () => {
