@@ -1,10 +1,17 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
+import type { FailureKind } from '@/api/common/api-error';
 import { reloadIfOutdated } from '@/services/app-cache';
+import { reportError } from '@/services/crash-reporting';
 
 import { ContentColumn } from './content-column';
 import { ErrorState } from './error-state';
 import { SkeletonList } from './skeleton-list';
+
+/** Expo's loader does not export the class. */
+function isDownloadError(error: unknown): boolean {
+  return error instanceof Error && error.name === 'AsyncRequireError';
+}
 
 /**
  * Defers a component's code until its first render; on the web that code is a separate download. Unlike
@@ -16,7 +23,7 @@ export function createLazyComponent<Props extends object>(
   let LoadedComponent: ComponentType<Props> | undefined;
 
   return function LazyComponent(props: Props): ReactElement {
-    const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(LoadedComponent ? 'loaded' : 'loading');
+    const [status, setStatus] = useState<'loading' | 'loaded' | FailureKind>(LoadedComponent ? 'loaded' : 'loading');
 
     useEffect(() => {
       if (status !== 'loading') return;
@@ -25,10 +32,15 @@ export function createLazyComponent<Props extends object>(
           LoadedComponent = component;
           setStatus('loaded');
         },
-        () => {
-          setStatus('failed');
-          // A new release removes the previous one's chunks from the server.
-          void reloadIfOutdated();
+        (error: unknown) => {
+          if (isDownloadError(error)) {
+            setStatus('offline');
+            // A new release removes the previous one's chunks from the server.
+            void reloadIfOutdated();
+          } else {
+            setStatus('error');
+            reportError(error);
+          }
         }
       );
     }, [status]);
@@ -36,8 +48,8 @@ export function createLazyComponent<Props extends object>(
     if (LoadedComponent) return <LoadedComponent {...props} />;
     return (
       <ContentColumn className="py-4">
-        {status === 'failed' ? (
-          <ErrorState failure="offline" onRetry={() => setStatus('loading')} />
+        {status === 'offline' || status === 'error' ? (
+          <ErrorState failure={status} onRetry={() => setStatus('loading')} />
         ) : (
           <SkeletonList rowCount={2} />
         )}
