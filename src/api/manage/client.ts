@@ -3,10 +3,14 @@ import type { z } from 'zod';
 import { removeStoredValues } from '@/lib/storage';
 import { deleteRefreshToken, readRefreshToken, runWithTokenLock } from '@/services/token-storage';
 import { type Session, sessionSchema } from '@domain/accounts/schema';
+import { MINUTE_MS } from '@domain/common/durations';
 
-import { hasErrorCode } from '../common/api-error';
+import { ConnectionError, hasErrorCode } from '../common/api-error';
 import { type RequestConfig, sendRequest } from '../common/client';
 import { sessionStore, SIGNED_IN_FLAG_KEY, storeSession } from '../stored-session';
+
+/** A request is held for longer than this only if the app was suspended while its token was being refreshed. */
+const MAX_DEFERRAL_MS = MINUTE_MS;
 
 let activeRefresh: Promise<void> | undefined;
 
@@ -47,11 +51,22 @@ function sendWithAccessToken<Result>(schema: z.ZodType<Result>, config: RequestC
 
 /** `sendRequest` with the access token. A refused token causes one refresh and one retry. */
 export async function sendManagerRequest<Result>(schema: z.ZodType<Result>, config: RequestConfig): Promise<Result> {
-  const { accessToken } = sessionStore.getState();
+  const { accessToken, profile } = sessionStore.getState();
+  const deadlineMs = Date.now() + (config.timeout ?? 0) + MAX_DEFERRAL_MS;
+
+  // An alert must not go out hours late, or under an account that signed in from another tab.
+  function sendAfterRefresh(): Promise<Result> {
+    if (Date.now() > deadlineMs) throw new ConnectionError(config.url, 'The deadline passed during a token refresh.');
+    if (sessionStore.getState().profile?.account.id !== profile?.account.id) {
+      throw new Error(`The account changed before the request to ${config.url} was sent.`);
+    }
+    return sendWithAccessToken(schema, config);
+  }
+
   if (accessToken && Date.now() >= accessToken.expiresAtMs) {
     // Refreshing first avoids sending a large upload twice.
     await refreshSession();
-    return sendWithAccessToken(schema, config);
+    return sendAfterRefresh();
   }
 
   try {
@@ -60,6 +75,6 @@ export async function sendManagerRequest<Result>(schema: z.ZodType<Result>, conf
     const currentToken = sessionStore.getState().accessToken;
     if (!hasErrorCode(error, 'unauthenticated') || !currentToken) throw error;
     if (currentToken === accessToken) await refreshSession();
-    return sendWithAccessToken(schema, config);
+    return sendAfterRefresh();
   }
 }

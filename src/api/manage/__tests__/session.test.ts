@@ -85,3 +85,23 @@ test('a refresh that completes after erasing does not sign back in', async () =>
   expect(sessionStore.getState().profile).toBeNull();
   expect(secureValues.size).toBe(0);
 });
+
+test('a request is abandoned if the app was suspended during its token refresh', async () => {
+  const nowSpy = jest.spyOn(Date, 'now');
+  const resumeNextDay = () => nowSpy.mockReturnValue(Date.now() + DAY_MS);
+  refreshAdapter.mockImplementationOnce((config) => nodeHttpAdapter(config).finally(resumeNextDay));
+
+  const request = reloadProfile().finally(() => nowSpy.mockRestore());
+
+  await expect(request).rejects.toBeInstanceOf(ConnectionError);
+});
+
+test('a request is abandoned if the refresh returns another account', async () => {
+  const firstSession = sessionStore.getState();
+  const { email } = await createTestAccount(server);
+  await signIn({ email, password: TEST_PASSWORD });
+  // Browser tabs share the refresh token but not this store.
+  sessionStore.setState(firstSession);
+
+  await expect(reloadProfile()).rejects.toThrow('The account changed');
+});
