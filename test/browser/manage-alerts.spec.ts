@@ -33,6 +33,15 @@ async function reviewAndSend(page: Page) {
   await page.getByRole('button', { name: 'Send now' }).click();
 }
 
+/** The alert is stored, but the app cannot find that out until its polling route is removed. */
+async function sendWithLostResponse(page: Page, village: TestCommunity) {
+  await page.route('**/manage/alerts/*', (route) => route.abort());
+  await page.route(`**${village.path}/alerts`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await reviewAndSend(page);
+  await expect(page.getByRole('alert')).toContainText('Not confirmed, checking');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 test('Acceptance check 4: an urgent alert, sent in four taps, notifies a follower and tops Home', async ({
   page,
   context,
@@ -88,11 +97,8 @@ test('Acceptance check 10: the eleventh alert is refused with the limit message'
 test('a send whose response is lost is confirmed by its ID', async ({ page, village }) => {
   await openAsAdmin(page, village, 'new');
   await page.getByRole('radio', { name: 'Power cut' }).click();
-  await page.route('**/manage/alerts/*', (route) => route.abort());
-  await page.route(`**${village.path}/alerts`, (route) => route.fetch().then(() => route.abort()));
+  await sendWithLostResponse(page, village);
 
-  await reviewAndSend(page);
-  await expect(page.getByRole('alert')).toContainText('Not confirmed, checking');
   await page.unroute('**/manage/alerts/*');
 
   await expect(page.getByText('Alert sent', { exact: true })).toBeVisible();
@@ -117,16 +123,40 @@ test('a send that never arrived goes out only when the admin repeats it', async 
 test('repeating an unconfirmed send with new text makes no second alert, and says so', async ({ page, village }) => {
   await openAsAdmin(page, village, 'new');
   await page.getByRole('radio', { name: 'Power cut' }).click();
-  await page.route('**/manage/alerts/*', (route) => route.abort());
-  await page.route(`**${village.path}/alerts`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await reviewAndSend(page);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await sendWithLostResponse(page, village);
 
   await page.getByLabel('Title').fill('Power cut on Mill Lane');
   await reviewAndSend(page);
 
-  await expect(page.getByText('This alert had already been sent')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('went out without your later changes');
   expect(await listAlerts(village)).toMatchObject([{ title: 'Power cut in the area' }]);
+});
+
+test('text typed while a send is unconfirmed can be sent as its update', async ({ page, village }) => {
+  await openAsAdmin(page, village, 'new');
+  await page.getByRole('radio', { name: 'Power cut' }).click();
+  await sendWithLostResponse(page, village);
+  await page.getByLabel('Title').fill('Power cut on Mill Lane');
+
+  await page.unroute('**/manage/alerts/*');
+  await expect(page.getByRole('heading', { name: 'Send an update' })).toBeVisible();
+  await reviewAndSend(page);
+
+  await expect(page.getByText('Alert sent', { exact: true })).toBeVisible();
+  expect(await listAlerts(village)).toMatchObject([
+    { title: 'Power cut on Mill Lane', type: 'update', state: 'sent' },
+    { title: 'Power cut in the area', state: 'withdrawn' },
+  ]);
+});
+
+test('leaving an unconfirmed all-clear warns that it may have gone out', async ({ page, village }) => {
+  await openAsAdmin(page, village, (await createAlert(village)).id);
+  await page.getByRole('button', { name: 'Send the all-clear' }).click();
+  await sendWithLostResponse(page, village);
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByRole('dialog', { name: 'This alert may have gone out' })).toBeVisible();
 });
 
 test('a draft keeps its text and duration until it is sent', async ({ page, village }) => {
@@ -137,7 +167,7 @@ test('a draft keeps its text and duration until it is sent', async ({ page, vill
   await page.getByRole('radio', { name: 'Other' }).click();
   await page.getByRole('radio', { name: 'Minutes' }).click();
   await expectAccessibleScreen(page);
-  await page.getByRole('button', { name: 'Save draft' }).click();
+  await page.getByRole('button', { name: 'Save as draft' }).click();
   const draftRow = page.getByRole('button', { name: /Draft/ });
   await expect(draftRow).toBeVisible();
   await expectAccessibleScreen(page);
@@ -169,6 +199,16 @@ test('an update and then the all-clear each replace the alert before', async ({ 
     { type: 'update', state: 'withdrawn', replacesId: original.id },
     { type: 'alert', state: 'withdrawn' },
   ]);
+});
+
+test('a replaced alert links to its update', async ({ page, village }) => {
+  const original = await createAlert(village);
+  await createAlert(village, { type: 'update', replacesId: original.id, title: 'The river is falling' });
+  await openAsAdmin(page, village, original.id);
+
+  await page.getByRole('button', { name: 'The river is falling' }).click();
+
+  await expect(page.getByRole('button', { name: 'Send the all-clear' })).toBeVisible();
 });
 
 test('a withdrawn alert can be copied to a new one', async ({ page, village }) => {

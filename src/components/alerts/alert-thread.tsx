@@ -21,9 +21,16 @@ interface AlertThreadProps {
   thread: Alert[];
   currentAlertId: string;
   timeZone: string;
+  /** The route whose children are the alerts' details. */
+  listPath?: string;
 }
 
-export function AlertThread({ thread, currentAlertId, timeZone }: AlertThreadProps): ReactElement {
+export function AlertThread({
+  thread,
+  currentAlertId,
+  timeZone,
+  listPath = '/alerts',
+}: AlertThreadProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('alerts.detail.thread')}>
@@ -39,7 +46,7 @@ export function AlertThread({ thread, currentAlertId, timeZone }: AlertThreadPro
                 type: t(TYPE_LABEL_KEYS[alert.type]),
                 time: formatDateTime(alert.sentAt, timeZone),
               })}
-              onPress={isCurrent ? undefined : () => router.replace(`/alerts/${alert.id}`)}
+              onPress={isCurrent ? undefined : () => router.replace(`${listPath}/${alert.id}`)}
             />
           );
         })}

@@ -7,6 +7,7 @@ import { hasErrorCode } from '@/api/common/api-error';
 import { ALERT_APPEARANCES } from '@/components/alerts/alert-appearance';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
+import { useIsOnline } from '@/stores/connectivity';
 import { confirmAndDeleteItem } from '@/stores/manage/item-deletion';
 import { queryClient } from '@/stores/manage/query-client';
 import { ALERT_LIMITS, type AlertFormValues } from '@domain/alerts/input';
@@ -35,12 +36,15 @@ export function AlertForm({ initialValues, draft }: AlertFormProps): ReactElemen
   const { control, setValue } = editor.form;
   const values = { ...initialValues, ...useWatch({ control }) };
   const { type = 'alert' } = values;
-  const [isConfirming, setIsConfirming] = useState(false);
+  const isOnline = useIsOnline();
+  const isDraft = draft?.id === editor.alertId;
+  // The confirmation is for one alert, so it closes if the form becomes an update meanwhile.
+  const [confirmingAlertId, setConfirmingAlertId] = useState<string>();
 
   function openConfirmation(): Promise<void> {
     return editor.submit(async () => {
       void queryClient.invalidateQueries({ queryKey: ['overview'] });
-      setIsConfirming(true);
+      setConfirmingAlertId(editor.alertId);
     });
   }
 
@@ -52,16 +56,19 @@ export function AlertForm({ initialValues, draft }: AlertFormProps): ReactElemen
 
   async function sendAlert(): Promise<void> {
     await editor.saveAlert('sent');
-    setIsConfirming(false);
+    setConfirmingAlertId(undefined);
+  }
+
+  function cancelConfirmation(): void {
+    // A request in flight cannot be cancelled, so the dialog stays until it settles.
+    if (!editor.isSubmitting) setConfirmingAlertId(undefined);
   }
 
   function getStatus(): FormStatus | undefined {
     const { deliveryStatus, submitError } = editor;
     if (!deliveryStatus || submitError) return undefined;
-    return {
-      tone: deliveryStatus === 'checking' ? 'warning' : 'urgent',
-      message: t(`manageAlerts.send.${deliveryStatus}`),
-    };
+    if (deliveryStatus !== 'notSent') return { tone: 'warning', message: t(`manageAlerts.send.${deliveryStatus}`) };
+    return { tone: 'urgent', message: t(isOnline ? 'manageAlerts.send.notSent' : 'manageAlerts.send.notSentOffline') };
   }
 
   const hasOriginalEnded = type === 'update' && hasErrorCode(editor.submitError, 'alert_not_active');
@@ -72,11 +79,11 @@ export function AlertForm({ initialValues, draft }: AlertFormProps): ReactElemen
   return (
     <FormScreen
       editor={editor}
-      title={t(draft ? 'manageAlerts.form.titles.draft' : `manageAlerts.form.titles.${type}`)}
+      title={t(isDraft ? 'manageAlerts.form.titles.draft' : `manageAlerts.form.titles.${type}`)}
       status={getStatus()}
       primaryAction={primaryAction}
-      secondaryActions={[{ label: t('manageAlerts.form.saveDraft'), onPress: () => editor.saveAlert('draft') }]}
-      onDelete={draft && (() => confirmAndDeleteItem('alerts', draft, draft.title))}
+      secondaryActions={[{ label: t('manageContent.saveDraft'), onPress: () => editor.saveAlert('draft') }]}
+      onDelete={isDraft ? () => confirmAndDeleteItem('alerts', draft, draft.title) : undefined}
     >
       <AllowanceNotice />
       {type === 'alert' ? <TemplatePicker /> : <Notice message={t(`manageAlerts.form.explanations.${type}`)} />}
@@ -113,7 +120,7 @@ export function AlertForm({ initialValues, draft }: AlertFormProps): ReactElemen
       </FormCard>
       <AlertPreview values={values} />
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={confirmingAlertId === editor.alertId}
         title={t('manageAlerts.send.question', { count: followerCount })}
         message={
           followerCount === 0
@@ -124,8 +131,7 @@ export function AlertForm({ initialValues, draft }: AlertFormProps): ReactElemen
         isDestructive={type !== 'all_clear'}
         isLoading={editor.isSubmitting}
         onConfirm={sendAlert}
-        // A request in flight cannot be cancelled, so the dialog stays until it settles.
-        onCancel={() => setIsConfirming(editor.isSubmitting)}
+        onCancel={cancelConfirmation}
       >
         <NotificationPreview values={values} />
         <AllowanceNotice />

@@ -8,7 +8,6 @@ import { Notice } from '@/components/ui/notice';
 import type { ManagerAlert } from '@domain/alerts/manager-schema';
 import { alertSchema } from '@domain/alerts/schema';
 
-import { ConnectionNotice } from '../common/connection-notice';
 import { ItemLoader } from '../form/item-loader';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath, NEW_ITEM_ID } from '../shell/sections';
@@ -38,7 +37,6 @@ function ExistingAlert({ alert }: { alert: ManagerAlert }): ReactElement {
   return (
     <Screen title={t('manageAlerts.detail.title')} backHref={buildManagePath(community.id, 'alerts')}>
       <View className="gap-4">
-        <ConnectionNotice />
         {alert.state === 'draft' ? (
           <>
             <Notice message={t('manageAlerts.detail.readOnlyDraft')} />

@@ -15,6 +15,7 @@ import { getAlertState, getDisplaySeverity } from '@domain/alerts/state';
 import { isAlertReplaced } from '@domain/alerts/thread';
 
 import { ContentListScreen } from '../list/content-list-screen';
+import { DraftPill } from '../list/draft-pill';
 import { ContentRow, ItemRow } from '../list/item-row';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath } from '../shell/sections';
@@ -38,11 +39,15 @@ function AlertRow({ alert, sentAlerts }: { alert: ManagerAlert; sentAlerts: Mana
     leading: <IconTile icon={icon} tone={stateTone} />,
     children: (
       <>
-        <Pill
-          tone={stateTone}
-          isFilled={state === 'sent'}
-          label={isAlertReplaced(alert, sentAlerts) ? t('alerts.replaced') : t(`labels.alertState.${state}`)}
-        />
+        {state === 'draft' ? (
+          <DraftPill />
+        ) : (
+          <Pill
+            tone={stateTone}
+            isFilled={state === 'sent'}
+            label={isAlertReplaced(alert, sentAlerts) ? t('alerts.replaced') : t(`labels.alertState.${state}`)}
+          />
+        )}
         <Text variant="secondary">{t(`labels.severity.${severity}`)}</Text>
       </>
     ),

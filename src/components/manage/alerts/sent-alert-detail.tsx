@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { withdrawAlert } from '@/api/manage/alerts';
 import { fetchManagedPage } from '@/api/manage/content';
 import { AlertCard } from '@/components/alerts/alert-card';
+import { AlertThread } from '@/components/alerts/alert-thread';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -24,13 +25,15 @@ import type { ManagerAlert } from '@domain/alerts/manager-schema';
 import { alertSchema, type AlertType } from '@domain/alerts/schema';
 import { buildAlertShareText } from '@domain/alerts/share-text';
 import { isAlertActive } from '@domain/alerts/state';
-import { isAlertReplaced } from '@domain/alerts/thread';
+import { isAlertReplaced, selectAlertThread } from '@domain/alerts/thread';
 
 import { ActionButton } from '../common/action-button';
+import { ConnectionNotice } from '../common/connection-notice';
 import { CountRow } from '../common/count-row';
 import { useScreenQuery } from '../common/use-screen-query';
 import { FormCard } from '../form/form-card';
 import { useManagedCommunity } from '../shell/managed-community';
+import { buildManagePath } from '../shell/sections';
 import { buildDerivedAlertPath } from './alert-values';
 
 /** `alert` must not be a draft. */
@@ -40,7 +43,11 @@ export function SentAlertDetail({ alert }: { alert: ManagerAlert }): ReactElemen
   const nowMs = useNow();
   const recentAlerts = useScreenQuery(['recent-alerts', community.id], () => fetchManagedPage(community.id, 'alerts'));
   const publicAlert = alertSchema.parse(alert);
-  const isReplaced = isAlertReplaced(alert, recentAlerts.data?.items ?? []);
+  const sentAlerts = (recentAlerts.data?.items ?? [])
+    .filter(({ sentAt }) => sentAt)
+    .map((item) => alertSchema.parse(item));
+  const thread = selectAlertThread(publicAlert, sentAlerts);
+  const isReplaced = isAlertReplaced(alert, thread);
   const canWithdraw = role === 'admin' && isAlertActive(publicAlert, nowMs);
   const { pushCounts } = alert;
 
@@ -69,6 +76,7 @@ export function SentAlertDetail({ alert }: { alert: ManagerAlert }): ReactElemen
 
   return (
     <>
+      <ConnectionNotice query={recentAlerts} />
       <AlertCard alert={publicAlert} community={community} isReplaced={isReplaced} />
       {canWithdraw && alert.type !== 'all_clear' ? (
         <View className="flex-row flex-wrap gap-3">
@@ -86,6 +94,14 @@ export function SentAlertDetail({ alert }: { alert: ManagerAlert }): ReactElemen
             className="grow"
           />
         </View>
+      ) : null}
+      {thread.length > 1 ? (
+        <AlertThread
+          thread={thread}
+          currentAlertId={alert.id}
+          timeZone={community.timeZone}
+          listPath={buildManagePath(community.id, 'alerts')}
+        />
       ) : null}
       {pushCounts ? (
         <FormCard title={t('manageAlerts.detail.deliveryTitle')}>

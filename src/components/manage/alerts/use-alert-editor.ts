@@ -20,58 +20,86 @@ import { buildManagePath } from '../shell/sections';
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 const CONTENT_FIELDS = ['severity', 'title', 'message', 'durationMinutes'] as const;
 
+type RequestedState = 'draft' | 'sent';
+type AlertRequest = AlertInput & { state: RequestedState };
+
 interface AlertEditor extends GuardedForm<AlertFormValues, AlertInput> {
-  saveAlert: (state: AlertInput['state']) => Promise<void>;
-  /** Set after a send that got no response. */
-  deliveryStatus: 'checking' | 'notSent' | undefined;
+  /** Changes when the form becomes an update of an alert that went out with earlier text. */
+  alertId: string;
+  saveAlert: (state: RequestedState) => Promise<void>;
+  deliveryStatus: 'checking' | 'notSent' | 'earlierVersionSent' | undefined;
 }
 
 /** Saves or sends one alert. After a send with no response it polls by ID, and never repeats the send itself. */
 export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAlert | undefined): AlertEditor {
   const { t } = useTranslation();
   const { community } = useManagedCommunity();
-  const guardedForm = useGuardedForm(alertInputSchema, initialValues, buildManagePath(community.id, 'alerts'));
-  const [identity] = useState(() => ({ id: draft?.id ?? randomUUID(), version: draft?.version }));
-  const [unconfirmedSend, setUnconfirmedSend] = useState<{ attemptId: string; input: AlertInput }>();
+  const [initialAlertId] = useState(() => draft?.id ?? randomUUID());
+  const [alertId, setAlertId] = useState(initialAlertId);
+  // The version that the form's values came from. A background refetch of `draft` must not advance it.
+  const [draftVersion] = useState(draft?.version);
+  const [unconfirmedAttemptId, setUnconfirmedAttemptId] = useState<string>();
+  const isFollowUp = alertId !== initialAlertId;
 
   // Polling continues after "not sent", because a delayed request can still reach the server.
   const { data: sentAlert } = useQuery({
-    queryKey: ['alert-delivery', unconfirmedSend?.attemptId],
-    queryFn: () => findSentAlert(community.id, identity.id),
-    enabled: unconfirmedSend !== undefined,
+    queryKey: ['alert-delivery', unconfirmedAttemptId],
+    queryFn: () => findSentAlert(community.id, alertId),
+    enabled: unconfirmedAttemptId !== undefined,
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
   });
+  const pollResult = sentAlert === null ? 'notSent' : 'checking';
+  const unconfirmedStatus = unconfirmedAttemptId ? pollResult : undefined;
 
-  function finishEditing(alert: ManagerAlert, input: AlertInput): void {
-    const isAsSubmitted = input.state === 'sent' && CONTENT_FIELDS.every((name) => alert[name] === input[name]);
-    if (alert.state === 'draft') showToast(t('manageAlerts.form.draftSaved'));
-    else if (isAsSubmitted) showToast(t('manageAlerts.send.done'));
-    else showToast(t('manageAlerts.send.earlierVersionSent'), 'urgent');
+  const guardedForm = useGuardedForm(
+    alertInputSchema,
+    initialValues,
+    buildManagePath(community.id, 'alerts'),
+    unconfirmedStatus
+  );
+  const { getValues, setValue } = guardedForm.form;
+
+  function matchesFormValues(alert: ManagerAlert): boolean {
+    const input = alertInputSchema.safeParse(getValues()).data;
+    return CONTENT_FIELDS.every((name) => alert[name] === input?.[name]);
+  }
+
+  /** Keeps the text that was typed after `alert` went out, as a new alert that would replace it. */
+  function startFollowUp(alert: ManagerAlert): void {
+    setAlertId(randomUUID());
+    if (alert.type === 'alert') setValue('type', 'update');
+    setValue('replacesId', alert.id, { shouldDirty: true });
+  }
+
+  function handleStoredAlert(alert: ManagerAlert, requestedState: RequestedState): void {
+    setUnconfirmedAttemptId(undefined);
     void refreshAfterWrite(community.id);
+    if (alert.state !== 'draft' && !matchesFormValues(alert)) return startFollowUp(alert);
+
+    if (alert.state === 'draft') showToast(t('manageAlerts.form.draftSaved'));
+    else if (requestedState === 'sent') showToast(t('manageAlerts.send.done'));
+    else showToast(t('manageAlerts.send.alreadySent'), 'urgent');
     guardedForm.exit();
   }
 
-  const handleConfirmedSend = useEffectEvent(finishEditing);
+  const handleConfirmedSend = useEffectEvent((alert: ManagerAlert) => handleStoredAlert(alert, 'sent'));
   useEffect(() => {
-    if (sentAlert && unconfirmedSend) handleConfirmedSend(sentAlert, unconfirmedSend.input);
-  }, [sentAlert, unconfirmedSend]);
+    if (sentAlert) handleConfirmedSend(sentAlert);
+  }, [sentAlert]);
 
   /** A POST with a known ID updates its draft, or returns the alert unchanged if it has already been sent. */
-  async function writeAlert(input: AlertInput): Promise<void> {
+  async function writeAlert(input: AlertRequest): Promise<void> {
     try {
-      const alert = await createItem(community.id, 'alerts', input);
-      setUnconfirmedSend(undefined);
-      finishEditing(alert, input);
+      handleStoredAlert(await createItem(community.id, 'alerts', input), input.state);
     } catch (error) {
-      if (error instanceof ConnectionError && input.state === 'sent')
-        return setUnconfirmedSend({ attemptId: randomUUID(), input });
+      if (error instanceof ConnectionError && input.state === 'sent') return setUnconfirmedAttemptId(randomUUID());
       if (!hasErrorCode(error, 'version_conflict')) throw error;
       await overwriteDraft(input);
     }
   }
 
-  async function overwriteDraft(input: AlertInput): Promise<void> {
+  async function overwriteDraft(input: AlertRequest): Promise<void> {
     // A send needs no second question: the admin has just confirmed its exact text.
     const isConfirmed =
       input.state === 'sent' ||
@@ -82,13 +110,17 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
         cancelLabel: t('manage.form.keepEditing'),
       }));
     if (!isConfirmed) return;
-    const { version } = await fetchManagedItem(community.id, 'alerts', identity.id);
+    const { version } = await fetchManagedItem(community.id, 'alerts', alertId);
     await writeAlert({ ...input, version });
   }
 
   return {
     ...guardedForm,
-    saveAlert: (state) => guardedForm.submit((input) => writeAlert({ ...input, ...identity, state })),
-    deliveryStatus: unconfirmedSend && (sentAlert === null ? 'notSent' : 'checking'),
+    alertId,
+    saveAlert: (state) =>
+      guardedForm.submit((input) =>
+        writeAlert({ ...input, id: alertId, version: isFollowUp ? undefined : draftVersion, state })
+      ),
+    deliveryStatus: unconfirmedStatus ?? (isFollowUp ? 'earlierVersionSent' : undefined),
   };
 }

@@ -6,26 +6,25 @@ import { useTranslation } from 'react-i18next';
 import { guardBrowserExit } from '@/services/browser-exit-guard';
 import { requestConfirmation } from '@/stores/manage/dialog';
 
-/** Asks before any exit while `hasUnsavedChanges`. Returns a function that runs a navigation without asking. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate: () => void) => void {
+export type ExitWarning = 'unsaved' | 'checking' | 'notSent';
+
+/** Shows `warning`, if any, before every exit. Returns a function that runs a navigation without asking. */
+export function useDiscardGuard(warning: ExitWarning | undefined): (navigate: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [approvedExit, setApprovedExit] = useState<{ navigate: () => void }>();
-  const isGuarded = hasUnsavedChanges && !approvedExit;
+  const isGuarded = warning !== undefined && !approvedExit;
 
   const confirmExit = useCallback(
     async (navigate: () => void): Promise<void> => {
       const isConfirmed = await requestConfirmation({
-        title: t('manage.form.discardTitle'),
-        message: t('manage.form.discardMessage'),
-        confirmLabel: t('manage.form.discard'),
-        cancelLabel: t('manage.form.keepEditing'),
+        ...t(`manage.form.exitWarnings.${warning ?? 'unsaved'}`, { returnObjects: true }),
         isDestructive: true,
       });
       if (isConfirmed) setApprovedExit({ navigate });
     },
-    [t]
+    [t, warning]
   );
 
   usePreventRemove(isGuarded, ({ data }) => void confirmExit(() => navigation.dispatch(data.action)));

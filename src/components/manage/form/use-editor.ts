@@ -11,7 +11,7 @@ import { refreshAfterWrite } from '@/stores/manage/query-client';
 import { showToast } from '@/stores/toast';
 
 import { useManagedCommunity } from '../shell/managed-community';
-import { useDiscardGuard } from './use-discard-guard';
+import { type ExitWarning, useDiscardGuard } from './use-discard-guard';
 import { type ServerForm, useServerForm } from './use-server-form';
 
 export interface GuardedForm<Values extends FieldValues, Input> extends ServerForm<Values, Input> {
@@ -21,14 +21,16 @@ export interface GuardedForm<Values extends FieldValues, Input> extends ServerFo
   exit: (navigate?: () => void) => void;
 }
 
-/** A full-screen form that warns before its changes are discarded. */
+/** A full-screen form that warns before its changes are discarded. `exitWarning` applies even with no changes. */
 export function useGuardedForm<Values extends FieldValues, Input>(
   schema: z.ZodType<Input, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  exitHref: string
+  exitHref: string,
+  exitWarning?: ExitWarning
 ): GuardedForm<Values, Input> {
   const serverForm = useServerForm(schema, defaultValues);
-  const navigateUnguarded = useDiscardGuard(serverForm.form.formState.isDirty);
+  const { isDirty } = serverForm.form.formState;
+  const navigateUnguarded = useDiscardGuard(exitWarning ?? (isDirty ? 'unsaved' : undefined));
   return {
     ...serverForm,
     exitHref,
