@@ -10,7 +10,7 @@ const migrationsDirectory = path.join(outputDirectory, 'migrations');
 
 buildSync({
   absWorkingDir: projectDirectory,
-  entryPoints: ['server/main.ts', 'server/admin.ts', 'server/import/file-worker.ts'],
+  entryPoints: ['server/main.ts', 'server/admin.ts', 'server/files/file-worker.ts'],
   entryNames: '[name]',
   outdir: outputDirectory,
   bundle: true,

@@ -4,7 +4,7 @@ import { IMPORT_LIMITS, type ImportKind } from '@domain/import/schema';
 import { EXPORT_SHEET_NAMES } from '@domain/import/table';
 import type { Place } from '@domain/places/schema';
 
-import { writeWorkbookInWorker } from '../import/file-tasks';
+import { writeWorkbookInWorker } from '../files/file-tasks';
 
 interface ExportColumn<Item> {
   /** The importer must match it. */

@@ -16,11 +16,11 @@ import { getDistanceWarning } from '@domain/places/input';
 import { authorizeRequest } from '../accounts/access';
 import { getCommunity } from '../communities/store';
 import { contactsDefinition } from '../contacts/definition';
+import { parseFileInWorker } from '../files/file-tasks';
 import { defineCommunityRoute, type Route } from '../http/route';
 import { getUploadedFile } from '../http/upload';
 import { formatCount } from '../lib/format-count';
 import { placesDefinition } from '../places/definition';
-import { parseFileInWorker } from './file-tasks';
 import { type ImportRequest, importRows, type ImportSummary } from './import-rows';
 import type { ParsedFile } from './parse-file';
 

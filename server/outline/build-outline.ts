@@ -1,16 +1,13 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 
 import { OUTLINE_LIMITS } from '@domain/outline/input';
 import { encodePaths } from '@domain/outline/path-encoding';
 import { type FeatureKind, isAreaKind, type MapOutline, type OutlineFeature } from '@domain/outline/schema';
 import type { Coordinates, Point } from '@domain/places/geometry';
 
-import { createTaskQueue } from '../lib/task-queue';
 import { createFileError } from './file-errors';
 import { clipPath, joinLines, simplifyPath } from './path-geometry';
 import { type PathGroup, readPathGroups } from './read-paths';
-import { yieldToEventLoop } from './time-slicing';
 
 /** All in metres. */
 interface DetailLevel {
@@ -39,11 +36,9 @@ const MAX_POINT_COUNT = OUTLINE_LIMITS.uncompressedBytes / 4;
 /** Size is measured with gzip. The margin covers a Brotli response that comes out slightly larger. */
 const MAX_GZIP_BYTES = OUTLINE_LIMITS.compressedBytes * 0.95;
 
-const gzipAsync = promisify(gzip);
-
 export interface OutlineSource {
   /** A GeoJSON file. */
-  source: Buffer;
+  source: Uint8Array;
   origin: Coordinates;
   credit: string;
 }
@@ -53,25 +48,24 @@ function getClipRadius(kind: FeatureKind, level: DetailLevel): number {
   return MAJOR_KINDS.includes(kind) ? level.majorRadius : level.minorRadius;
 }
 
-async function reducePaths({ kind, paths }: PathGroup, level: DetailLevel): Promise<Point[][]> {
+function reducePaths({ kind, paths }: PathGroup, level: DetailLevel): Point[][] {
   const isArea = isAreaKind(kind);
   const reducedPaths: Point[][] = [];
   for (const path of paths) {
     for (const part of clipPath(path, getClipRadius(kind, level), isArea)) {
-      const points = await simplifyPath(part, kind === 'building' ? BUILDING_TOLERANCE : level.tolerance);
+      const points = simplifyPath(part, kind === 'building' ? BUILDING_TOLERANCE : level.tolerance);
       if (points.length >= (isArea ? 4 : 2)) reducedPaths.push(points);
     }
-    await yieldToEventLoop();
   }
   return isArea ? reducedPaths : joinLines(reducedPaths);
 }
 
 /** Returns null as soon as `level` is certain to exceed the size limit. */
-async function encodeFeatures(groups: PathGroup[], level: DetailLevel): Promise<OutlineFeature[] | null> {
+function encodeFeatures(groups: PathGroup[], level: DetailLevel): OutlineFeature[] | null {
   const features: OutlineFeature[] = [];
   let pointCount = 0;
   for (const group of groups) {
-    const paths = await reducePaths(group, level);
+    const paths = reducePaths(group, level);
     pointCount += paths.reduce((count, path) => count + path.length, 0);
     if (pointCount > MAX_POINT_COUNT) return null;
     if (paths.length > 0) features.push({ kind: group.kind, name: group.name || undefined, paths: encodePaths(paths) });
@@ -79,24 +73,22 @@ async function encodeFeatures(groups: PathGroup[], level: DetailLevel): Promise<
   return features;
 }
 
-async function fitsSizeLimits(outline: MapOutline): Promise<boolean> {
+function fitsSizeLimits(outline: MapOutline): boolean {
   const body = Buffer.from(JSON.stringify({ outline }));
-  return body.length <= OUTLINE_LIMITS.uncompressedBytes && (await gzipAsync(body)).length <= MAX_GZIP_BYTES;
+  return body.length <= OUTLINE_LIMITS.uncompressedBytes && gzipSync(body).length <= MAX_GZIP_BYTES;
 }
 
-async function convertGeoJson({ source, origin, credit }: OutlineSource): Promise<MapOutline> {
-  const groups = await readPathGroups(source, origin);
+/** Clips and simplifies a GeoJSON file to the most detailed outline that fits `OUTLINE_LIMITS`. It can take seconds. */
+export function buildOutline({ source, origin, credit }: OutlineSource): MapOutline {
+  const groups = readPathGroups(source, origin);
   if (groups.length === 0) throw createFileError('outOfRange');
 
   for (const level of DETAIL_LEVELS) {
-    const features = await encodeFeatures(groups, level);
+    const features = encodeFeatures(groups, level);
     if (!features) continue;
     if (features.length === 0) throw createFileError(level === DETAIL_LEVELS[0] ? 'noKnownFeatures' : 'tooDetailed');
     const outline = { credit, origin, features };
-    if (await fitsSizeLimits(outline)) return outline;
+    if (fitsSizeLimits(outline)) return outline;
   }
   throw createFileError('tooDetailed');
 }
-
-/** Clips and simplifies a GeoJSON file to the most detailed outline that fits `OUTLINE_LIMITS`. */
-export const buildOutline = createTaskQueue(convertGeoJson, { concurrency: 1, maxPendingCount: 4 });

@@ -4,13 +4,11 @@ import simplify from 'simplify-js';
 import { calculateBounds, containsBounds, createSquareBounds, intersectsBounds } from '@domain/map/bounds';
 import type { Point } from '@domain/places/geometry';
 
-import { yieldToEventLoop } from './time-slicing';
-
 /** Douglas-Peucker is recursive, and quadratic at worst, so long paths are simplified in windows. */
 const SIMPLIFY_WINDOW_SIZE = 500;
 
 /** Simplifies to within `tolerance` metres and rounds to whole metres. */
-export async function simplifyPath(points: Point[], tolerance: number): Promise<Point[]> {
+export function simplifyPath(points: Point[], tolerance: number): Point[] {
   const result: Point[] = [];
   for (let start = 0; start < points.length - 1; start += SIMPLIFY_WINDOW_SIZE) {
     for (const point of simplify(points.slice(start, start + SIMPLIFY_WINDOW_SIZE + 1), tolerance, true)) {
@@ -18,7 +16,6 @@ export async function simplifyPath(points: Point[], tolerance: number): Promise<
       const previous = result.at(-1);
       if (previous?.x !== x || previous.y !== y) result.push({ x, y });
     }
-    await yieldToEventLoop();
   }
   return result;
 }
@@ -54,7 +51,7 @@ function getPointKey(point: Point | undefined): string {
 }
 
 /** Joins lines that share an endpoint. Sources split a road at each junction, into pieces too short for a label. */
-export async function joinLines(lines: Point[][]): Promise<Point[][]> {
+export function joinLines(lines: Point[][]): Point[][] {
   const remainingLines = new Set(lines);
   const linesByEndpoint = new Map<string, Point[][]>();
   for (const line of lines) {
@@ -63,7 +60,6 @@ export async function joinLines(lines: Point[][]): Promise<Point[][]> {
       connectedLines.push(line);
       linesByEndpoint.set(key, connectedLines);
     }
-    await yieldToEventLoop();
   }
 
   function extendLine(line: Point[]): Point[] {
@@ -82,7 +78,6 @@ export async function joinLines(lines: Point[][]): Promise<Point[][]> {
     remainingLines.delete(line);
     const extendedForwards = extendLine([...line]);
     joinedLines.push(extendLine(extendedForwards.reverse()).reverse());
-    await yieldToEventLoop();
   }
   return joinedLines;
 }

@@ -1,3 +1,5 @@
+import proj4 from 'proj4';
+
 import type { Coordinates } from '@domain/places/geometry';
 
 import { createFileError } from './file-errors';
@@ -9,21 +11,15 @@ const NATIONAL_GRID =
 const MAX_EASTING = 700_000;
 const MAX_NORTHING = 1_300_000;
 
-export type PositionConverter = (position: unknown) => Coordinates;
+const nationalGrid = proj4(NATIONAL_GRID, 'WGS84');
 
-/** The converter takes degrees or National Grid metres. Many files name no CRS, so it tells them apart by range. */
-export async function createPositionConverter(): Promise<PositionConverter> {
-  // Loaded on first use, to keep the server's resident memory low.
-  const { default: proj4 } = await import('proj4');
-  const nationalGrid = proj4(NATIONAL_GRID, 'WGS84');
+/** Takes degrees or National Grid metres. Many files name no CRS, so it tells them apart by range. */
+export function convertPosition(position: unknown): Coordinates {
+  const [x, y]: unknown[] = Array.isArray(position) ? position : [];
+  if (typeof x !== 'number' || typeof y !== 'number') throw createFileError('invalidGeometry');
+  if (Math.abs(x) <= 180 && Math.abs(y) <= 90) return { lat: y, lng: x };
+  if (x < 0 || x > MAX_EASTING || y < 0 || y > MAX_NORTHING) throw createFileError('unsupportedCrs');
 
-  return (position) => {
-    const [x, y]: unknown[] = Array.isArray(position) ? position : [];
-    if (typeof x !== 'number' || typeof y !== 'number') throw createFileError('invalidGeometry');
-    if (Math.abs(x) <= 180 && Math.abs(y) <= 90) return { lat: y, lng: x };
-    if (x < 0 || x > MAX_EASTING || y < 0 || y > MAX_NORTHING) throw createFileError('unsupportedCrs');
-
-    const converted = nationalGrid.forward({ x, y });
-    return { lat: converted.y, lng: converted.x };
-  };
+  const converted = nationalGrid.forward({ x, y });
+  return { lat: converted.y, lng: converted.x };
 }

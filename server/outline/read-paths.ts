@@ -7,11 +7,8 @@ import { type Coordinates, type Point, projectCoordinates } from '@domain/places
 import { classifyFeature } from './classify-feature';
 import { createFileError } from './file-errors';
 import { clipPath, orientRing } from './path-geometry';
-import { createPositionConverter } from './position-converter';
+import { convertPosition } from './position-converter';
 import { streamFeatures } from './stream-features';
-import { yieldToEventLoop } from './time-slicing';
-
-const POSITIONS_PER_YIELD = 500;
 
 /** Every line or ring that shares a kind and a name, in metres from the origin. */
 export interface PathGroup {
@@ -20,7 +17,7 @@ export interface PathGroup {
   paths: Point[][];
 }
 
-// Coordinates are checked as they are converted, which can yield part-way through a large feature.
+// Coordinates are checked as they are converted, which spares a copy of each.
 const drawableFeatureSchema = z.object({
   properties: z.record(z.string(), z.unknown()),
   geometry: z.object({
@@ -45,26 +42,21 @@ function listSourcePaths({ type, coordinates }: Geometry): { positions: unknown[
   );
 }
 
+function addGeometry(group: PathGroup, geometry: Geometry, origin: Coordinates): void {
+  const isArea = isAreaKind(group.kind);
+  for (const { positions, ringIndex } of listSourcePaths(geometry)) {
+    const points = positions.map((position) => projectCoordinates(origin, convertPosition(position)));
+    const path = isArea ? orientRing(points, ringIndex > 0) : points;
+    for (const part of clipPath(path, OUTLINE_LIMITS.radiusKm * 1000, isArea)) group.paths.push(part);
+  }
+}
+
 /** Reads the drawable features of a GeoJSON file, clipped around `origin`. Throws a 400 if there are none. */
-export async function readPathGroups(source: Buffer, origin: Coordinates): Promise<PathGroup[]> {
-  const convertPosition = await createPositionConverter();
+export function readPathGroups(source: Uint8Array, origin: Coordinates): PathGroup[] {
   const groups = new Map<string, PathGroup>();
   let featureCount = 0;
 
-  async function addGeometry(group: PathGroup, geometry: Geometry): Promise<void> {
-    const isArea = isAreaKind(group.kind);
-    for (const { positions, ringIndex } of listSourcePaths(geometry)) {
-      const points: Point[] = [];
-      for (const position of positions) {
-        if (points.length % POSITIONS_PER_YIELD === 0) await yieldToEventLoop();
-        points.push(projectCoordinates(origin, convertPosition(position)));
-      }
-      const path = isArea ? orientRing(points, ringIndex > 0) : points;
-      for (const part of clipPath(path, OUTLINE_LIMITS.radiusKm * 1000, isArea)) group.paths.push(part);
-    }
-  }
-
-  for await (const value of streamFeatures(source)) {
+  for (const value of streamFeatures(source)) {
     featureCount += 1;
     const feature = drawableFeatureSchema.safeParse(value).data;
     const classification = feature && classifyFeature(feature.properties, feature.geometry.type.endsWith('Polygon'));
@@ -73,7 +65,7 @@ export async function readPathGroups(source: Buffer, origin: Coordinates): Promi
     const key = `${classification.kind}/${classification.name}`;
     const group = groups.get(key) ?? { ...classification, paths: [] };
     groups.set(key, group);
-    await addGeometry(group, feature.geometry);
+    addGeometry(group, feature.geometry, origin);
   }
 
   if (featureCount === 0) throw createFileError('noFeatures');

@@ -3,10 +3,10 @@ import { outlineResponseSchema } from '@domain/outline/schema';
 import { getCommunityCentre } from '@domain/places/geometry';
 
 import { authorizeRequest } from '../accounts/access';
+import { buildOutlineInWorker } from '../files/file-tasks';
 import { defineCachedRoute } from '../http/cached-route';
 import { defineCommunityRoute, type Route } from '../http/route';
 import { getUploadedFile } from '../http/upload';
-import { buildOutline } from './build-outline';
 import { deleteOutline, findOutline, saveOutline } from './store';
 
 const WRITER_ROLES = ['admin'] as const;
@@ -31,7 +31,11 @@ export const outlineWriteRoutes: Route[] = [
     response: outlineResponseSchema,
     handle: async ({ context, community, request, query, body }) => {
       const source = getUploadedFile(request).buffer;
-      const outline = await buildOutline({ source, origin: getCommunityCentre(community), credit: body.credit });
+      const outline = await buildOutlineInWorker({
+        source,
+        origin: getCommunityCentre(community),
+        credit: body.credit,
+      });
       // The caller's membership, or the whole community, may have been deleted during the conversion.
       authorizeRequest(context, request, WRITER_ROLES, community.id);
       if (query.preview === 'false') saveOutline(context, community.id, outline);

@@ -4,7 +4,6 @@ import { OUTLINE_LIMITS } from '@domain/outline/input';
 
 import { ApiError } from '../http/api-error';
 import { createFileError } from './file-errors';
-import { yieldToEventLoop } from './time-slicing';
 
 const CHUNK_BYTES = 32 * 1024;
 /** WGS 84, ETRS89 (within a metre of it) and British National Grid. */
@@ -29,15 +28,14 @@ function createParser(onFeature: (feature: unknown) => void): JSONParser {
   return parser;
 }
 
-/** Yields the unvalidated features of a GeoJSON FeatureCollection. `JSON.parse` would block for the whole file. */
-export async function* streamFeatures(source: Buffer): AsyncGenerator<unknown> {
+/** Yields the unvalidated features of a GeoJSON FeatureCollection. `JSON.parse` would hold them all in memory. */
+export function* streamFeatures(source: Uint8Array): Generator<unknown> {
   const features: unknown[] = [];
   const parser = createParser((feature) => features.push(feature));
 
   for (let offset = 0; offset < source.length; offset += CHUNK_BYTES) {
     parser.write(source.subarray(offset, offset + CHUNK_BYTES));
     yield* features.splice(0);
-    await yieldToEventLoop();
   }
   if (!parser.isEnded) throw createFileError('invalidJson');
 }

@@ -90,10 +90,7 @@ function listCorners({ centre, width, depth, angle = 0 }: Building): Offset[] {
 }
 
 /** Writes `demo` as GeoJSON and converts it as an upload would be. */
-export function renderOutline(
-  community: Pick<Community, 'centreLat' | 'centreLng'>,
-  demo: DemoOutline
-): Promise<MapOutline> {
+export function renderOutline(community: Pick<Community, 'centreLat' | 'centreLng'>, demo: DemoOutline): MapOutline {
   function createFeature(properties: object, offsets: Offset[], type: 'LineString' | 'Polygon'): object {
     const positions = offsets
       .map((offset) => getOffsetCoordinates(community, offset))

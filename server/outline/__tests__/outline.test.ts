@@ -20,8 +20,8 @@ const CREDIT = '© OpenStreetMap contributors';
 const ROAD = { highway: 'residential' };
 const SQUARE = buildPositions('0,0 100,0 100,100 0,100 0,0');
 
-async function convertFeatures(features: unknown[], origin = TEST_CENTRE) {
-  return (await buildOutline({ source: buildGeoJsonFile(features), origin, credit: CREDIT })).features;
+function convertFeatures(features: unknown[], origin = TEST_CENTRE) {
+  return buildOutline({ source: buildGeoJsonFile(features), origin, credit: CREDIT }).features;
 }
 
 describe('routes', () => {
@@ -135,8 +135,8 @@ describe('conversion', () => {
     [{ road_function: 'Local Road', name_1: 'Lôn Isaf' }, 'street', 'Lôn Isaf'],
     [{ CLASSIFICA: 'Restricted Local Access Road', DISTNAME: 'Back Lane' }, 'track', 'Back Lane'],
     [{ form: 'inlandRiver', watercourse_name: 'River Don' }, 'river', 'River Don'],
-  ])('a line with %j is a %s', async (properties, kind, name) => {
-    expect(await convertFeatures([buildFeature(properties)])).toMatchObject([{ kind, name }]);
+  ])('a line with %j is a %s', (properties, kind, name) => {
+    expect(convertFeatures([buildFeature(properties)])).toMatchObject([{ kind, name }]);
   });
 
   test.each([
@@ -144,37 +144,37 @@ describe('conversion', () => {
     [{ FEATCODE: 15999 }, 'woodland'],
     [{ building: 'house' }, 'building'],
     [ROAD, 'street'],
-  ])('a polygon with %j is a %s', async (properties, kind) => {
-    expect(await convertFeatures([buildFeature(properties, 'Polygon', [SQUARE])])).toMatchObject([{ kind }]);
+  ])('a polygon with %j is a %s', (properties, kind) => {
+    expect(convertFeatures([buildFeature(properties, 'Polygon', [SQUARE])])).toMatchObject([{ kind }]);
   });
 
-  test('British National Grid is converted to within 5 m', async () => {
+  test('British National Grid is converted to within 5 m', () => {
     // Caister water tower, in both coordinate systems.
     const origin = { lat: 52.658007833, lng: 1.716073972 };
     const line = [651409.8, 651509.8].map((easting) => [easting, 313177.45]);
-    const [{ paths }] = await convertFeatures([buildFeature(ROAD, 'LineString', line)], origin);
+    const [{ paths }] = convertFeatures([buildFeature(ROAD, 'LineString', line)], origin);
     const [[start]] = decodePaths(paths);
     expect(Math.hypot(start.x, start.y)).toBeLessThan(5);
   });
 
-  test('a line is clipped 10 km from the centre', async () => {
-    const features = await convertFeatures([buildFeature(ROAD, 'LineString', buildPositions('0,0 30000,0'))]);
+  test('a line is clipped 10 km from the centre', () => {
+    const features = convertFeatures([buildFeature(ROAD, 'LineString', buildPositions('0,0 30000,0'))]);
     expect(features[0].paths).toBe('0,0 10000,0');
   });
 
-  test('pieces of one road are joined, whichever way they run', async () => {
+  test('pieces of one road are joined, whichever way they run', () => {
     const pieces = ['0,0 50,0', '90,0 50,0', '-30,0 0,0'].map(buildPositions);
-    const features = await convertFeatures([buildFeature(ROAD, 'MultiLineString', pieces)]);
+    const features = convertFeatures([buildFeature(ROAD, 'MultiLineString', pieces)]);
     expect(features[0].paths).toBe('-30,0 30,0 50,0 40,0');
   });
 
-  test('an island winds against its lake', async () => {
+  test('an island winds against its lake', () => {
     const island = buildPositions('40,40 60,40 60,60 40,60 40,40');
-    const features = await convertFeatures([buildFeature({ natural: 'water' }, 'Polygon', [SQUARE, island])]);
+    const features = convertFeatures([buildFeature({ natural: 'water' }, 'Polygon', [SQUARE, island])]);
     expect(features[0].paths).toBe('0,0 0,-100 100,0 0,100 -100,0;40,-40 20,0 0,-20 -20,0 0,20');
   });
 
-  test('a dense file loses outlying streets until it fits in 100 KB compressed', async () => {
+  test('a dense file loses outlying streets until it fits in 100 KB compressed', () => {
     const calculateNoise = (seed: number) => (Math.sin(seed) * 1e4) % 1;
     const streets = Array.from({ length: 4000 }, (_, index) => {
       const [east, north] = [calculateNoise(index) * 9000, calculateNoise(index + 0.5) * 9000];
@@ -183,7 +183,7 @@ describe('conversion', () => {
       );
       return buildFeature(ROAD, 'LineString', buildPositions(offsets.join(' ')));
     });
-    const features = await convertFeatures([STREET_FEATURE, ...streets]);
+    const features = convertFeatures([STREET_FEATURE, ...streets]);
     expect(gzipSync(JSON.stringify(features)).length).toBeLessThan(OUTLINE_LIMITS.compressedBytes);
     expect(decodePaths(features[1].paths).length).toBeLessThan(streets.length / 2);
     expect(features[0]).toMatchObject({ name: 'High Street', paths: '-400,0 800,0' });

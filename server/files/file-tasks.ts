@@ -4,14 +4,16 @@ import type { Piscina } from 'piscina';
 
 import { SECOND_MS } from '@domain/common/durations';
 import type { ImportKind } from '@domain/import/schema';
+import type { MapOutline } from '@domain/outline/schema';
 
 import type { WorkbookTask } from '../export/write-workbook';
 import { ApiError } from '../http/api-error';
 import { createOversizedFileError } from '../http/upload';
+import type { ParsedFile, ParseFileTask } from '../import/parse-file';
 import { getErrorProperty } from '../lib/errors';
 import { createTaskQueue } from '../lib/task-queue';
+import type { OutlineSource } from '../outline/build-outline';
 import type * as fileWorker from './file-worker';
-import type { ParsedFile, ParseFileTask } from './parse-file';
 
 const WORKER_FILE = path.join(__dirname, `file-worker${path.extname(__filename)}`);
 const TASK_TIMEOUT_MS = 30 * SECOND_MS;
@@ -47,19 +49,29 @@ async function runInWorker({ name, task }: NamedTask): Promise<unknown> {
   return result.value;
 }
 
-/** Spreadsheet libraries are synchronous. On their own thread, they cannot delay an alert. */
+/** File conversion is synchronous. On its own thread, it cannot delay an alert. */
 const enqueueTask = createTaskQueue(runInWorker, { concurrency: 1, maxPendingCount: 8 });
 
-export async function parseFileInWorker<Kind extends ImportKind>(task: ParseFileTask<Kind>): Promise<ParsedFile<Kind>> {
+/** Answers 413 with `oversizeAdvice` if the uploaded file exhausts the worker's time or memory. */
+async function runUploadTask(namedTask: NamedTask, oversizeAdvice: string): Promise<unknown> {
   try {
-    return (await enqueueTask({ name: 'parseFileTask', task })) as ParsedFile<Kind>;
+    return await enqueueTask(namedTask);
   } catch (error) {
     const isOverLimit =
       getErrorProperty(error, 'code') === 'ERR_WORKER_OUT_OF_MEMORY' ||
       getErrorProperty(error, 'name') === 'AbortError';
     if (!isOverLimit) throw error;
-    throw createOversizedFileError('This file is too large to read. Copy just your list into a new file.');
+    throw createOversizedFileError(`This file is too large to read. ${oversizeAdvice}`);
   }
+}
+
+export async function parseFileInWorker<Kind extends ImportKind>(task: ParseFileTask<Kind>): Promise<ParsedFile<Kind>> {
+  const advice = 'Copy just your list into a new file.';
+  return (await runUploadTask({ name: 'parseFileTask', task }, advice)) as ParsedFile<Kind>;
+}
+
+export async function buildOutlineInWorker(task: OutlineSource): Promise<MapOutline> {
+  return (await runUploadTask({ name: 'buildOutlineTask', task }, 'Export a smaller area.')) as MapOutline;
 }
 
 export async function writeWorkbookInWorker(task: WorkbookTask): Promise<Buffer> {

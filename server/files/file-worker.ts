@@ -1,12 +1,15 @@
 // The entry point of the worker thread. Each export is a task that file-tasks.ts runs by name.
 import { writeWorkbook } from '../export/write-workbook';
 import { ApiError } from '../http/api-error';
-import { parseFile } from './parse-file';
+import { parseFile } from '../import/parse-file';
+import { buildOutline } from '../outline/build-outline';
 
 /** An error loses its class and properties between threads, so a refusal is returned as data. */
 export type TaskResult<Value> = { value: Value } | { refusal: Pick<ApiError, 'code' | 'message' | 'details'> };
 
-function defineTask<Task, Value>(run: (task: Task) => Promise<Value>): (task: Task) => Promise<TaskResult<Value>> {
+function defineTask<Task, Value>(
+  run: (task: Task) => Value | Promise<Value>
+): (task: Task) => Promise<TaskResult<Value>> {
   return async (task) => {
     try {
       return { value: await run(task) };
@@ -18,4 +21,5 @@ function defineTask<Task, Value>(run: (task: Task) => Promise<Value>): (task: Ta
 }
 
 export const parseFileTask = defineTask(parseFile);
+export const buildOutlineTask = defineTask(buildOutline);
 export const writeWorkbookTask = defineTask(writeWorkbook);
