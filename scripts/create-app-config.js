@@ -5,6 +5,7 @@ const path = require('node:path');
 const { palettes } = require('../domain/common/palette');
 const { description, version } = require('../package.json');
 const { withLocalNotifications } = require('./with-local-notifications');
+const { withoutScannerTelemetry } = require('./without-scanner-telemetry');
 
 const APPLICATION_ID = 'org.bellcote.app';
 const CAMERA_REASON = 'Bellcote uses the camera to scan your community’s QR code.';
@@ -56,6 +57,7 @@ function createPlugins({ GOOGLE_MAPS_API_KEY }) {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    withoutScannerTelemetry,
     withLocalNotifications,
     ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: palettes.light.primary }],
     'expo-background-task',

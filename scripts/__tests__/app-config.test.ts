@@ -81,6 +81,14 @@ test('iOS is entitled to time-sensitive notifications and not to remote push', (
   expect(ios.entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
 });
 
+test('the Android scanner has no backend for its usage metrics', () => {
+  const service = application.service.find((element) =>
+    element.$['android:name'].endsWith('.TransportBackendDiscovery')
+  );
+
+  expect(service.$['tools:node']).toBe('remove');
+});
+
 test('Firebase does not initialise itself', () => {
   expect(application['meta-data']).toContainEqual({
     $: { 'android:name': 'firebase_messaging_auto_init_enabled', 'android:value': 'false' },
