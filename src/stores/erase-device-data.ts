@@ -1,6 +1,7 @@
 import { eraseStoredSession } from '@/api/stored-session';
 import { storage } from '@/lib/storage';
 import { syncPictures } from '@/services/picture-cache';
+import { eraseTemporaryFiles } from '@/services/temporary-files';
 
 import { reloadPersistedStores } from './common/persisted-store';
 import { unfollowCommunity } from './follows/actions';
@@ -17,6 +18,7 @@ export async function eraseDeviceData(): Promise<void> {
   const results = await Promise.allSettled([
     erasePushData(),
     eraseStoredSession(),
+    eraseTemporaryFiles(),
     Promise.resolve().then(eraseHouseholdPlan),
     ...communityIds.map((communityId) => syncPictures(communityId, [])),
   ]);
