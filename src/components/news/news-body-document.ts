@@ -27,14 +27,15 @@ export const BODY_BRIDGE_SCRIPT = `(() => {
 })(); true;`;
 
 /** A self-contained page whose policy forbids every script and request. */
-export function buildBodyDocument(bodyHtml: string, palette: Palette, fontScale: number): string {
+export function buildBodyDocument(bodyHtml: string, palette: Palette, fontScale: number, fontFaceCss: string): string {
   return `<!doctype html>
 <html lang="en-GB">
 <head>
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>
+${fontFaceCss}
 html{font-size:${ROOT_FONT_SIZE * fontScale}px;background:${palette.page};-webkit-text-size-adjust:none}
 body{margin:0;font-family:Inter,system-ui,sans-serif}
 ${buildNewsBodyCss((token) => palette[token])}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Dimensions, RefreshControl, Share } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -20,6 +21,7 @@ async function openNewsItem() {
   const item = await publishItem(context.village, 'news');
   await followCommunity(context.village.community);
   await launchApp(`/news/${item.id}`);
+  await screen.findByTestId('news-body');
   return item;
 }
 
@@ -50,7 +52,14 @@ describe('the web view', () => {
     const { html } = screen.getByTestId('news-body').props.source;
     expect(html).toContain(item.bodyHtml);
     expect(html).toContain(`font-size:${16 * Dimensions.get('window').fontScale}px`);
-    expect(html).toContain(`content="default-src 'none'; style-src 'unsafe-inline'"`);
+    expect(html).toContain(`content="default-src 'none'; style-src 'unsafe-inline'; font-src data:"`);
+  });
+
+  test('gets Inter inside its document', async () => {
+    const readBase64 = jest.spyOn(File.prototype, 'base64').mockResolvedValue('SW50ZXI=');
+    await openNewsItem();
+    readBase64.mockRestore();
+    expect(screen.getByTestId('news-body').props.source.html).toContain('src:url(data:font/ttf;base64,SW50ZXI=)');
   });
 
   test('takes the height that its document reports', async () => {

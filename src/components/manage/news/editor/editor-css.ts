@@ -34,9 +34,17 @@ export function buildEditorCss(palette: Palette): string {
 .editor .selectedCell{background:${palette['info-tint']}}`;
 }
 
-/** Makes the editor fill its web view, at the system's text size. */
+/** Expo copies public/ into the app for DOM components, at `EXPO_BASE_URL`. */
+function buildFontFace(fontFamily: string): string {
+  const url = `${process.env.EXPO_BASE_URL}fonts/${fontFamily}.woff2`;
+  return `@font-face{font-family:${fontFamily};font-display:swap;src:url(${url})}`;
+}
+
+/** Makes the editor fill its web view, in Inter and at the system's text size. */
 export function buildWebViewCss(fontScale: number): string {
-  return `html{font-size:${ROOT_FONT_SIZE * fontScale}px;-webkit-text-size-adjust:none}
+  return `${buildFontFace('Inter-Regular')}
+${buildFontFace('Inter-SemiBold')}
+html{font-size:${ROOT_FONT_SIZE * fontScale}px;-webkit-text-size-adjust:none}
 body{margin:0}
 .editor{height:100vh}
 .editor .ProseMirror{min-height:0;max-height:none;outline:none}`;
