@@ -20,7 +20,8 @@ import { Card } from '../ui/card';
 import { ChipGroup } from '../ui/chip-group';
 import { Notice } from '../ui/notice';
 import { SearchField } from '../ui/search-field';
-import { Heading, Text } from '../ui/text';
+import { StatusText } from '../ui/status-text';
+import { Heading } from '../ui/text';
 import { ContactCard } from './contact-card';
 import { buildLocalRows, buildNationalRows, type ContactRow } from './contact-rows';
 import { NationalNumberRow } from './national-numbers';
@@ -57,9 +58,9 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
     if (!contacts) return <PendingContent rowCount={2} />;
     if (query) {
       return (
-        <Text role="status" aria-live="polite" variant="secondary">
+        <StatusText variant="secondary">
           {t('contacts.matchCount', { count: rows.filter((row) => row.type !== 'heading').length })}
-        </Text>
+        </StatusText>
       );
     }
     if (contacts.length === 0) {

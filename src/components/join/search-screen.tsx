@@ -18,6 +18,7 @@ import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { ListRow, RowGroup } from '../ui/list-row';
 import { SearchField } from '../ui/search-field';
+import { StatusText } from '../ui/status-text';
 import { Text } from '../ui/text';
 import { ScanButton } from './join-buttons';
 
@@ -79,9 +80,9 @@ export function SearchScreen(): ReactElement {
           <SearchField autoFocus label={t('join.search.label')} value={query} onChangeText={setQuery} />
           <Text variant="secondary">{t('join.search.hint')}</Text>
           {error ? null : (
-            <Text role="status" aria-live="polite" variant="label" className="pt-2">
+            <StatusText variant="label" className="pt-2">
               {isLoading ? t('join.search.searching') : countText}
-            </Text>
+            </StatusText>
           )}
         </>
       }

@@ -5,7 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
@@ -61,10 +61,6 @@ export function Viewfinder({ onSlugScanned, onCameraError }: ViewfinderProps): R
     void hasTorch().then(setIsTorchAvailable);
     return () => clearTimeout(noticeTimer.current);
   }, []);
-
-  useEffect(() => {
-    if (isCodeInvalid) AccessibilityInfo.announceForAccessibility(t('join.invalidCode'));
-  }, [isCodeInvalid, t]);
 
   // The camera reports a code on every frame in which it is visible.
   function handleBarcode({ data }: BarcodeScanningResult): void {

@@ -1,7 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Platform, Pressable } from 'react-native';
 
 import { usePalette } from '@/hooks/use-palette';
 import type { ColorToken } from '@domain/common/palette';
@@ -64,7 +64,8 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      // Without a label, Android names the button "busy" and keeps that name after loading ends.
+      aria-label={accessibilityLabel ?? (Platform.OS === 'android' ? label : undefined)}
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={isLoading ? undefined : () => onPress()}

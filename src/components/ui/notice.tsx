@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import type { Tone } from '@domain/common/palette';
 
@@ -29,6 +30,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { tint, ink } = TONE_CLASSES[tone];
+  useVoiceOverAnnouncement(isAlert ? (title ?? message) : undefined);
   return (
     <View
       role={isAlert ? 'alert' : undefined}

@@ -11,6 +11,7 @@ import type { ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import { useIsOnline } from '@/stores/connectivity';
 import type { Tone } from '@domain/common/palette';
@@ -43,6 +44,7 @@ interface FormScreenProps<Values extends FieldValues, Input> extends Pick<Screen
 }
 
 function StatusLine({ message, tone }: FormStatus): ReactElement {
+  useVoiceOverAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" className="flex-row items-center gap-2 pb-3">
       <Icon as={CircleAlert} color={`${tone}-ink`} />
