@@ -9,7 +9,11 @@ export const COMMUNITY_LIMITS = { name: 80, area: 120, slug: SLUG_MAX_LENGTH, ti
 
 const TIME_ZONE_MESSAGE = 'Choose a time zone, such as Europe/London';
 
+// Intl also accepts abbreviations, and reads BST as the time in Bangladesh.
+const TIME_ZONE_PATTERN = /^(UTC|[A-Z][A-Za-z]+(\/[A-Z][\w+-]*)+)$/;
+
 function isValidTimeZone(timeZone: string): boolean {
+  if (!TIME_ZONE_PATTERN.test(timeZone)) return false;
   try {
     new Intl.DateTimeFormat('en-GB', { timeZone });
     return true;

@@ -26,6 +26,7 @@ export interface TimeRange {
 const DAYS_PER_WEEK = 7;
 const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 const FIFTH_WEEKDAY = 5;
+const MONTHS_PER_YEAR = 12;
 
 // "Wall-clock milliseconds" encode a local date and time as if it were UTC, so arithmetic ignores clock changes.
 function fromWallClockMs(wallClockMs: number, timeZone: string): number {
@@ -89,19 +90,52 @@ export function expandRecurrence(first: TimeRange, recurrence: Recurrence, timeZ
   return occurrences;
 }
 
-/** Applies the edit from `before` to `after` to another occurrence: the same shift in days, the same local times. */
-export function rescheduleOccurrence(
-  occurrence: TimeRange,
-  before: TimeRange,
-  after: TimeRange,
+/** An edit of one occurrence's times, which the later ones are to follow. */
+export interface SeriesMove {
+  before: TimeRange;
+  after: TimeRange;
+  /** Undefined if the series has no stored rule. */
+  recurrence: Recurrence | undefined;
+}
+
+/**
+ * Returns a function that gives a later occurrence the local times of `after`, and the same shift in days. A monthly
+ * series follows the weekday instead, because the first Wednesday is not always the day after the first Tuesday.
+ */
+export function createRescheduler(
+  { before, after, recurrence }: SeriesMove,
   timeZone: string
-): TimeRange {
-  const getDayIndex = (timestamp: string): number => Math.floor(toWallClockMs(timestamp, timeZone) / DAY_MS);
-  const offsetMs = (getDayIndex(occurrence.startsAt) - getDayIndex(before.startsAt)) * DAY_MS;
+): (occurrence: TimeRange) => TimeRange {
+  const getDayIndex = ({ startsAt }: TimeRange): number => Math.floor(toWallClockMs(startsAt, timeZone) / DAY_MS);
+  function getMonthIndex({ startsAt }: TimeRange): number {
+    const date = new Date(toWallClockMs(startsAt, timeZone));
+    return date.getUTCFullYear() * MONTHS_PER_YEAR + date.getUTCMonth();
+  }
+
+  const isMonthlyMove = recurrence?.frequency === 'monthly' && getDayIndex(after) !== getDayIndex(before);
+  // The weekday falls up to a week later in the same month of the next year.
+  const until = toDateKey(Date.parse(getMaxRecurrenceDate(after.startsAt, timeZone)) + WEEK_MS);
+  const laterMonthlyRanges = isMonthlyMove ? expandRecurrence(after, { ...recurrence, until }, timeZone).slice(1) : [];
+
+  return (occurrence) => {
+    const monthlyRange = laterMonthlyRanges[getMonthIndex(occurrence) - getMonthIndex(before) - 1];
+    if (monthlyRange) return monthlyRange;
+
+    const offsetMs = (getDayIndex(occurrence) - getDayIndex(before)) * DAY_MS;
+    return buildTimeRange(
+      toWallClockMs(after.startsAt, timeZone) + offsetMs,
+      toWallClockMs(after.endsAt, timeZone) + offsetMs,
+      timeZone
+    );
+  };
+}
+
+/** The range that has, in `targetTimeZone`, the local dates and times that `range` has in `sourceTimeZone`. */
+export function transferLocalTimes(range: TimeRange, sourceTimeZone: string, targetTimeZone: string): TimeRange {
   return buildTimeRange(
-    toWallClockMs(after.startsAt, timeZone) + offsetMs,
-    toWallClockMs(after.endsAt, timeZone) + offsetMs,
-    timeZone
+    toWallClockMs(range.startsAt, sourceTimeZone),
+    toWallClockMs(range.endsAt, sourceTimeZone),
+    targetTimeZone
   );
 }
 

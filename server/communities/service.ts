@@ -9,6 +9,7 @@ import { SYNC_KINDS } from '@domain/sync/schema';
 
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { realignAllDayEvents } from '../events/all-day-events';
 import { insertStarterTopics, localizeStarterTopics } from '../guidance/starter-topics';
 import { createFieldError, createIdConflictError, createVersionConflictError } from '../http/api-error';
 import { getTimestamp } from '../lib/time';
@@ -74,6 +75,7 @@ export function updateCommunity(context: ServerContext, communityId: string, inp
     indexCommunity(database, community);
     deleteImageIfUnused(database, existing.logoUrl);
     recordChange(context, communityId, 'community');
+    if (community.timeZone !== existing.timeZone) realignAllDayEvents(context, community, existing.timeZone);
     if (community.nation !== existing.nation) {
       localizeStarterTopics(context, community);
       recordChange(context, communityId, 'guidance');

@@ -58,6 +58,30 @@ test.each([
   expect(resaved).toMatchObject({ startsAt, endsAt });
 });
 
+describe('a change of time zone', () => {
+  function putTimeZone(timeZone: string) {
+    return fixture.admin.client.put(fixture.path).send({ ...fixture.community, timeZone });
+  }
+
+  test('keeps an all-day event on its one date', async () => {
+    await fixture.createItem('events', {
+      allDay: true,
+      startsAt: '2027-02-06T10:00:00Z',
+      endsAt: '2027-02-06T11:00:00Z',
+    });
+
+    await putTimeZone('Europe/Paris').expect(200);
+
+    expect(await fixture.listPublicItems('events')).toMatchObject([
+      { startsAt: '2027-02-05T23:00:00.000Z', endsAt: '2027-02-06T23:00:00.000Z' },
+    ]);
+  });
+
+  test.each(['BST', 'GMT', '+01:00'])('to %s is refused', async (timeZone) => {
+    await putTimeZone(timeZone).expect(400, /such as Europe\/London/);
+  });
+});
+
 describe('a series', () => {
   test('keeps its local time when the clocks go forward', async () => {
     await createSeries();
@@ -120,6 +144,36 @@ describe('a series', () => {
       '2027-03-31T17:30:00.000Z',
       '2027-04-07T17:30:00.000Z',
     ]);
+  });
+
+  test('moving the first Tuesday to the first Wednesday gives the first Wednesday of every month', async () => {
+    const [first] = await createSeries({
+      startsAt: '2027-08-03T18:00:00Z',
+      endsAt: '2027-08-03T19:00:00Z',
+      recurrence: { frequency: 'monthly', until: '2027-11-30' },
+    });
+
+    await fixture
+      .putItem('events', first, { startsAt: '2027-08-04T18:00:00Z', endsAt: '2027-08-04T19:00:00Z' })
+      .query({ scope: 'later' })
+      .expect(200);
+
+    expect(await listField('startsAt')).toEqual([
+      '2027-08-04T18:00:00.000Z',
+      '2027-09-01T18:00:00.000Z',
+      '2027-10-06T18:00:00.000Z',
+      '2027-11-03T19:00:00.000Z',
+    ]);
+  });
+
+  test('renaming all later dates keeps the details that one date was given', async () => {
+    const series = await createSeries();
+    const ownDetails = { description: 'Guest speaker', endsAt: '2027-03-30T21:00:00.000Z' };
+    await fixture.putItem('events', series[2], ownDetails).expect(200);
+
+    await fixture.putItem('events', series[0], { title: 'Renamed' }).query({ scope: 'later' }).expect(200);
+
+    expect((await fixture.listPublicItems('events'))[2]).toMatchObject({ ...ownDetails, title: 'Renamed' });
   });
 
   test('editing all later dates leaves a cancelled date cancelled', async () => {
