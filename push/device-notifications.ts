@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { i18n } from '@/lib/i18n';
 import { readStoredValue, writeStoredValue } from '@/lib/storage';

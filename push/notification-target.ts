@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { NotificationTarget } from '@/services/push-service';
 import { idSchema } from '@domain/common/schema';

@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { sendRequest } from '@/api/common/client';
 import { readStoredValue, removeStoredValues } from '@/lib/storage';
@@ -30,7 +30,7 @@ const recordSchema = z.object({
   secret: subscriptionSecretSchema,
   input: subscriptionInputSchema,
   /** Null until the server has stored `input`. */
-  confirmedAtMs: z.number().nullable(),
+  confirmedAtMs: z.number().finite().nullable(),
 });
 type SubscriptionRecord = z.infer<typeof recordSchema>;
 

@@ -1,18 +1,31 @@
 import path from 'node:path';
 
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const DATABASE_FILE_NAME = 'bellcote.sqlite';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true, error: 'Expected an http or https URL' });
+const HTTP_URL_MESSAGE = 'Expected an http or https URL';
+const httpUrlSchema = z
+  .string()
+  .trim()
+  .url(HTTP_URL_MESSAGE)
+  .regex(/^https?:\/\//i, HTTP_URL_MESSAGE);
+const originSchema = httpUrlSchema.pipe(
+  z.string().refine((url) => new URL(url).pathname === '/', 'Expected a URL with no path')
+);
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   WEB_DIR: z.string().default('dist/web'),
-  PUBLIC_URL: httpUrlSchema.refine((url) => new URL(url).pathname === '/', 'Expected a URL with no path').optional(),
-  TRUST_PROXY: z.coerce.number('Expected the number of proxies in front of the server').int().min(0).default(0),
+  PUBLIC_URL: originSchema.optional(),
+  TRUST_PROXY: z.coerce
+    .number({ message: 'Expected the number of proxies in front of the server' })
+    .int()
+    .safe()
+    .min(0)
+    .default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   SENTRY_DSN: httpUrlSchema.optional(),
@@ -37,7 +50,10 @@ export function loadSettings(environment: Record<string, string | undefined>): S
   const result = environmentSchema.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
   );
-  if (!result.success) throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);
+    throw new Error(`Invalid settings:\n${problems.join('\n')}`);
+  }
 
   const variables = result.data;
   return {

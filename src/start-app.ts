@@ -1,5 +1,4 @@
 import './global.css';
-import './lib/configure-zod';
 import './lib/i18n';
 
 import { registerRootComponent } from 'expo';

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { fetchContentPage } from '@/api/content';
 import { readStoredValue, removeStoredValues, writeStoredValue } from '@/lib/storage';

@@ -1,5 +1,5 @@
 import { json, type Request, type RequestHandler, Router } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
 import { ApiError, createNotFoundError } from '@server/http/api-error';
@@ -10,7 +10,7 @@ const FAULT_TYPES = ['403', '404', '429', 'timeout'] as const;
 export const FAULT_COMMAND_USAGE = `npm run dev:fault -- <${FAULT_TYPES.join('|')}|off> [path text] [method]`;
 
 export const faultSchema = z.object({
-  type: z.enum(FAULT_TYPES, `Expected one of ${FAULT_TYPES.join(', ')}`),
+  type: z.enum(FAULT_TYPES, { message: `Expected one of ${FAULT_TYPES.join(', ')}` }),
   /** Limits the fault to paths that contain this text, such as `/alerts`. */
   pathIncludes: z.string().optional(),
   method: z.string().optional(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { buildMaxLengthMessage } from '../common/input';
 
@@ -9,19 +9,19 @@ const EMAIL_MESSAGE = 'Enter an email address, such as name@example.org';
 const LINK_MESSAGE = 'This link is incomplete. Check that you copied all of it';
 
 export const emailSchema = z
-  .string(EMAIL_MESSAGE)
+  .string({ message: EMAIL_MESSAGE })
   .trim()
   .toLowerCase()
   .max(ACCOUNT_LIMITS.email, buildMaxLengthMessage(ACCOUNT_LIMITS.email))
-  .pipe(z.email(EMAIL_MESSAGE));
+  .pipe(z.string().email(EMAIL_MESSAGE));
 
 const existingPasswordSchema = z
-  .string('Enter your password')
+  .string({ message: 'Enter your password' })
   .min(1, 'Enter your password')
   .max(ACCOUNT_LIMITS.passwordMax, buildMaxLengthMessage(ACCOUNT_LIMITS.passwordMax));
 
 export const newPasswordSchema = z
-  .string('Choose a password')
+  .string({ message: 'Choose a password' })
   .min(ACCOUNT_LIMITS.passwordMin, `Use at least ${ACCOUNT_LIMITS.passwordMin} characters`)
   .max(ACCOUNT_LIMITS.passwordMax, buildMaxLengthMessage(ACCOUNT_LIMITS.passwordMax));
 
@@ -39,7 +39,7 @@ export type ChangePasswordInput = z.output<typeof changePasswordInputSchema>;
 
 /** `token` is the fragment of an invitation or password reset link. */
 export const linkTokenInputSchema = z.object({
-  token: z.string(LINK_MESSAGE).trim().min(1, LINK_MESSAGE).max(TOKEN_MAX_LENGTH, LINK_MESSAGE),
+  token: z.string({ message: LINK_MESSAGE }).trim().min(1, LINK_MESSAGE).max(TOKEN_MAX_LENGTH, LINK_MESSAGE),
 });
 
 export const setPasswordInputSchema = linkTokenInputSchema.extend({ password: newPasswordSchema });

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { idSchema, timestampSchema } from '../common/schema';
+import { idSchema, integerSchema, timestampSchema } from '../common/schema';
 import { communitySchema } from '../communities/schema';
 import { MEMBER_ROLES } from '../members/schema';
 
@@ -17,7 +17,7 @@ export const sessionSchema = profileSchema.extend({
   accessToken: z.string(),
   refreshToken: z.string(),
   /** Lifetime of `accessToken`. */
-  expiresInSeconds: z.int(),
+  expiresInSeconds: integerSchema,
 });
 
 export type Session = z.infer<typeof sessionSchema>;

@@ -1,14 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { timestampSchema } from '../common/schema';
+import { integerSchema, timestampSchema } from '../common/schema';
 import { ALERT_STATES, alertSchema } from './schema';
 
 /** Counted at the moment of sending. None of these proves that a person saw the alert. */
 export const pushCountsSchema = z.object({
-  followerCount: z.int(),
-  alertsOnCount: z.int(),
+  followerCount: integerSchema,
+  alertsOnCount: integerSchema,
   /** Open live connections. Other devices fetch the alert when they next connect. */
-  connectionCount: z.int(),
+  connectionCount: integerSchema,
 });
 
 export type PushCounts = z.infer<typeof pushCountsSchema>;
@@ -18,7 +18,7 @@ export const managerAlertSchema = alertSchema.extend({
   state: z.enum(ALERT_STATES),
   sentAt: timestampSchema.nullable(),
   expiresAt: timestampSchema.nullable(),
-  durationMinutes: z.int(),
+  durationMinutes: integerSchema,
   pushCounts: pushCountsSchema.nullable(),
   /** `pushCounts` as a sentence. */
   pushResult: z.string().nullable(),
@@ -27,7 +27,7 @@ export const managerAlertSchema = alertSchema.extend({
 export type ManagerAlert = z.infer<typeof managerAlertSchema>;
 
 export const alertAllowanceSchema = z.object({
-  remainingCount: z.int(),
+  remainingCount: integerSchema,
   /** Null while `remainingCount` is above zero. */
   nextAllowedAt: timestampSchema.nullable(),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The only response that proves a community is deleted. A bare 404 may come from a proxy. */
 export const COMMUNITY_NOT_FOUND = 'community_not_found';

@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+import type { Schema } from './schema';
 
 export const JSON_BODY_MAX_BYTES = 256 * 1024;
 export const SEARCH_QUERY_MAX_LENGTH = 100;
@@ -20,34 +22,41 @@ export function buildMaxLengthMessage(maxLength: number): string {
   return `Use ${maxLength.toLocaleString('en-GB')} characters or fewer`;
 }
 
-export function createTextSchema(maxLength: number, typeMessage = 'Enter this as text'): z.ZodString {
-  return z
-    .string(typeMessage)
-    .overwrite(cleanText)
-    .max(maxLength, { error: buildMaxLengthMessage(maxLength) });
+function createCleanTextSchema(cleanedTextSchema: z.ZodString, typeMessage: string): Schema<string, string> {
+  return z.string({ message: typeMessage }).transform(cleanText).pipe(cleanedTextSchema);
 }
 
-export function createRequiredTextSchema(maxLength: number, requiredMessage: string): z.ZodString {
-  return createTextSchema(maxLength, requiredMessage).min(1, requiredMessage);
+function createMaxLengthSchema(maxLength: number): z.ZodString {
+  return z.string().max(maxLength, buildMaxLengthMessage(maxLength));
+}
+
+export function createTextSchema(maxLength: number, typeMessage = 'Enter this as text'): Schema<string, string> {
+  return createCleanTextSchema(createMaxLengthSchema(maxLength), typeMessage);
+}
+
+export function createRequiredTextSchema(maxLength: number, requiredMessage: string): Schema<string, string> {
+  return createCleanTextSchema(createMaxLengthSchema(maxLength).min(1, requiredMessage), requiredMessage);
 }
 
 /** Missing and blank values both become null. */
-export function createOptionalTextSchema(
-  maxLength: number
-): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodString>>, z.ZodTransform<string | null, string | null | undefined>> {
+export function createOptionalTextSchema(maxLength: number): Schema<string | null, string | null | undefined> {
   return createTextSchema(maxLength)
     .nullish()
     .transform((text) => text || null);
 }
 
-export const idInputSchema = z.guid('This is not a valid ID').toLowerCase();
+export function createIntegerSchema(message: string): z.ZodNumber {
+  return z.number({ message }).int(message).safe(message);
+}
+
+const ID_MESSAGE = 'This is not a valid ID';
+export const idInputSchema = z.string({ message: ID_MESSAGE }).uuid(ID_MESSAGE).toLowerCase();
 
 /** Accepts any UTC offset and outputs the `toISOString` form. */
-export function createTimestampSchema(
-  requiredMessage: string
-): z.ZodPipe<z.ZodISODateTime, z.ZodTransform<string, string>> {
-  return z.iso
-    .datetime({ offset: true, error: requiredMessage })
+export function createTimestampSchema(requiredMessage: string): Schema<string, string> {
+  return z
+    .string({ message: requiredMessage })
+    .datetime({ offset: true, message: requiredMessage })
     .refine(
       (timestamp) => Date.parse(timestamp) >= MIN_TIMESTAMP_MS && Date.parse(timestamp) < MAX_TIMESTAMP_MS,
       'Choose a year between 2000 and 2099'
@@ -57,15 +66,21 @@ export function createTimestampSchema(
 
 const LATITUDE_MESSAGE = 'Enter a latitude between −90 and 90';
 const LONGITUDE_MESSAGE = 'Enter a longitude between −180 and 180';
-export const latitudeSchema = z.number(LATITUDE_MESSAGE).min(-90, LATITUDE_MESSAGE).max(90, LATITUDE_MESSAGE);
-export const longitudeSchema = z.number(LONGITUDE_MESSAGE).min(-180, LONGITUDE_MESSAGE).max(180, LONGITUDE_MESSAGE);
+export const latitudeSchema = z
+  .number({ message: LATITUDE_MESSAGE })
+  .min(-90, LATITUDE_MESSAGE)
+  .max(90, LATITUDE_MESSAGE);
+export const longitudeSchema = z
+  .number({ message: LONGITUDE_MESSAGE })
+  .min(-180, LONGITUDE_MESSAGE)
+  .max(180, LONGITUDE_MESSAGE);
 
 /** Fields of every content input. One schema serves both POST and PUT. */
 export const itemInputSchema = z.object({
   /** POST only. Repeating an ID returns the first item, so a retry creates no duplicate. */
   id: idInputSchema.optional(),
   /** PUT only: the version that the form loaded. A mismatch is refused with 409. */
-  version: z.int('This is not a valid version').optional(),
+  version: createIntegerSchema('This is not a valid version').optional(),
 });
 
 export type ItemInput = z.output<typeof itemInputSchema>;
@@ -80,7 +95,7 @@ export type ListQuery = z.output<typeof listQuerySchema>;
 /** `ids` may be a subset: those items swap among the positions that they already hold. */
 export const reorderInputSchema = z.object({
   ids: z
-    .array(idInputSchema, 'List the items in their new order')
+    .array(idInputSchema, { message: 'List the items in their new order' })
     .min(1, 'List the items in their new order')
     .max(REORDER_MAX_IDS, `Move ${REORDER_MAX_IDS} items or fewer at a time`)
     .refine((ids) => new Set(ids).size === ids.length, 'List each item once'),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { emailSchema } from '../accounts/input';
 import { createRequiredTextSchema, itemInputSchema, latitudeSchema, longitudeSchema } from '../common/input';
@@ -30,14 +30,13 @@ const communityDetailsSchema = z.object({
   timeZone: createRequiredTextSchema(COMMUNITY_LIMITS.timeZone, TIME_ZONE_MESSAGE)
     .refine(isValidTimeZone, TIME_ZONE_MESSAGE)
     .default(DEFAULT_TIME_ZONE),
-  nation: z.enum(NATIONS, 'Choose a nation').default(DEFAULT_NATION),
+  nation: z.enum(NATIONS, { message: 'Choose a nation' }).default(DEFAULT_NATION),
 });
 
 export const communityCreateSchema = communityDetailsSchema.extend({
   id: itemInputSchema.shape.id,
-  slug: createRequiredTextSchema(COMMUNITY_LIMITS.slug, 'Enter a join code').regex(
-    SLUG_PATTERN,
-    'Use lower-case letters, digits and single hyphens, such as upper-newton'
+  slug: createRequiredTextSchema(COMMUNITY_LIMITS.slug, 'Enter a join code').pipe(
+    z.string().regex(SLUG_PATTERN, 'Use lower-case letters, digits and single hyphens, such as upper-newton')
   ),
   adminEmail: emailSchema,
 });

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { alertAllowanceSchema } from '../alerts/manager-schema';
 import { alertSchema } from '../alerts/schema';
-import { timestampSchema } from '../common/schema';
+import { integerSchema, timestampSchema } from '../common/schema';
 import { ROLES } from '../members/schema';
 import { communitySchema } from './schema';
 
@@ -15,23 +15,23 @@ export const communityOverviewSchema = z.object({
   /** `operator` only for an operator who is not also a member. */
   role: z.enum(ROLES),
   serverTime: timestampSchema,
-  followerCount: z.int(),
-  alertsOnCount: z.int(),
+  followerCount: integerSchema,
+  alertsOnCount: integerSchema,
   alertAllowance: alertAllowanceSchema,
   activeAlerts: z.array(alertSchema),
   /** For the set-up checklist. Drafts are not counted. */
   counts: z.object({
-    news: z.int(),
-    events: z.int(),
-    places: z.int(),
-    contacts: z.int(),
-    guidance: z.int(),
-    alerts: z.int(),
+    news: integerSchema,
+    events: integerSchema,
+    places: integerSchema,
+    contacts: integerSchema,
+    guidance: integerSchema,
+    alerts: integerSchema,
     /** Guidance topics that a manager has added or saved since the community was created. */
-    editedGuidance: z.int(),
-    members: z.int(),
-    admins: z.int(),
-    invitations: z.int(),
+    editedGuidance: integerSchema,
+    members: integerSchema,
+    admins: integerSchema,
+    invitations: integerSchema,
   }),
   hasOutline: z.boolean(),
 });

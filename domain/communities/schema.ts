@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { idSchema, timestampSchema } from '../common/schema';
+import { idSchema, integerSchema, timestampSchema } from '../common/schema';
 
 export const NATIONS = ['england', 'scotland', 'wales', 'northern_ireland'] as const;
 export type Nation = (typeof NATIONS)[number];
@@ -16,13 +16,13 @@ export const communitySchema = z.object({
   slug: z.string(),
   name: z.string(),
   area: z.string(),
-  centreLat: z.number(),
-  centreLng: z.number(),
+  centreLat: z.number().finite(),
+  centreLng: z.number().finite(),
   /** A server-relative path under `/media`. */
   logoUrl: z.string().nullable(),
   timeZone: z.string(),
   nation: z.enum(NATIONS),
-  version: z.int(),
+  version: integerSchema,
   createdAt: timestampSchema,
 });
 

@@ -1,6 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { createOptionalTextSchema, createRequiredTextSchema, itemInputSchema } from '../common/input';
+import {
+  createIntegerSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  itemInputSchema,
+} from '../common/input';
 import { isValidPhoneNumber } from './phone-number';
 
 export const CONTACT_LIMITS = {
@@ -16,9 +21,11 @@ const MAX_SORT_ORDER = 1_000_000;
 const SORT_ORDER_MESSAGE = 'Enter a whole number from 0 to 1,000,000';
 
 const webAddressSchema = z
-  .url({ protocol: /^https?$/, hostname: /^[^.]+(\.[^.]+)+$/ })
+  .string()
+  .url()
   .regex(/^https?:\/\/[^\s/?#@]+([/?#]\S*)?$/i)
-  .max(CONTACT_LIMITS.web);
+  .max(CONTACT_LIMITS.web)
+  .pipe(z.string().refine((address) => /^[^.]+(\.[^.]+)+$/.test(new URL(address).hostname)));
 
 /** Prefixes `https://` unless `address` already has a scheme. A colon before a port number is not a scheme. */
 export function addDefaultScheme(address: string): string {
@@ -40,7 +47,10 @@ export const contactInputSchema = itemInputSchema.extend({
     ),
   description: createOptionalTextSchema(CONTACT_LIMITS.description),
   /** When omitted, a new contact goes last and an existing one keeps its position. */
-  sortOrder: z.int(SORT_ORDER_MESSAGE).min(0, SORT_ORDER_MESSAGE).max(MAX_SORT_ORDER, SORT_ORDER_MESSAGE).optional(),
+  sortOrder: createIntegerSchema(SORT_ORDER_MESSAGE)
+    .min(0, SORT_ORDER_MESSAGE)
+    .max(MAX_SORT_ORDER, SORT_ORDER_MESSAGE)
+    .optional(),
 });
 
 export type ContactInput = z.output<typeof contactInputSchema>;

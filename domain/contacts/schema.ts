@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { contentItemSchema } from '../common/schema';
+import { contentItemSchema, integerSchema } from '../common/schema';
 
 export const contactSchema = contentItemSchema.extend({
   name: z.string(),
@@ -9,7 +9,7 @@ export const contactSchema = contentItemSchema.extend({
   phone: z.string().nullable(),
   web: z.string().nullable(),
   description: z.string().nullable(),
-  sortOrder: z.int(),
+  sortOrder: integerSchema,
 });
 
 export type Contact = z.infer<typeof contactSchema>;

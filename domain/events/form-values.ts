@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatDateKey } from '../common/date-format';
 import { DAY_MS } from '../common/durations';
-import { type EventFormValues, type EventInput, eventInputSchema } from './input';
+import type { Schema } from '../common/schema';
+import { type EventFormValues, type EventInput, eventInputSchema, timeRangeSchema } from './input';
 import { decodeFromUtc, encodeAsUtc, type LocalDateTime, toLocalDateTime, toTimestamp } from './local-date-time';
 import { expandRecurrence, getMaxRecurrenceDate, type Recurrence, type RecurrenceFrequency } from './recurrence';
 import { getLastInstant } from './schedule';
@@ -66,18 +67,19 @@ function toRecurrence({ rule, until }: LocalEventValues['recurrence']): Recurren
 }
 
 /** Converts the form's values from `timeZone` to UTC, then applies `eventInputSchema`. */
-export function createLocalEventSchema(timeZone: string): z.ZodType<EventInput, LocalEventValues> {
+export function createLocalEventSchema(timeZone: string): Schema<EventInput, LocalEventValues> {
   return z
-    .transform((values: LocalEventValues, context): EventFormValues => {
+    .custom<LocalEventValues>()
+    .transform((values, context): EventFormValues => {
       // The server widens an all-day event to local midnights.
       const range = values.allDay ? buildDefaultRange(values.startsAt.date, values.endsAt.date) : values;
 
       function convertField(name: keyof LocalTimeRange): string {
         const timestamp = toTimestamp(range[name], timeZone);
-        const isValid = eventInputSchema.shape[name].safeParse(timestamp).success;
+        const isValid = timeRangeSchema.shape[name].safeParse(timestamp).success;
         if (isValid && toLocalDateTime(timestamp, timeZone).time !== range[name].time) {
           const message = 'The clocks go forward then. Choose an earlier or later time';
-          context.issues.push({ code: 'custom', path: [name], message, input: range[name] });
+          context.addIssue({ code: 'custom', path: [name], message });
         }
         return timestamp;
       }
@@ -97,7 +99,7 @@ export function calculateShiftedEnd(range: LocalTimeRange, startsAt: LocalDateTi
 
 /** Noon UTC on the local `date`, for calendar arithmetic. Null unless `date` is a valid start date. */
 export function toCalendarTimestamp(date: string): string | null {
-  return eventInputSchema.shape.startsAt.safeParse(`${date}T12:00:00Z`).data ?? null;
+  return timeRangeSchema.shape.startsAt.safeParse(`${date}T12:00:00Z`).data ?? null;
 }
 
 export function getDefaultRepeatUntil(calendarTimestamp: string): string {

@@ -1,5 +1,5 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { toWallClockMs } from '../common/date-format';
 import { DAY_MS } from '../common/durations';
@@ -7,11 +7,13 @@ import { DAY_MS } from '../common/durations';
 export const RECURRENCE_FREQUENCIES = ['weekly', 'fortnightly', 'monthly'] as const;
 export type RecurrenceFrequency = (typeof RECURRENCE_FREQUENCIES)[number];
 
+const UNTIL_MESSAGE = 'Choose the date it repeats until';
+
 export const recurrenceSchema = z.object({
   /** `monthly` repeats on the same nth weekday as the first date, such as the first Tuesday. */
-  frequency: z.enum(RECURRENCE_FREQUENCIES, 'Choose how often it repeats'),
+  frequency: z.enum(RECURRENCE_FREQUENCIES, { message: 'Choose how often it repeats' }),
   /** The last local date on which an occurrence may start, as `2027-06-30`. */
-  until: z.iso.date('Choose the date it repeats until'),
+  until: z.string({ message: UNTIL_MESSAGE }).date(UNTIL_MESSAGE),
   /** Monthly only: repeat on the last such weekday. A fifth weekday always does. */
   useLastWeekday: z.boolean().default(false),
 });

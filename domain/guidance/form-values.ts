@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DEFAULT_ICON_BY_KIND, type GuidanceInput, guidanceInputSchema } from './input';
 import type { GuidanceTopic } from './schema';
@@ -10,13 +10,13 @@ export interface TopicValues extends Pick<GuidanceTopic, 'kind' | 'icon' | 'titl
 }
 
 /** Applies `guidanceInputSchema` to the serialised steps, and reports each step's error at its `text`. */
-export const topicValuesSchema = z.transform((values: TopicValues, context): GuidanceInput => {
+export const topicValuesSchema = z.custom<TopicValues>().transform((values, context): GuidanceInput => {
   const result = guidanceInputSchema.safeParse({ ...values, steps: values.steps.map(serializeGuidanceStep) });
   if (result.success) return result.data;
 
   for (const { path, message } of result.error.issues) {
     const isStepIssue = typeof path.at(-1) === 'number';
-    context.issues.push({ code: 'custom', path: isStepIssue ? [...path, 'text'] : path, message, input: values });
+    context.addIssue({ code: 'custom', path: isStepIssue ? [...path, 'text'] : path, message });
   }
   return z.NEVER;
 });

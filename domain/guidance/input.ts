@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createRequiredTextSchema, createTextSchema, itemInputSchema } from '../common/input';
 import { GUIDANCE_ICONS, GUIDANCE_KINDS, type GuidanceIcon, type GuidanceKind } from './schema';
@@ -22,12 +22,12 @@ export const guidanceStepSchema = createTextSchema(GUIDANCE_LIMITS.step, EMPTY_S
 );
 
 export const guidanceInputSchema = itemInputSchema.extend({
-  kind: z.enum(GUIDANCE_KINDS, 'Choose a kind of emergency'),
+  kind: z.enum(GUIDANCE_KINDS, { message: 'Choose a kind of emergency' }),
   /** When omitted, a new topic takes `DEFAULT_ICON_BY_KIND` and an existing one keeps its icon. */
-  icon: z.enum(GUIDANCE_ICONS, 'Choose an icon').optional(),
+  icon: z.enum(GUIDANCE_ICONS, { message: 'Choose an icon' }).optional(),
   title: createRequiredTextSchema(GUIDANCE_LIMITS.title, 'Enter a title'),
   steps: z
-    .array(guidanceStepSchema, 'Add at least one step')
+    .array(guidanceStepSchema, { message: 'Add at least one step' })
     .min(1, 'Add at least one step')
     .max(GUIDANCE_LIMITS.stepCount, `Use ${GUIDANCE_LIMITS.stepCount} steps or fewer`),
 });

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { contentItemSchema } from '../common/schema';
+import { contentItemSchema, integerSchema } from '../common/schema';
 
 export const GUIDANCE_KINDS = ['power_cut', 'severe_weather', 'flooding', 'other'] as const;
 export type GuidanceKind = (typeof GUIDANCE_KINDS)[number];
@@ -26,7 +26,7 @@ export const guidanceTopicSchema = contentItemSchema.extend({
   title: z.string(),
   /** Each step may start with a section prefix; see `parseGuidanceStep`. */
   steps: z.array(z.string()),
-  sortOrder: z.int(),
+  sortOrder: integerSchema,
 });
 
 export type GuidanceTopic = z.infer<typeof guidanceTopicSchema>;

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createOptionalTextSchema } from '../common/input';
 import { CONTACT_LIMITS } from '../contacts/input';
 import { columnMappingSchema, CONFLICT_ACTIONS } from './schema';
 
 const flagSchema = z
-  .enum(['true', 'false'], 'Choose true or false')
+  .enum(['true', 'false'], { message: 'Choose true or false' })
   .default('false')
   .transform((flag) => flag === 'true');
 
@@ -13,7 +13,7 @@ const jsonTextSchema = z.string().transform((text, context): unknown => {
   try {
     return JSON.parse(text);
   } catch {
-    context.addIssue('Send this as JSON');
+    context.addIssue({ code: 'custom', message: 'Send this as JSON' });
     return z.NEVER;
   }
 });
@@ -28,7 +28,7 @@ export const importOptionsSchema = z.object({
   mapping: jsonTextSchema.pipe(columnMappingSchema).optional(),
   sheet: z.string().optional(),
   confirmDistance: flagSchema,
-  onConflict: z.enum(CONFLICT_ACTIONS, 'Choose keep, update or add').default('keep'),
+  onConflict: z.enum(CONFLICT_ACTIONS, { message: 'Choose keep, update or add' }).default('keep'),
 });
 
 export type ImportOptions = z.output<typeof importOptionsSchema>;

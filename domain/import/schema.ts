@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { idSchema } from '../common/schema';
+import { idSchema, integerSchema } from '../common/schema';
 import { contactSchema } from '../contacts/schema';
 import { placeSchema } from '../places/schema';
 
@@ -21,7 +21,7 @@ export const importFieldSchema = z.enum([...IMPORT_FIELDS.places, ...IMPORT_FIEL
 export type ImportField = z.infer<typeof importFieldSchema>;
 
 /** The zero-based column of each field. Null or absent means that the field is not imported. */
-export const columnMappingSchema = z.partialRecord(importFieldSchema, z.int().min(0).nullable());
+export const columnMappingSchema = z.record(importFieldSchema, integerSchema.min(0).nullable());
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
 /** What to do with a row that matches a stored item but has other details. */
@@ -40,7 +40,7 @@ const importedRowSchema = z.object({
   /** The stored item that the row matched or, after saving, created. */
   id: idSchema.optional(),
   /** As a spreadsheet numbers it. For GeoJSON, the feature's position counting from 1. */
-  row: z.int(),
+  row: integerSchema,
   outcome: z.enum(ROW_OUTCOMES),
   /** Explains a correction or a doubt that does not prevent saving. */
   note: z.string().optional(),
@@ -73,7 +73,7 @@ export type ImportedItem = z.infer<typeof importedItemSchema>;
 
 const importProblemSchema = z.object({
   /** Null for a problem with the whole file. */
-  row: z.int().nullable(),
+  row: integerSchema.nullable(),
   field: importFieldSchema.optional(),
   code: z.enum(['invalid_input', 'place_too_far']),
   message: z.string(),
@@ -88,7 +88,7 @@ const fileLayoutSchema = z.object({
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),
   /** Null for GeoJSON. */
-  headerRow: z.int().nullable(),
+  headerRow: integerSchema.nullable(),
   columns: z.array(importColumnSchema),
   mapping: columnMappingSchema,
 });
@@ -98,6 +98,6 @@ export const importResultSchema = fileLayoutSchema.extend({
   items: z.array(importedItemSchema),
   problems: z.array(importProblemSchema),
   /** The number of rows that `onConflict` applies to. */
-  conflictCount: z.int(),
+  conflictCount: integerSchema,
 });
 export type ImportResult = z.infer<typeof importResultSchema>;

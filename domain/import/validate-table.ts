@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-
+import type { Schema } from '../common/schema';
 import { type ContactInput, contactInputSchema } from '../contacts/input';
 import { type PlaceInput, placeInputSchema } from '../places/input';
 import { draftContact } from './contact-row';
@@ -41,7 +40,7 @@ interface MappedTable<Kind extends ImportKind = ImportKind> {
 
 interface RowConverter<Input> {
   draftRow: (row: MappedRow, defaultCategory: string | null) => RowDraft;
-  inputSchema: z.ZodType<Input>;
+  inputSchema: Schema<Input>;
 }
 
 const ROW_CONVERTERS: { [Kind in ImportKind]: RowConverter<InputByKind[Kind]> } = {

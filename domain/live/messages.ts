@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { alertSchema } from '../alerts/schema';
 import { SECOND_MS } from '../common/durations';

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createOptionalTextSchema } from '../common/input';
+import { integerSchema } from '../common/schema';
 
 export const IMAGE_MAX_BYTES = 20 * 1024 * 1024;
 export const IMAGE_MAX_PIXELS = 70_000_000;
@@ -10,10 +11,10 @@ export const IMAGE_PURPOSES = ['news', 'logo'] as const;
 export type ImagePurpose = (typeof IMAGE_PURPOSES)[number];
 
 export const imageUploadQuerySchema = z.object({
-  purpose: z.enum(IMAGE_PURPOSES, 'Choose news or logo').default('news'),
+  purpose: z.enum(IMAGE_PURPOSES, { message: 'Choose news or logo' }).default('news'),
 });
 
-export const uploadedImageSchema = z.object({ url: z.string(), width: z.int(), height: z.int() });
+export const uploadedImageSchema = z.object({ url: z.string(), width: integerSchema, height: integerSchema });
 export type UploadedImage = z.infer<typeof uploadedImageSchema>;
 
 /** The `url` of an upload. The server also checks that it belongs to the same community. */

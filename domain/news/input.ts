@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createOptionalTextSchema, createRequiredTextSchema, createTextSchema, itemInputSchema } from '../common/input';
 import { imageUrlSchema } from '../media/input';
@@ -17,7 +17,7 @@ export const newsInputSchema = itemInputSchema.extend({
   ),
   imageUrl: imageUrlSchema,
   imageDescription: createOptionalTextSchema(NEWS_LIMITS.imageDescription),
-  status: z.enum(NEWS_STATUSES, 'Choose draft or published').default('published'),
+  status: z.enum(NEWS_STATUSES, { message: 'Choose draft or published' }).default('published'),
 });
 
 export type NewsInput = z.output<typeof newsInputSchema>;

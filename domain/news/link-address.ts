@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { contactInputSchema } from '../contacts/input';
 import { buildTelUrl, isValidPhoneNumber } from '../contacts/phone-number';
@@ -9,7 +9,7 @@ export const NEWS_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 /** The URL for a typed web address, email address or phone number. Null for any other text. */
 export function parseLinkAddress(text: string): string | null {
   const address = text.trim().replace(/^(mailto|tel):/i, '');
-  if (z.email().safeParse(address).success) return `mailto:${address}`;
+  if (z.string().email().safeParse(address).success) return `mailto:${address}`;
   if (isValidPhoneNumber(address)) return buildTelUrl(address);
   return contactInputSchema.shape.web.safeParse(address).data ?? null;
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createRequiredTextSchema } from '../common/input';
 
@@ -20,5 +20,5 @@ export const outlineInputSchema = z.object({
 });
 
 export const outlineUploadQuerySchema = z.object({
-  preview: z.enum(['true', 'false'], 'Choose true or false').default('false'),
+  preview: z.enum(['true', 'false'], { message: 'Choose true or false' }).default('false'),
 });

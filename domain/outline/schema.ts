@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const AREA_KINDS = ['park', 'woodland', 'lake', 'building'] as const;
 export const LINE_KINDS = ['stream', 'river', 'railway', 'path', 'track', 'street', 'main_road'] as const;
@@ -24,7 +24,7 @@ export type OutlineFeature = z.infer<typeof outlineFeatureSchema>;
 export const mapOutlineSchema = z.object({
   credit: z.string(),
   /** The projection origin of `features`: the community's centre at the time of the upload. */
-  origin: z.object({ lat: z.number(), lng: z.number() }),
+  origin: z.object({ lat: z.number().finite(), lng: z.number().finite() }),
   features: z.array(outlineFeatureSchema),
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   createOptionalTextSchema,
@@ -22,13 +22,13 @@ export const PLACE_LIMITS = {
 
 export const placeInputSchema = itemInputSchema.extend({
   name: createRequiredTextSchema(PLACE_LIMITS.name, 'Enter a name'),
-  category: z.enum(PLACE_CATEGORIES, 'Choose a category'),
+  category: z.enum(PLACE_CATEGORIES, { message: 'Choose a category' }),
   lat: latitudeSchema,
   lng: longitudeSchema,
   accessNotes: createOptionalTextSchema(PLACE_LIMITS.accessNotes),
   openingHours: createOptionalTextSchema(PLACE_LIMITS.openingHours),
   /** True once the editor has accepted the warning from `getDistanceWarning`. */
-  confirmDistance: z.boolean('Choose yes or no').default(false),
+  confirmDistance: z.boolean({ message: 'Choose yes or no' }).default(false),
 });
 
 export type PlaceInput = z.output<typeof placeInputSchema>;
@@ -36,14 +36,14 @@ export type PlaceFormValues = z.input<typeof placeInputSchema>;
 
 export const placeStatusInputSchema = z.object({
   /** Null clears the status and its note. */
-  status: z.enum(PLACE_STATUSES, 'Choose a status').nullable(),
+  status: z.enum(PLACE_STATUSES, { message: 'Choose a status' }).nullable(),
   statusNote: createOptionalTextSchema(PLACE_LIMITS.statusNote),
 });
 
 export type PlaceStatusInput = z.output<typeof placeStatusInputSchema>;
 
 export const placeDeleteQuerySchema = z.object({
-  confirm: z.enum(['true', 'false'], 'Choose true or false').default('false'),
+  confirm: z.enum(['true', 'false'], { message: 'Choose true or false' }).default('false'),
 });
 
 /** The warning that an editor must confirm, or null when `position` is within `PLACE_LIMITS.distanceKm`. */

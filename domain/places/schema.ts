@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { contentItemSchema, timestampSchema } from '../common/schema';
 
@@ -11,8 +11,8 @@ export type PlaceStatus = (typeof PLACE_STATUSES)[number];
 export const placeSchema = contentItemSchema.extend({
   name: z.string(),
   category: z.enum(PLACE_CATEGORIES),
-  lat: z.number(),
-  lng: z.number(),
+  lat: z.number().finite(),
+  lng: z.number().finite(),
   accessNotes: z.string().nullable(),
   openingHours: z.string().nullable(),
   /** Null until a manager reports one. Always displayed with the age of `statusSetAt`. */

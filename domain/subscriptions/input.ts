@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { idSchema } from '../common/schema';
+import { idSchema, integerSchema } from '../common/schema';
 
 /** Carries the device's random secret on every `/subscriptions` request. */
 export const SUBSCRIPTION_SECRET_HEADER = 'X-Subscription-Secret';
@@ -26,5 +26,5 @@ export const subscriptionInputSchema = z.object({
 export type SubscriptionInput = z.output<typeof subscriptionInputSchema>;
 
 /** `connectionCount` is 0 when the device has no identified live connection. */
-export const testNotificationResultSchema = z.object({ connectionCount: z.int() });
+export const testNotificationResultSchema = z.object({ connectionCount: integerSchema });
 export type TestNotificationResult = z.infer<typeof testNotificationResultSchema>;

@@ -1,6 +1,5 @@
-import type { z } from 'zod';
-
 import { type Alert, alertSchema } from '../alerts/schema';
+import type { Schema } from '../common/schema';
 import { type Contact, contactSchema } from '../contacts/schema';
 import { type CommunityEvent, eventSchema } from '../events/schema';
 import { type GuidanceTopic, guidanceTopicSchema } from '../guidance/schema';
@@ -19,7 +18,7 @@ export interface ItemByKind {
   news: NewsItem;
 }
 
-export const itemSchemas: { [Kind in ContentKind]: z.ZodType<ItemByKind[Kind]> } = {
+export const itemSchemas: { [Kind in ContentKind]: Schema<ItemByKind[Kind]> } = {
   alerts: alertSchema,
   guidance: guidanceTopicSchema,
   contacts: contactSchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { timestampSchema } from '../common/schema';
 import type { Community } from '../communities/schema';

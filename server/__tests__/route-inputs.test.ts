@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
-import { z } from 'zod';
 
 import { errorResponseSchema } from '@domain/common/api-error';
+import type { Schema } from '@domain/common/schema';
 import { CONTENT_KINDS } from '@domain/sync/content-kinds';
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 import { buildCommunityInput } from '@test/server/fixtures';
 import { VALID_INPUTS } from '@test/server/inputs';
 
 import { grantOperatorRole } from '../accounts/store';
+import { toJsonSchema } from '../http/json-schema';
 import { COMMUNITY_PATH } from '../http/route';
 import { allRoutes } from '../routes';
 
@@ -35,8 +36,8 @@ const arbitraryText = fc.oneof(
 );
 
 /** Overrides up to two fields, so that the rest of a valid request carries them past validation of the others. */
-function createOverrides(schema: z.ZodType | undefined, value: fc.Arbitrary<unknown>) {
-  const fields = Object.keys((schema && z.toJSONSchema(schema, { io: 'input' }).properties) ?? { unknown: true });
+function createOverrides(schema: Schema | undefined, value: fc.Arbitrary<unknown>) {
+  const fields = Object.keys((schema && toJsonSchema(schema).properties) ?? { unknown: true });
   return fc.dictionary(fc.constantFrom(...fields), value, { maxKeys: 2, noNullPrototype: true });
 }
 

@@ -1,7 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
 import jwt from 'jsonwebtoken';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Account, Session } from '@domain/accounts/schema';
 import { DAY_MS, SECOND_MS } from '@domain/common/durations';

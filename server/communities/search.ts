@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ListQuery } from '@domain/common/input';
-import type { Page } from '@domain/common/schema';
+import { integerSchema, type Page } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 import { COMMUNITY_PAGE_SIZE, truncatePostcode } from '@domain/communities/search';
 
@@ -14,7 +14,7 @@ import { COMMUNITY_COLUMNS } from './store';
 const SEPARATE_WORDS_RANK_OFFSET = Object.keys(TERM_RANKS).length;
 const FREQUENCY_SAMPLE_SIZE = 200;
 
-const positionSchema = z.tuple([z.int(), z.string(), z.string()]);
+const positionSchema = z.tuple([integerSchema, z.string(), z.string()]);
 type Position = z.infer<typeof positionSchema>;
 const START_POSITION: Position = [-1, '', ''];
 

@@ -1,7 +1,5 @@
-import type { z } from 'zod';
-
 import { type ItemInput, listQuerySchema, MANAGER_PAGE_SIZE } from '@domain/common/input';
-import { type ContentItem, createPageSchema } from '@domain/common/schema';
+import { type ContentItem, createPageSchema, type Schema } from '@domain/common/schema';
 import { MEMBER_ROLES } from '@domain/members/schema';
 import { itemSchemas } from '@domain/sync/content-kinds';
 
@@ -31,9 +29,9 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
   } = definition;
   const { kind } = table;
   // Parsing with the residents' schema drops the fields that only managers may read.
-  const publicItemSchema: z.ZodType<ContentItem> = itemSchemas[kind];
+  const publicItemSchema: Schema<ContentItem> = itemSchemas[kind];
   const publicPageSchema = createPageSchema(publicItemSchema);
-  const managerQuerySchema: z.ZodType<ManagerListQuery> = querySchemas.managerList ?? listQuerySchema;
+  const managerQuerySchema: Schema<ManagerListQuery> = querySchemas.managerList ?? listQuerySchema;
 
   const publicListRoute = defineCachedRoute({
     path: `/${kind}`,

@@ -1,7 +1,5 @@
-import type { z } from 'zod';
-
 import type { ItemInput, ListQuery } from '@domain/common/input';
-import type { ContentItem, Page } from '@domain/common/schema';
+import type { ContentItem, Page, Schema } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 import type { EventListQuery, SeriesScope } from '@domain/events/input';
 import type { MemberRole } from '@domain/members/schema';
@@ -37,17 +35,17 @@ export interface SaveRequest<Item, Input> extends WriteRequest {
 export interface ContentDefinition<Item extends ContentItem, Input extends ItemInput> {
   table: ContentTable<Item>;
   /** The item as managers receive it. */
-  itemSchema: z.ZodType<Item>;
-  inputSchema: z.ZodType<Input>;
+  itemSchema: Schema<Item>;
+  inputSchema: Schema<Input>;
   /** Defaults to editors and admins. */
   writeRoles?: readonly MemberRole[];
   /** Fields that keep their stored value when a PUT omits them. */
   retainedFields?: readonly (keyof Item & keyof Input)[];
   querySchemas?: {
-    publicList?: z.ZodType<{ cursor?: string }>;
-    managerList?: z.ZodType<ManagerListQuery>;
-    update?: z.ZodType<WriteOptions>;
-    delete?: z.ZodType<WriteOptions>;
+    publicList?: Schema<{ cursor?: string }>;
+    managerList?: Schema<ManagerListQuery>;
+    update?: Schema<WriteOptions>;
+    delete?: Schema<WriteOptions>;
   };
 
   /** Residents never receive a draft. */

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import type { Page } from '@domain/common/schema';
+import { integerSchema, type Page, type Schema } from '@domain/common/schema';
 
 import { createFieldError } from '../http/api-error';
 import type { Database } from './database';
@@ -9,7 +9,7 @@ export function encodeCursor(values: (string | number)[]): string {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
-export function decodeCursor<Values>(schema: z.ZodType<Values>, cursor: string): Values {
+export function decodeCursor<Values>(schema: Schema<Values>, cursor: string): Values {
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
@@ -32,7 +32,7 @@ interface PageQuery extends ListOrder {
   pageSize: number;
 }
 
-const keysetSchema = z.tuple([z.union([z.string(), z.number()]), z.int()]);
+const keysetSchema = z.tuple([z.union([z.string(), z.number().finite()]), integerSchema]);
 
 /** Keyset pagination: a page costs the same at any depth, and concurrent inserts cause no repeats or gaps. */
 export function selectPage<Row>(database: Database, query: PageQuery): Page<Row> {

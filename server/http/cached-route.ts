@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-
+import type { Schema } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 import type { SyncKind } from '@domain/sync/schema';
 
@@ -22,8 +21,8 @@ interface CachedRouteDefinition<Query, Data> {
   summary: string;
   /** The revision that invalidates the response. */
   kind: SyncKind;
-  query?: z.ZodType<Query>;
-  response: z.ZodType<Data>;
+  query?: Schema<Query>;
+  response: Schema<Data>;
   loadData: (context: ServerContext, community: Community, query: Query | undefined) => CacheableData<NoInfer<Data>>;
 }
 

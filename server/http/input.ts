@@ -1,11 +1,11 @@
-import type { z } from 'zod';
+import type { Schema } from '@domain/common/schema';
 
 import { ApiError } from './api-error';
 
 const MAX_REPORTED_ISSUES = 50;
 
 /** Parses `value`, or throws a 400 that holds the first message for each invalid field. */
-export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+export function parseInput<Output>(schema: Schema<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
 

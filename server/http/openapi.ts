@@ -1,7 +1,6 @@
-import { z } from 'zod';
-
 import { errorResponseSchema } from '@domain/common/api-error';
 
+import { toJsonSchema } from './json-schema';
 import { JSON_CONTENT_TYPE } from './response-cache';
 import { defineRoute, getSuccessStatus, type Route, type RouteContract } from './route';
 import { UPLOAD_FIELD } from './upload';
@@ -9,13 +8,9 @@ import { UPLOAD_FIELD } from './upload';
 const API_VERSION = '1.0.0';
 const PATH_PARAMETER_PATTERN = /:(\w+)/g;
 
-function toJsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
-  return { ...z.toJSONSchema(schema, { io }), $schema: undefined };
-}
-
 function describeParameters({ path, query, requiredHeader }: RouteContract): object[] {
   const requiredString = { required: true, schema: { type: 'string' } };
-  const querySchema = query && toJsonSchema(query, 'input');
+  const querySchema = query && toJsonSchema(query);
   return [
     ...[...path.matchAll(PATH_PARAMETER_PATTERN)].map(([, name]) => ({ name, in: 'path', ...requiredString })),
     ...(requiredHeader ? [{ name: requiredHeader, in: 'header', ...requiredString }] : []),
@@ -29,7 +24,7 @@ function describeParameters({ path, query, requiredHeader }: RouteContract): obj
 }
 
 function describeRequestBody({ body, maxUploadBytes }: RouteContract): object | undefined {
-  const schema = body && toJsonSchema(body, 'input');
+  const schema = body && toJsonSchema(body);
   if (!maxUploadBytes) return schema && { required: true, content: { 'application/json': { schema } } };
 
   const uploadSchema = {
@@ -41,7 +36,7 @@ function describeRequestBody({ body, maxUploadBytes }: RouteContract): object | 
 }
 
 function describeResponseContent({ response, responseContentType }: RouteContract): object | undefined {
-  if (response) return { 'application/json': { schema: toJsonSchema(response, 'output') } };
+  if (response) return { 'application/json': { schema: toJsonSchema(response) } };
   return responseContentType ? { [responseContentType]: {} } : undefined;
 }
 
@@ -65,7 +60,7 @@ function buildOpenApiDocument(routes: RouteContract[], publicUrl: string): objec
     const path = route.path.replace(PATH_PARAMETER_PATTERN, '{$1}');
     paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
   }
-  const errorContent = { 'application/json': { schema: toJsonSchema(errorResponseSchema, 'output') } };
+  const errorContent = { 'application/json': { schema: toJsonSchema(errorResponseSchema) } };
   return {
     openapi: '3.1.0',
     info: { title: 'Bellcote API', version: API_VERSION },

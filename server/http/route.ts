@@ -1,6 +1,6 @@
 import type { Request, RequestHandler, Response } from 'express';
-import type { z } from 'zod';
 
+import type { Schema } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 
 import { type Access, authorizeRequest } from '../accounts/access';
@@ -19,15 +19,15 @@ export interface RouteContract<RouteAccess = Access, Query = unknown, Body = unk
   path: string;
   summary: string;
   access: RouteAccess;
-  query?: z.ZodType<Query>;
+  query?: Schema<Query>;
   /** The JSON body, or the text fields of an upload. */
-  body?: z.ZodType<Body>;
+  body?: Schema<Body>;
   /** Makes the body multipart. Read the file with `getUploadedFile`. */
   maxUploadBytes?: number;
   /** A header that the handler requires. */
   requiredHeader?: string;
   /** The JSON that the handler returns. */
-  response?: z.ZodType<Result>;
+  response?: Schema<Result>;
   /** Set instead of `response` when the handler sends a response of this media type itself. */
   responseContentType?: string;
   /** Defaults to 200, or 204 for a route that declares no response. */

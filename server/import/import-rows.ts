@@ -1,7 +1,5 @@
-import type { z } from 'zod';
-
 import type { ItemInput } from '@domain/common/input';
-import type { ContentItem } from '@domain/common/schema';
+import type { ContentItem, Schema } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 import type { ImportOptions } from '@domain/import/input';
 import { matchRows, type MatchRules, type RowMatch } from '@domain/import/match-rows';
@@ -23,7 +21,7 @@ import { recordChange } from '../sync/revisions';
 export interface ImportDefinition<Values, Item extends Values & ContentItem, Input extends Values & ItemInput> {
   content: ContentDefinition<Item, Input>;
   /** Picks the fields that a file can hold. */
-  valuesSchema: z.ZodType<Values>;
+  valuesSchema: Schema<Values>;
   matchRules: MatchRules<Values>;
   getDistanceWarning?: (community: Community, input: Input) => string | null;
 }

@@ -2,7 +2,7 @@ import { type IncomingMessage, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 
 import { WebSocketServer } from 'ws';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ERROR_STATUS_BY_CODE, type ErrorCode } from '@domain/common/error-codes';
 import { idInputSchema } from '@domain/common/input';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { OUTLINE_LIMITS } from '@domain/outline/input';
 import { type FeatureKind, isAreaKind } from '@domain/outline/schema';

@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-
+import type { Schema } from '@domain/common/schema';
 import type { Community } from '@domain/communities/schema';
 
 import { getCommunity } from '../communities/store';
@@ -25,7 +24,7 @@ interface PublicRouteDefinition<Query> {
   path: string;
   summary: string;
   mediaType: string;
-  query?: z.ZodType<Query>;
+  query?: Schema<Query>;
   render: (scope: RenderScope, parameters: { itemId: string; query: Query }) => RenderedBody;
 }
 

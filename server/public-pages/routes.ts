@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CONTENT_KINDS } from '@domain/sync/content-kinds';
 
@@ -10,7 +10,7 @@ import { renderOverviewPage } from './overview-page';
 import { definePublicRoute } from './public-route';
 
 // A damaged link opens the first page rather than an error.
-const listQuerySchema = z.object({ offset: z.coerce.number().int().min(0).default(0).catch(0) });
+const listQuerySchema = z.object({ offset: z.coerce.number().int().safe().min(0).default(0).catch(0) });
 
 export const publicPageRoutes: Route[] = [
   definePublicRoute({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand';
 
 import { readStoredValue, removeStoredValues } from '@/lib/storage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { readStoredValue } from '@/lib/storage';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@domain/common/durations';
@@ -19,7 +19,7 @@ const MAX_RESPONSE_DELAY_MS = 10 * SECOND_MS;
 const BACKWARD_TOLERANCE_MS = 5 * MINUTE_MS;
 const FORWARD_TOLERANCE_MS = 30 * DAY_MS;
 
-const savedClockSchema = z.object({ serverTimeMs: z.number(), offsetMs: z.number() });
+const savedClockSchema = z.object({ serverTimeMs: z.number().finite(), offsetMs: z.number().finite() });
 
 /** The best estimate of the server's time. */
 let currentAnchor: ClockAnchor | undefined;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { toggleStepKey } from '@domain/guidance/checklist';
 import type { GuidanceTopic } from '@domain/guidance/schema';

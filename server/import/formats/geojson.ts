@@ -1,5 +1,5 @@
 import polylabel from 'polylabel';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { roundDegrees } from '@domain/import/coordinates';
 import type { ImportKind } from '@domain/import/schema';
@@ -15,7 +15,10 @@ const PIN_PRECISION_RATIO = 0.001;
 const NO_POSITION_MESSAGE =
   'This is not a single point or an area, or its coordinates are not numbers, so it cannot be pinned.';
 
-const positionSchema = z.tuple([z.number(), z.number()], z.unknown()).transform(([lng, lat]): Position => [lng, lat]);
+const positionSchema = z
+  .tuple([z.number().finite(), z.number().finite()])
+  .rest(z.unknown())
+  .transform(([lng, lat]): Position => [lng, lat]);
 const polygonSchema = z.array(z.array(positionSchema).min(3)).min(1);
 const geometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: positionSchema }),

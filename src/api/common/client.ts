@@ -1,9 +1,9 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import type { z } from 'zod';
 
 import { getAppServices } from '@/services/app-services';
 import { errorResponseSchema } from '@domain/common/api-error';
 import { SECOND_MS } from '@domain/common/durations';
+import type { Schema } from '@domain/common/schema';
 
 import { ApiError, ConnectionError } from './api-error';
 
@@ -14,7 +14,7 @@ export type RequestConfig = AxiosRequestConfig & { url: string };
 export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
 /** Resolves with the body parsed by `schema`. Rejects with `ApiError` or `ConnectionError`. */
-export async function sendRequest<Result>(schema: z.ZodType<Result>, config: RequestConfig): Promise<Result> {
+export async function sendRequest<Result>(schema: Schema<Result>, config: RequestConfig): Promise<Result> {
   const response = await httpClient
     .request<unknown>({ baseURL: getAppServices().serverUrl, ...config })
     .catch((error: unknown) => {

@@ -1,9 +1,8 @@
-import type { z } from 'zod';
-
 import { removeStoredValues } from '@/lib/storage';
 import { deleteRefreshToken, readRefreshToken, runWithTokenLock } from '@/services/token-storage';
 import { type Session, sessionSchema } from '@domain/accounts/schema';
 import { MINUTE_MS } from '@domain/common/durations';
+import type { Schema } from '@domain/common/schema';
 
 import { ConnectionError, hasErrorCode } from '../common/api-error';
 import { type RequestConfig, sendRequest } from '../common/client';
@@ -43,14 +42,14 @@ export function refreshSession(): Promise<void> {
   return activeRefresh;
 }
 
-function sendWithAccessToken<Result>(schema: z.ZodType<Result>, config: RequestConfig): Promise<Result> {
+function sendWithAccessToken<Result>(schema: Schema<Result>, config: RequestConfig): Promise<Result> {
   const { accessToken } = sessionStore.getState();
   const headers = accessToken ? { ...config.headers, Authorization: `Bearer ${accessToken.value}` } : config.headers;
   return sendRequest(schema, { ...config, headers });
 }
 
 /** `sendRequest` with the access token. A refused token causes one refresh and one retry. */
-export async function sendManagerRequest<Result>(schema: z.ZodType<Result>, config: RequestConfig): Promise<Result> {
+export async function sendManagerRequest<Result>(schema: Schema<Result>, config: RequestConfig): Promise<Result> {
   const { accessToken, profile } = sessionStore.getState();
   const deadlineMs = Date.now() + (config.timeout ?? 0) + MAX_DEFERRAL_MS;
 

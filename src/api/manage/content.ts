@@ -1,7 +1,5 @@
-import type { z } from 'zod';
-
 import { type ManagerAlert, managerAlertSchema } from '@domain/alerts/manager-schema';
-import { createPageSchema, type Page } from '@domain/common/schema';
+import { createPageSchema, type Page, type Schema } from '@domain/common/schema';
 import type { PlaceStatusInput } from '@domain/places/input';
 import { type Place, placeSchema } from '@domain/places/schema';
 import { type ContentKind, type ItemByKind, itemSchemas } from '@domain/sync/content-kinds';
@@ -15,7 +13,7 @@ export interface ManagedItemByKind extends Omit<ItemByKind, 'alerts'> {
 
 export type QueryParams = Record<string, string | undefined>;
 
-const managedItemSchemas: { [Kind in ContentKind]: z.ZodType<ManagedItemByKind[Kind]> } = {
+const managedItemSchemas: { [Kind in ContentKind]: Schema<ManagedItemByKind[Kind]> } = {
   ...itemSchemas,
   alerts: managerAlertSchema,
 };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PickedFile } from '@/services/file-picker';
 import { MINUTE_MS } from '@domain/common/durations';

@@ -1,7 +1,6 @@
-import type { z } from 'zod';
-
 import type { PickedFile } from '@/services/file-picker';
 import { MINUTE_MS } from '@domain/common/durations';
+import type { Schema } from '@domain/common/schema';
 import { type ImagePurpose, type UploadedImage, uploadedImageSchema } from '@domain/media/input';
 
 import type { RequestConfig } from '../common/client';
@@ -26,7 +25,7 @@ function buildFormData({ blob, uri, name, mimeType }: PickedFile, fields: Record
 
 /** Sends `file` as the multipart field `file`, by POST unless `method` is given. */
 export function uploadFile<Result>(
-  schema: z.ZodType<Result>,
+  schema: Schema<Result>,
   { file, fields = {}, ...config }: UploadConfig
 ): Promise<Result> {
   return sendManagerRequest(schema, {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Palette } from '@domain/common/palette';
 import { buildNewsBodyCss, NEWS_BODY_CLASS } from '@domain/news/body-style';
@@ -6,7 +6,7 @@ import { buildNewsBodyCss, NEWS_BODY_CLASS } from '@domain/news/body-style';
 const ROOT_FONT_SIZE = 16;
 
 export const bodyMessageSchema = z.union([
-  z.object({ height: z.number().nonnegative() }),
+  z.object({ height: z.number().finite().nonnegative() }),
   z.object({ url: z.string().regex(/^(https?|mailto|tel):/i) }),
 ]);
 

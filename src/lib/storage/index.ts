@@ -1,12 +1,14 @@
 import { createMMKV, type MMKV } from 'react-native-mmkv';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+import { integerSchema, type Schema } from '@domain/common/schema';
 
 import { migrateStoredValue, STORAGE_VERSION } from './migrations';
 
 // MMKV's default discards the whole file after a torn write, such as a battery dying mid-save.
 export const storage = createMMKV({ id: 'bellcote', recoveryStrategy: 'recover-on-error' });
 
-const envelopeSchema = z.object({ version: z.int().min(1), value: z.unknown() });
+const envelopeSchema = z.object({ version: integerSchema.min(1), value: z.unknown() });
 
 function getDefaultStorage(): MMKV {
   return storage;
@@ -15,7 +17,7 @@ function getDefaultStorage(): MMKV {
 /** Returns undefined when `key` is absent, its value is damaged or `getStorage` throws. */
 export function readStoredValue<Value>(
   key: string,
-  schema: z.ZodType<Value>,
+  schema: Schema<Value>,
   getStorage: () => MMKV = getDefaultStorage
 ): Value | undefined {
   try {

@@ -8,7 +8,7 @@ export const STORAGE_VERSION = STORAGE_MIGRATIONS.length + 1;
 
 export function migrateStoredValue(
   key: string,
-  stored: { version: number; value: unknown },
+  stored: { version: number; value?: unknown },
   migrations: StorageMigration[] = STORAGE_MIGRATIONS
 ): unknown {
   return migrations.slice(stored.version - 1).reduce((value, migrate) => migrate(key, value), stored.value);

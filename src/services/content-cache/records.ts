@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { readStoredValue, removeStoredValues, writeStoredValue } from '@/lib/storage';
-import { timestampSchema } from '@domain/common/schema';
+import { type Schema, timestampSchema } from '@domain/common/schema';
 import { mapOutlineSchema } from '@domain/outline/schema';
 import { CONTENT_KINDS, itemSchemas } from '@domain/sync/content-kinds';
 import type { DataByKind } from '@domain/sync/schema';
@@ -37,7 +37,7 @@ function getMetaKey(communityId: string, kind: CacheKind): string {
   return `cache-meta/${kind}/${communityId}`;
 }
 
-function readValidItems(key: string, itemSchema: z.ZodType): z.infer<typeof listRecordSchema> | undefined {
+function readValidItems(key: string, itemSchema: Schema): z.infer<typeof listRecordSchema> | undefined {
   const record = readStoredValue(key, listRecordSchema);
   if (!record) return undefined;
   const data = record.data.flatMap((item) => itemSchema.safeParse(item).data ?? []);

@@ -1,10 +1,10 @@
-import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { i18n } from '@/lib/i18n';
 import { readStoredValue } from '@/lib/storage';
 import { subscribeToExternalChanges } from '@/lib/storage/external-changes';
 import { writeEssentialValue } from '@/services/content-cache';
+import type { Schema } from '@domain/common/schema';
 
 import { showToast } from '../toast';
 
@@ -31,7 +31,7 @@ export function saveUserChange(key: string, value: unknown): boolean {
 /** A zustand store whose whole state is validated by `schema` on load and saved under `key` on every change. */
 export function createPersistedStore<State extends object>(
   key: string,
-  schema: z.ZodType<State>,
+  schema: Schema<State>,
   defaultState: NoInfer<State>
 ): UseBoundStore<StoreApi<State>> {
   let loadedState = readStoredValue(key, schema) ?? { ...defaultState };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { readStoredValue, removeStoredValues } from '@/lib/storage';
 import { getPushService } from '@/services/app-services';

@@ -7,7 +7,7 @@ import { BrandMark } from '@/components/common/brand-mark';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/stores/clock';
 import { buildAlertNotification } from '@/stores/notifications/notification-content';
-import { type AlertFormValues, alertInputSchema, DEFAULT_ALERT_DURATION_MINUTES } from '@domain/alerts/input';
+import { alertDurationSchema, type AlertFormValues, DEFAULT_ALERT_DURATION_MINUTES } from '@domain/alerts/input';
 import type { Alert } from '@domain/alerts/schema';
 import { MINUTE_MS } from '@domain/common/durations';
 
@@ -20,8 +20,7 @@ function usePreviewAlert(values: AlertFormValues): Alert {
   const { community } = useManagedCommunity();
   const nowMs = useNow();
   const sentAt = new Date(nowMs).toISOString();
-  const durationMinutes =
-    alertInputSchema.shape.durationMinutes.safeParse(values.durationMinutes).data ?? DEFAULT_ALERT_DURATION_MINUTES;
+  const durationMinutes = alertDurationSchema.safeParse(values.durationMinutes).data ?? DEFAULT_ALERT_DURATION_MINUTES;
   return {
     id: 'preview',
     communityId: community.id,

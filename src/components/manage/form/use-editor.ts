@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 
 import { hasErrorCode } from '@/api/common/api-error';
 import type { QueryParams } from '@/api/manage/content';
 import { requestChoice } from '@/stores/manage/dialog';
 import { refreshAfterWrite } from '@/stores/manage/query-client';
 import { showToast } from '@/stores/toast';
+import type { Schema } from '@domain/common/schema';
 
 import { useManagedCommunity } from '../shell/managed-community';
 import { type ExitWarning, useDiscardGuard } from './use-discard-guard';
@@ -23,7 +23,7 @@ export interface GuardedForm<Values extends FieldValues, Input> extends ServerFo
 
 /** A full-screen form that warns before its changes are discarded. `exitWarning` applies even with no changes. */
 export function useGuardedForm<Values extends FieldValues, Input>(
-  schema: z.ZodType<Input, Values>,
+  schema: Schema<Input, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
   exitHref: string,
   exitWarning?: ExitWarning
@@ -52,7 +52,7 @@ export interface Editor<Values extends FieldValues, Input> extends GuardedForm<V
 }
 
 interface EditorOptions<Item, Values extends FieldValues, Input> {
-  schema: z.ZodType<Input, Values>;
+  schema: Schema<Input, Values>;
   /** Undefined for a new item. */
   item: Item | undefined;
   toValues: (item: Item | undefined) => NoInfer<DefaultValues<Values>>;

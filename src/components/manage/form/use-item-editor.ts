@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 
 import { hasErrorCode } from '@/api/common/api-error';
 import {
@@ -13,6 +12,7 @@ import {
   updateItem,
 } from '@/api/manage/content';
 import { requestConfirmation } from '@/stores/manage/dialog';
+import type { Schema } from '@domain/common/schema';
 import type { ContentKind } from '@domain/sync/content-kinds';
 
 import { useManagedCommunity } from '../shell/managed-community';
@@ -24,7 +24,7 @@ interface ItemEditorOptions<Kind extends ContentKind, Values extends FieldValues
   /** From `ItemLoader`. Undefined for a new item. */
   item: ManagedItemByKind[Kind] | undefined;
   /** Its output is the request body, to which the editor adds `id` and `version`. */
-  schema: z.ZodType<Input, Values>;
+  schema: Schema<Input, Values>;
   toValues: (item: ManagedItemByKind[Kind] | undefined) => NoInfer<DefaultValues<Values>>;
 }
 

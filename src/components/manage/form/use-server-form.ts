@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, get, type Path, useForm, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
 
 import { ApiError } from '@/api/common/api-error';
+import type { Schema } from '@domain/common/schema';
 
 export interface ServerForm<Values extends FieldValues, Input> {
   form: UseFormReturn<Values, unknown, Input>;
@@ -16,7 +16,7 @@ export interface ServerForm<Values extends FieldValues, Input> {
 
 /** A form validated by `schema`, which also shows the server's field errors under their fields. */
 export function useServerForm<Values extends FieldValues, Input>(
-  schema: z.ZodType<Input, Values>,
+  schema: Schema<Input, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>
 ): ServerForm<Values, Input> {
   const form = useForm<Values, unknown, Input>({ resolver: zodResolver(schema), defaultValues });

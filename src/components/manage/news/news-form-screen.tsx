@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ScreenScrollView } from '@/components/common/screen';
 import { confirmAndDeleteItem } from '@/stores/manage/item-deletion';
@@ -30,7 +30,8 @@ function toValues(item: NewsItem | undefined): NewsFormValues {
 
 /** The description is hidden without a photo, so it must be neither validated nor saved. */
 const newsFormSchema = z
-  .transform((values: NewsFormValues) => (values.imageUrl ? values : { ...values, imageDescription: null }))
+  .custom<NewsFormValues>()
+  .transform((values) => (values.imageUrl ? values : { ...values, imageDescription: null }))
   .pipe(newsInputSchema);
 
 function NewsForm({ item }: { item: NewsItem | undefined }): ReactElement {

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { uploadOutline } from '@/api/manage/outline';
 import { MetaLine } from '@/components/common/meta-line';
@@ -33,7 +33,7 @@ import { SourceSteps } from './source-steps';
 const FILE_LIMITS = { megabytes: OUTLINE_LIMITS.fileMegabytes, radius: OUTLINE_LIMITS.radiusKm };
 
 const outlineFormSchema = outlineInputSchema.extend({
-  file: z.custom<PickedFile>(Boolean, { error: () => i18n.t('manageOutline.file.required') }),
+  file: z.custom<PickedFile>(Boolean, () => ({ message: i18n.t('manageOutline.file.required') })),
 });
 
 function getDefaultCredit(source: OutlineSourceName): string {
