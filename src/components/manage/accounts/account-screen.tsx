@@ -69,7 +69,15 @@ export function AccountScreen(): ReactElement | null {
       <View className="gap-4">
         <AccountRow
           profile={profile}
-          actions={<Button variant="ghost" icon={LogOut} label={t('manage.account.signOut')} {...signOutProps} />}
+          actions={
+            <Button
+              variant="ghost"
+              icon={LogOut}
+              label={t('manage.account.signOut')}
+              {...signOutProps}
+              className="grow"
+            />
+          }
         />
         <ChangePasswordCard email={profile.account.email} />
       </View>

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
 import { confirmAndDeleteItem } from '@/stores/manage/item-deletion';
 import type { ContentItem } from '@domain/common/schema';
 import type { ContentKind } from '@domain/sync/content-kinds';
@@ -22,12 +23,23 @@ interface ItemRowProps {
   leading?: ReactNode;
   /** Pills and meta lines, beneath the subtitle. */
   children?: ReactNode;
-  /** Buttons at the row's end. They wrap beneath it when there is no room. */
+  /** Labelled buttons: at the row's end on a wide screen, and in a footer on a phone. */
   actions?: ReactNode;
+  /** An icon button at the row's end. */
+  trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ItemRow({ title, subtitle, leading, children, actions, onPress }: ItemRowProps): ReactElement {
+export function ItemRow({
+  title,
+  subtitle,
+  leading,
+  children,
+  actions,
+  trailing,
+  onPress,
+}: ItemRowProps): ReactElement {
+  const isWideScreen = useIsWideScreen();
   const body = (
     <>
       {leading}
@@ -55,34 +67,37 @@ export function ItemRow({ title, subtitle, leading, children, actions, onPress }
       ) : (
         <View className={BODY_CLASSES}>{body}</View>
       )}
-      {actions ? <View className="max-w-full flex-row flex-wrap items-center justify-end p-1">{actions}</View> : null}
+      {actions && isWideScreen ? (
+        <View className="max-w-full flex-row flex-wrap justify-end p-1">{actions}</View>
+      ) : null}
+      {trailing ? <View className="p-1">{trailing}</View> : null}
+      {actions && !isWideScreen ? (
+        <View className="w-full flex-row flex-wrap border-t border-divider">{actions}</View>
+      ) : null}
     </Card>
   );
 }
 
-interface ContentRowProps extends Omit<ItemRowProps, 'onPress'> {
+interface ContentRowProps extends Omit<ItemRowProps, 'onPress' | 'trailing'> {
   kind: ContentKind;
   item: ContentItem;
   /** Replaces the standard confirmation and deletion. */
   onDelete?: () => Promise<unknown>;
 }
 
-/** An `ItemRow` that opens the item's form, with Delete after any other `actions`. */
-export function ContentRow({ kind, item, onDelete, actions, ...rowProps }: ContentRowProps): ReactElement {
+/** An `ItemRow` that opens the item's form and ends with Delete. */
+export function ContentRow({ kind, item, onDelete, ...rowProps }: ContentRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ItemRow
       {...rowProps}
       onPress={() => router.push(buildManagePath(item.communityId, kind, item.id))}
-      actions={
-        <>
-          {actions}
-          <ActionIconButton
-            icon={Trash}
-            label={t('manage.deletion.actionFor', { name: rowProps.title })}
-            onPress={onDelete ?? (() => confirmAndDeleteItem(kind, item, rowProps.title))}
-          />
-        </>
+      trailing={
+        <ActionIconButton
+          icon={Trash}
+          label={t('manage.deletion.actionFor', { name: rowProps.title })}
+          onPress={onDelete ?? (() => confirmAndDeleteItem(kind, item, rowProps.title))}
+        />
       }
     />
   );

@@ -65,6 +65,7 @@ export function MemberRow({ member, onRenewInvitation }: MemberRowProps): ReactE
         label={label}
         accessibilityLabel={t('manage.list.actionFor', { action: label, name: email })}
         onPress={action === 'renew' ? onRenewInvitation : () => confirmAndApply(action)}
+        className="grow"
       />
     );
   }

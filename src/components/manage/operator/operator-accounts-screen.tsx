@@ -52,12 +52,14 @@ export function OperatorAccountsScreen(): ReactElement {
           label={resetLabel}
           accessibilityLabel={t('manage.list.actionFor', { action: resetLabel, name: account.email })}
           onPress={() => issueResetLink(account)}
+          className="grow"
         />
         <ActionButton
           variant="dangerGhost"
           label={deleteLabel}
           accessibilityLabel={t('manage.list.actionFor', { action: deleteLabel, name: account.email })}
           onPress={() => confirmAndDeleteAccount(account)}
+          className="grow"
         />
       </>
     );

@@ -39,7 +39,7 @@ export function OperatorCommunitiesScreen(): ReactElement {
             subtitle={community.area}
             leading={<CommunityBadge community={community} />}
             onPress={() => router.push(buildManagePath(community.id))}
-            actions={
+            trailing={
               <ActionIconButton
                 icon={Trash}
                 label={t('manage.deletion.actionFor', { name: community.name })}

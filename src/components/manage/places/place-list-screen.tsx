@@ -1,3 +1,4 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,12 +28,13 @@ function PlaceRow({ place, onSetStatus }: { place: Place; onSetStatus: () => voi
       leading={<IconTile {...PLACE_CATEGORY_APPEARANCE[place.category]} />}
       actions={
         <Button
-          variant="tinted"
+          variant="ghost"
+          icon={DoorOpen}
           label={statusLabel}
           accessibilityLabel={t('manage.list.actionFor', { action: statusLabel, name: place.name })}
           isDisabled={!isOnline}
           onPress={onSetStatus}
-          className="m-1"
+          className="grow"
         />
       }
     >

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { refreshSession } from '@/api/manage/client';
 import { hasStoredSession } from '@/api/stored-session';
 import { Screen } from '@/components/common/screen';
+import { ScreenSubtitleContext } from '@/components/common/screen-header';
 import { useIsOperator, useProfile } from '@/stores/manage/session';
 
 import { SignInScreen } from '../accounts/sign-in-screen';
@@ -42,9 +43,16 @@ function SignedOutGate(): ReactElement {
 function CommunityGate({ access, children }: { access: CommunityAccess; children: ReactNode }): ReactElement {
   const { communityId } = useLocalSearchParams<{ communityId: string }>();
   const isOperator = useIsOperator();
+  const membershipCount = useProfile()?.memberships.length ?? 0;
   const query = useOverviewQuery(communityId);
   if (query.data && hasAccess(access, query.data.role, isOperator)) {
-    return <ManagedCommunityContext value={query.data}>{children}</ManagedCommunityContext>;
+    // Someone who manages several communities must see which one a screen changes.
+    const subtitle = isOperator || membershipCount > 1 ? query.data.community.name : undefined;
+    return (
+      <ManagedCommunityContext value={query.data}>
+        <ScreenSubtitleContext value={subtitle}>{children}</ScreenSubtitleContext>
+      </ManagedCommunityContext>
+    );
   }
   return <GateScreen>{query.data ? <ForbiddenState /> : <PendingQuery query={query} />}</GateScreen>;
 }

@@ -16,7 +16,14 @@ import { useIsOperator } from '@/stores/manage/session';
 import type { Profile } from '@domain/accounts/schema';
 
 import { useOverviewQuery } from './managed-community';
-import { ADMINISTRATION_SECTIONS, buildManagePath, CONTENT_SECTIONS, hasAccess, SECTIONS } from './sections';
+import {
+  ADMINISTRATION_SECTIONS,
+  buildManagePath,
+  CONTENT_SECTIONS,
+  hasAccess,
+  type SectionName,
+  SECTIONS,
+} from './sections';
 
 interface SidebarLinkProps {
   icon: LucideIcon;
@@ -39,20 +46,26 @@ function CommunityLinks({ communityId }: { communityId: string }): ReactElement 
   const isOperator = useIsOperator();
   const overview = useOverviewQuery(communityId).data;
   if (!overview) return null;
+
+  const renderLinks = (names: readonly SectionName[]): ReactElement[] =>
+    names
+      .filter((name) => hasAccess(SECTIONS[name].access, overview.role, isOperator))
+      .map((name) => (
+        <SidebarLink
+          key={name}
+          icon={SECTIONS[name].icon}
+          label={t(`manage.sections.${name}`)}
+          path={buildManagePath(communityId, name)}
+        />
+      ));
+
   return (
     <>
       <SidebarDivider />
       <SidebarLink isExact icon={House} label={overview.community.name} path={buildManagePath(communityId)} />
-      {[...CONTENT_SECTIONS, ...ADMINISTRATION_SECTIONS]
-        .filter((name) => hasAccess(SECTIONS[name].access, overview.role, isOperator))
-        .map((name) => (
-          <SidebarLink
-            key={name}
-            icon={SECTIONS[name].icon}
-            label={t(`manage.sections.${name}`)}
-            path={buildManagePath(communityId, name)}
-          />
-        ))}
+      {renderLinks(CONTENT_SECTIONS)}
+      <SidebarDivider />
+      {renderLinks(ADMINISTRATION_SECTIONS)}
     </>
   );
 }
