@@ -215,3 +215,14 @@ test('the operator finds an account and frees its address', async ({ page, serve
   await expect(page.getByRole('heading', { name: 'Nothing matches' })).toBeVisible();
   expect((await village.admin.client.get(`${village.path}/members`)).body.items).toHaveLength(1);
 });
+
+test('the dashboard says when a community’s active alerts could not be refreshed', async ({ page, village }) => {
+  await signInAs(page, village.admin);
+  await expect(page.getByRole('button', { name: 'Send an alert' })).toBeVisible();
+  await page.route('**/overview', (route) => route.abort());
+
+  await page.getByRole('button', { name: 'Send an alert' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByText('This may be out of date')).toBeVisible();
+});

@@ -10,12 +10,13 @@ import { useIsOnline } from '@/stores/connectivity';
 import { describeError } from './describe-error';
 import type { QueryStatus } from './pending-query';
 
-/** Explains why editing is disabled offline, or that the data of `query` could not be refreshed. */
-export function ConnectionNotice({ query }: { query?: QueryStatus & { data: unknown } }): ReactElement | null {
+type DataQuery = QueryStatus & { data: unknown };
+
+/** Says that the data of `query` could not be refreshed. Offline, `ConnectionNotice` gives the reason instead. */
+export function StaleNotice({ query }: { query: DataQuery }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline) return <Notice isAlert tone="warning" icon={WifiOff} message={t('manage.errors.offline')} />;
-  if (!query?.error || !query.data) return null;
+  if (!isOnline || !query.error || !query.data) return null;
   return (
     <Notice
       isAlert
@@ -27,4 +28,14 @@ export function ConnectionNotice({ query }: { query?: QueryStatus & { data: unkn
       <Button variant="secondary" label={t('common.retry')} isLoading={query.isFetching} onPress={query.refetch} />
     </Notice>
   );
+}
+
+/** Explains why editing is disabled offline, or that the data of `query` could not be refreshed. */
+export function ConnectionNotice({ query }: { query?: DataQuery }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (isOnline) return query ? <StaleNotice query={query} /> : null;
+  // `PendingQuery` already reports the failure of a query with no data.
+  if (query && !query.data) return null;
+  return <Notice isAlert tone="warning" icon={WifiOff} message={t('manage.errors.offline')} />;
 }

@@ -18,7 +18,7 @@ import { queryClient } from '@/stores/manage/query-client';
 import { useIsOperator, useProfile } from '@/stores/manage/session';
 import type { Community } from '@domain/communities/schema';
 
-import { ConnectionNotice } from '../common/connection-notice';
+import { ConnectionNotice, StaleNotice } from '../common/connection-notice';
 import { PendingQuery } from '../common/pending-query';
 import { useScreenQuery } from '../common/use-screen-query';
 import { useOverviewQuery } from '../shell/managed-community';
@@ -48,6 +48,7 @@ function CommunitySummary({ community }: { community: Community }): ReactElement
   );
   return (
     <View className="gap-3">
+      <StaleNotice query={query} />
       <CommunityCard overview={query.data} action={manageButton} />
       <SetupChecklist overview={query.data} />
     </View>
@@ -87,7 +88,7 @@ function OperatorSection(): ReactElement {
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
-  const profileQuery = useScreenQuery(['profile'], reloadProfile);
+  useScreenQuery(['profile'], reloadProfile);
   const memberships = useProfile()?.memberships ?? [];
   const isOperator = useIsOperator();
   return (
@@ -104,7 +105,7 @@ export function DashboardScreen(): ReactElement {
         />
       }
     >
-      <ConnectionNotice query={profileQuery} />
+      <ConnectionNotice />
       {memberships.map(({ community }) => (
         <CommunitySummary key={community.id} community={community} />
       ))}

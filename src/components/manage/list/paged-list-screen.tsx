@@ -1,4 +1,4 @@
-import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { hashKey, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
@@ -70,7 +70,9 @@ export function PagedListScreen<Item>({
     queryFn: ({ pageParam }) => fetchPage({ q: searchQuery, cursor: pageParam || undefined }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
+    // Rows stay during a search, but never stand in for another filter or community.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && hashKey(previousQuery.queryKey.slice(0, -1)) === hashKey(queryKey) ? previousData : undefined,
     subscribed: useIsFocused(),
   });
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
