@@ -25,11 +25,13 @@ const ICON_INDEX = {
   message: 'Import from lucide-react-native/icons/<name>. The index bundles every icon.',
 };
 
+const ZOD_4_ENTRY = { name: 'zod', message: 'Import from zod/v3. Metro cannot tree-shake the far larger version 4.' };
+
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: [ICON_INDEX], patterns }] },
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: [ICON_INDEX, ZOD_4_ENTRY], patterns }] },
   };
 }
 
