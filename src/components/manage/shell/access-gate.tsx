@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { refreshSession } from '@/api/manage/client';
 import { hasStoredSession } from '@/api/stored-session';
 import { Screen } from '@/components/common/screen';
-import { ScreenSubtitleContext } from '@/components/common/screen-header';
+import { ScreenSubtitleContext } from '@/components/common/screen-subtitle';
 import { useIsOperator, useProfile } from '@/stores/manage/session';
 
 import { SignInScreen } from '../accounts/sign-in-screen';
