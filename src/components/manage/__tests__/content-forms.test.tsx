@@ -1,6 +1,6 @@
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { clearLocalSession, storeSession } from '@/api/stored-session';
 import { pressButton } from '@test/phone/actions';
@@ -110,6 +110,18 @@ test('the system’s pickers set an event in the community’s time zone', async
   expect(await listManagedItems(context.village, 'events')).toMatchObject([
     { startsAt: '2090-07-04T18:30:00.000Z', endsAt: '2090-07-04T21:00:00.000Z' },
   ]);
+});
+
+test('an end before the start scrolls into view', async () => {
+  await openAsEditor('events/new');
+  await enterText('Title', 'Quiz');
+  await pickDateTime('End time', '2000-01-15T01:00:00Z');
+  jest.mocked(View.prototype.measureLayout).mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 600, 0, 0));
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('The end must be after the start')).toBeOnTheScreen();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 504 });
 });
 
 test('the place form saves pasted coordinates', async () => {

@@ -10,6 +10,7 @@ import { ColorSchemeContext, usePalette } from '@/hooks/use-palette';
 import { formatDate, formatTime } from '@domain/common/date-format';
 import { decodeFromUtc, encodeAsUtc, type LocalDateTime } from '@domain/events/local-date-time';
 
+import { FocusTarget } from '../form/focus-target';
 import type { DateTimeInputProps } from './date-time-input-props';
 
 /** Supplies the part of a `Date` that the picker does not show. */
@@ -17,7 +18,7 @@ const REFERENCE_DATE_TIME: LocalDateTime = { date: '2000-01-15', time: '12:00' }
 const MODES = { date: { icon: Calendar, formatValue: formatDate }, time: { icon: Clock, formatValue: formatTime } };
 
 /** The system's picker: a compact control on iOS, and a dialog on Android. */
-export function DateTimeInput({ mode, label, value, onChange, isInvalid }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({ mode, label, value, onChange, isInvalid, ref }: DateTimeInputProps): ReactElement {
   const colorScheme = use(ColorSchemeContext);
   const palette = usePalette();
   const pickerProps = {
@@ -29,30 +30,34 @@ export function DateTimeInput({ mode, label, value, onChange, isInvalid }: DateT
 
   if (Platform.OS === 'ios') {
     return (
-      <DateTimePicker
-        {...pickerProps}
-        display="compact"
-        accessibilityLabel={label}
-        themeVariant={colorScheme}
-        accentColor={palette['info-ink']}
-      />
+      <FocusTarget ref={ref}>
+        <DateTimePicker
+          {...pickerProps}
+          display="compact"
+          accessibilityLabel={label}
+          themeVariant={colorScheme}
+          accentColor={palette['info-ink']}
+        />
+      </FocusTarget>
     );
   }
 
   const { icon, formatValue } = MODES[mode];
   const valueText = formatValue(pickerProps.value.getTime(), 'UTC');
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-valuetext={valueText}
-      onPress={() => DateTimePickerAndroid.open(pickerProps)}
-      className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-lg border bg-card px-3 active:opacity-70 ${
-        isInvalid ? 'border-urgent-ink' : 'border-outline'
-      }`}
-    >
-      <Icon as={icon} />
-      <Text className="shrink text-title">{valueText}</Text>
-    </Pressable>
+    <FocusTarget ref={ref} className="max-w-full">
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={valueText}
+        onPress={() => DateTimePickerAndroid.open(pickerProps)}
+        className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-lg border bg-card px-3 active:opacity-70 ${
+          isInvalid ? 'border-urgent-ink' : 'border-outline'
+        }`}
+      >
+        <Icon as={icon} />
+        <Text className="shrink text-title">{valueText}</Text>
+      </Pressable>
+    </FocusTarget>
   );
 }

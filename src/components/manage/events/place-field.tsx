@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PLACE_CATEGORY_APPEARANCE } from '@/components/places/place-appearance';
 import { Button } from '@/components/ui/button';
@@ -19,6 +18,7 @@ import type { Place } from '@domain/places/schema';
 
 import { PendingQuery } from '../common/pending-query';
 import { usePublishedItems } from '../common/use-published-items';
+import { FocusTarget } from '../form/focus-target';
 
 const MAX_LISTED_PLACES = 30;
 
@@ -71,7 +71,7 @@ export function PlaceField(): ReactElement {
   const name = placesQuery.data?.find(({ id }) => id === placeId)?.name ?? t('manageContent.events.place.chosen');
   return (
     <FormField isOptional label={t('manageContent.events.place.label')} error={fieldState.error?.message}>
-      <View ref={ref} tabIndex={-1} className="flex-row items-center gap-1">
+      <FocusTarget ref={ref} className="flex-row items-center gap-1">
         <Button
           variant="secondary"
           icon={MapPin}
@@ -88,7 +88,7 @@ export function PlaceField(): ReactElement {
             onPress={() => onChange(null)}
           />
         ) : null}
-      </View>
+      </FocusTarget>
       <Sheet isOpen={isSheetOpen} title={chooseLabel} onClose={() => setIsSheetOpen(false)}>
         {placesQuery.data ? (
           <PlaceSearch places={placesQuery.data} onSelect={selectPlace} />

@@ -8,6 +8,8 @@ import type { RowContentProps } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
+import { FocusTarget } from './focus-target';
+
 export interface ControlledProps<Values extends FieldValues> {
   control: Control<Values, unknown, unknown>;
   name: Path<Values>;
@@ -51,11 +53,11 @@ export function ControlledChipsField<Values extends FieldValues, Value extends s
     fieldState,
   } = useController({ control, name });
   return (
-    <View ref={ref} tabIndex={-1}>
+    <FocusTarget ref={ref}>
       <FormField {...labelProps} error={fieldState.error?.message}>
         <ChipGroup<Value> layout="wrap" label={labelProps.label} options={options} value={value} onChange={onChange} />
       </FormField>
-    </View>
+    </FocusTarget>
   );
 }
 

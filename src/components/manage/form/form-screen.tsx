@@ -1,12 +1,12 @@
 import { useIsMutating } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { type FieldValues, FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Screen, type ScreenProps } from '@/components/common/screen';
+import { Screen, type ScreenScrollView } from '@/components/common/screen';
 import type { ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -18,6 +18,7 @@ import type { Tone } from '@domain/common/palette';
 
 import { ActionButton } from '../common/action-button';
 import { describeError } from '../common/describe-error';
+import { ScrollToViewContext } from './focus-target';
 import { UPLOAD_MUTATION_KEY } from './image-field';
 import type { GuardedForm } from './use-editor';
 
@@ -30,7 +31,7 @@ export interface FormStatus {
   tone: Tone;
 }
 
-interface FormScreenProps<Values extends FieldValues, Input> extends Pick<ScreenProps, 'scrollRef'> {
+interface FormScreenProps<Values extends FieldValues, Input> {
   editor: GuardedForm<Values, Input>;
   title: string;
   primaryAction: FormAction;
@@ -63,7 +64,6 @@ export function FormScreen<Values extends FieldValues, Input>({
   secondaryActions = [],
   onDelete,
   status,
-  scrollRef,
   children,
 }: FormScreenProps<Values, Input>): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +71,15 @@ export function FormScreen<Values extends FieldValues, Input>({
   const isWideScreen = useIsWideScreen();
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   const { errors } = useFormState({ control: editor.form.control });
+
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const fieldsRef = useRef<View>(null);
+  const scrollToView = useCallback((view: View | null, clearance = 0): void => {
+    if (!view || !fieldsRef.current) return;
+    view.measureLayout(fieldsRef.current, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: Math.max(top - clearance, 0) })
+    );
+  }, []);
 
   function getDefaultStatus(): FormStatus | undefined {
     if (!isOnline) return { tone: 'warning', message: t('manage.form.offline') };
@@ -104,8 +113,8 @@ export function FormScreen<Values extends FieldValues, Input>({
   return (
     <FormProvider {...editor.form}>
       <Screen title={title} backHref={editor.exitHref} footer={footer} scrollRef={scrollRef}>
-        <View className="gap-4">
-          {children}
+        <View ref={fieldsRef} collapsable={false} className="gap-4">
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
           {isWideScreen ? null : secondaryButtons}
           {onDelete ? (
             <ActionButton

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import type { ScreenScrollView } from '@/components/common/screen';
 import { confirmAndDeleteItem } from '@/stores/manage/item-deletion';
 import { NEWS_LIMITS, type NewsFormValues, newsInputSchema } from '@domain/news/input';
 import type { NewsItem } from '@domain/news/schema';
@@ -40,7 +39,6 @@ function NewsForm({ item }: { item: NewsItem | undefined }): ReactElement {
   const { control } = editor.form;
   const [status, imageUrl] = useWatch({ control, name: ['status', 'imageUrl'] });
   const hostRef = useRef<EditorHostHandle>(null);
-  const scrollRef = useRef<ScreenScrollView>(null);
 
   async function saveWithStatus(newStatus: NewsItem['status'], successMessage?: string): Promise<void> {
     await hostRef.current?.flushInput();
@@ -64,7 +62,6 @@ function NewsForm({ item }: { item: NewsItem | undefined }): ReactElement {
       title={t(item ? 'manageContent.news.editTitle' : 'manageContent.news.newTitle')}
       {...(status === 'draft' ? draftActions : publishedActions)}
       onDelete={item && (() => confirmAndDeleteItem('news', item, item.title))}
-      scrollRef={scrollRef}
     >
       <FormCard>
         <ControlledTextField
@@ -74,7 +71,7 @@ function NewsForm({ item }: { item: NewsItem | undefined }): ReactElement {
           characterLimit={NEWS_LIMITS.title}
         />
       </FormCard>
-      <StoryCard hostRef={hostRef} scrollRef={scrollRef} />
+      <StoryCard hostRef={hostRef} />
       <FormCard>
         <ImageField
           control={control}

@@ -1,22 +1,17 @@
-import { type ReactElement, type RefObject, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, type RefObject, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import type { ScreenScrollView } from '@/components/common/screen';
 import { FormField } from '@/components/ui/form-field';
 import { NEWS_LIMITS, type NewsFormValues } from '@domain/news/input';
 
+import { ScrollToViewContext } from '../form/focus-target';
 import { FormCard } from '../form/form-card';
 import { EditorHost, type EditorHostHandle } from './editor/editor-host';
 
-interface StoryCardProps {
-  hostRef: RefObject<EditorHostHandle | null>;
-  scrollRef: RefObject<ScreenScrollView | null>;
-}
-
-/** The `bodyHtml` field. It must be a direct child of `FormScreen`, whose scroll view is `scrollRef`. */
-export function StoryCard({ hostRef, scrollRef }: StoryCardProps): ReactElement {
+/** The `bodyHtml` field. */
+export function StoryCard({ hostRef }: { hostRef: RefObject<EditorHostHandle | null> }): ReactElement {
   const { t } = useTranslation();
   const { defaultValues } = useFormState<NewsFormValues>();
   const {
@@ -33,40 +28,38 @@ export function StoryCard({ hostRef, scrollRef }: StoryCardProps): ReactElement 
 
   // The scroll view keeps native inputs above the keyboard, but cannot detect an input inside a web view.
   const [isFocused, setIsFocused] = useState(false);
-  const offsetsRef = useRef({ card: 0, editor: 0 });
+  const editorViewRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
   useEffect(() => {
     if (!isFocused) return;
-    const scrollToEditor = (): void =>
-      scrollRef.current?.scrollTo({ y: offsetsRef.current.card + offsetsRef.current.editor });
+    const scrollToEditor = (): void => scrollToView(editorViewRef.current);
     if (Keyboard.isVisible()) scrollToEditor();
     const subscription = Keyboard.addListener('keyboardDidShow', scrollToEditor);
     return () => subscription.remove();
-  }, [isFocused, scrollRef]);
+  }, [isFocused, scrollToView]);
 
   const label = t('manageContent.news.story');
   return (
-    <View onLayout={({ nativeEvent }) => (offsetsRef.current.card = nativeEvent.layout.y)}>
-      <FormCard>
-        <FormField
-          label={label}
-          hint={t('manageContent.news.storyHint')}
-          error={fieldState.error?.message}
-          counter={{ length: value.length, limit: NEWS_LIMITS.bodyHtml }}
-        >
-          <View onLayout={({ nativeEvent }) => (offsetsRef.current.editor = nativeEvent.layout.y)}>
-            <EditorHost
-              key={mount.key}
-              ref={hostRef}
-              initialHtml={mount.html}
-              label={label}
-              isInvalid={fieldState.invalid}
-              onChange={onChange}
-              onFocusChange={setIsFocused}
-              onTerminate={() => setMount({ key: mount.key + 1, html: value, defaultValues })}
-            />
-          </View>
-        </FormField>
-      </FormCard>
-    </View>
+    <FormCard>
+      <FormField
+        label={label}
+        hint={t('manageContent.news.storyHint')}
+        error={fieldState.error?.message}
+        counter={{ length: value.length, limit: NEWS_LIMITS.bodyHtml }}
+      >
+        <View ref={editorViewRef} collapsable={false}>
+          <EditorHost
+            key={mount.key}
+            ref={hostRef}
+            initialHtml={mount.html}
+            label={label}
+            isInvalid={fieldState.invalid}
+            onChange={onChange}
+            onFocusChange={setIsFocused}
+            onTerminate={() => setMount({ key: mount.key + 1, html: value, defaultValues })}
+          />
+        </View>
+      </FormField>
+    </FormCard>
   );
 }

@@ -19,6 +19,7 @@ import { OUTLINE_LIMITS, OUTLINE_MAX_FILE_BYTES, outlineInputSchema } from '@dom
 import { ActionButton } from '../common/action-button';
 import { describeError, DisplayError } from '../common/describe-error';
 import { ControlledTextField } from '../form/fields';
+import { FocusTarget } from '../form/focus-target';
 import { FormCard } from '../form/form-card';
 import { FormScreen } from '../form/form-screen';
 import { UPLOAD_MUTATION_KEY } from '../form/image-field';
@@ -51,7 +52,10 @@ export function OutlineScreen(): ReactElement {
   );
   const { control, setValue } = editor.form;
   const credit = useWatch({ control, name: 'credit' });
-  const { field: fileField, fieldState: fileState } = useController({ control, name: 'file' });
+  const {
+    field: { ref: fileRef, ...fileField },
+    fieldState: fileState,
+  } = useController({ control, name: 'file' });
 
   const preview = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
@@ -101,21 +105,23 @@ export function OutlineScreen(): ReactElement {
           hint={t('manageOutline.credit.hint')}
           characterLimit={OUTLINE_LIMITS.credit}
         />
-        <FormField
-          label={t('manageOutline.file.label')}
-          hint={t('manageOutline.file.hint', FILE_LIMITS)}
-          error={preview.error ? describeError(preview.error) : fileState.error?.message}
-        >
-          {fileField.value ? <MetaLine icon={FileCheck} text={fileField.value.name} /> : null}
-          <ActionButton
-            variant="secondary"
-            icon={FileUp}
-            label={preview.isPending ? t('manageOutline.file.reading') : chooseLabel}
-            isDisabled={preview.isPending}
-            onPress={chooseFile}
-            className="self-start"
-          />
-        </FormField>
+        <FocusTarget ref={fileRef}>
+          <FormField
+            label={t('manageOutline.file.label')}
+            hint={t('manageOutline.file.hint', FILE_LIMITS)}
+            error={preview.error ? describeError(preview.error) : fileState.error?.message}
+          >
+            {fileField.value ? <MetaLine icon={FileCheck} text={fileField.value.name} /> : null}
+            <ActionButton
+              variant="secondary"
+              icon={FileUp}
+              label={preview.isPending ? t('manageOutline.file.reading') : chooseLabel}
+              isDisabled={preview.isPending}
+              onPress={chooseFile}
+              className="self-start"
+            />
+          </FormField>
+        </FocusTarget>
       </FormCard>
       {preview.data ? (
         <FormCard title={t('manageOutline.preview.title')} description={t('manageOutline.preview.description')}>
