@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@domain/common/durations';
 import { createTestAccount, createTestOperator, signIn, TEST_PASSWORD } from '@test/server/fixtures';
+import { publishItem } from '@test/server/publish-item';
 
 import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -92,6 +93,24 @@ test('losing the session mid-form loses no typing', async ({ page, server, villa
 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   expect((await server.anonymous.get(village.path)).body.name).toBe('Upper Test Village');
+});
+
+test('the next account sees neither the drafts nor the typing of the last', async ({ page, server, village }) => {
+  await publishItem(village, 'news', { title: 'Unpublished plan', status: 'draft' });
+  await signInAs(page, village.admin, `/manage/${village.community.id}/news`);
+  await page.getByText('Unpublished plan').click();
+  await page.getByLabel('Title').fill('Unsaved plan');
+  await village.admin.client
+    .post('/auth/change-password')
+    .send({ currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD })
+    .expect(204);
+  await page.getByRole('button', { name: 'Save as draft' }).click();
+
+  await submitSignIn(page, await createTestAccount(server));
+
+  await expect(page.getByRole('heading', { name: "You don't have permission" })).toBeVisible();
+  await expect(page.getByLabel('Title')).toHaveCount(0);
+  await expect(page.getByText('Unpublished plan')).toHaveCount(0);
 });
 
 test('a save after losing the role shows the permission message', async ({ page, village }) => {

@@ -99,3 +99,14 @@ test('an all-day event that has ended is listed under Past', async ({ page, vill
 
   await expect(page.getByText('Sat 6 Jun, all day')).toBeVisible();
 });
+
+test('Past lists no upcoming event while it loads', async ({ page, village }) => {
+  const { title } = await publishItem(village, 'events');
+  await openAsEditor(page, village, 'events');
+  await expect(page.getByText(title)).toBeVisible();
+  await page.route(/period=past/, () => undefined);
+
+  await page.getByRole('radio', { name: 'Past' }).check();
+
+  expect(await page.getByText(title).count()).toBe(0);
+});
