@@ -16,7 +16,7 @@ import type { OutlineSource } from '../outline/build-outline';
 import type * as fileWorker from './file-worker';
 
 const WORKER_FILE = path.join(__dirname, `file-worker${path.extname(__filename)}`);
-const TASK_TIMEOUT_MS = 30 * SECOND_MS;
+const TASK_TIMEOUT_MS = 60 * SECOND_MS;
 const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 const MAX_HEAP_MEGABYTES = 256;
 

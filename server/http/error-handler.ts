@@ -1,3 +1,5 @@
+import { finished } from 'node:stream';
+
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
@@ -32,7 +34,7 @@ function toApiError(error: unknown): ApiError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
+  return (error: unknown, request, response, next) => {
     const { code, message, details } = toApiError(error);
     const status = ERROR_STATUS_BY_CODE[code];
     // Client errors are not logged in full: their messages can quote the request.
@@ -42,10 +44,13 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     response.removeHeader('Content-Encoding');
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+    const body = Buffer.from(JSON.stringify({ error: { code, message, fields: details.fields } }));
     response
       .status(status)
       .type('json')
-      .set('Cache-Control', 'no-store')
-      .json({ error: { code, message, fields: details.fields } });
+      .set({ 'Cache-Control': 'no-store', 'Content-Length': body.length })
+      .write(body);
+    // Ending can close the connection. A proxy that is still sending the body would then lose this response.
+    finished(request.resume(), () => response.end());
   };
 }

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import { pino } from 'pino';
 
 import { setUpCommunityFixture } from '@test/server/community-fixture';
@@ -57,6 +60,19 @@ test('a body that is not labelled as JSON is refused rather than ignored', async
     .type('form')
     .send('{"refreshToken":"token"}')
     .expect(400, /Content-Type: application\/json/);
+});
+
+test('a refusal arrives at once, and leaves the connection open until the upload ends', async () => {
+  const body = Buffer.alloc(10_000_000);
+  const socket = connect(Number(new URL(fixture.server.url).port), '127.0.0.1');
+  const headers = ['Host: localhost', 'Connection: close', `Content-Length: ${body.length}`];
+  socket.write(`POST ${fixture.path}/media HTTP/1.1\r\n${headers.join('\r\n')}\r\n\r\n`);
+  const [reply] = await once(socket, 'data');
+
+  const writeError = await new Promise((resolve) => socket.on('error', resolve).write(body, resolve));
+
+  expect(String(reply)).toMatch(/^HTTP\/1.1 401.*unauthenticated/s);
+  expect(writeError).toBeFalsy();
 });
 
 test('a malformed path is a 400', async () => {

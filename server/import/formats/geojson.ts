@@ -5,6 +5,7 @@ import { roundDegrees } from '@domain/import/coordinates';
 import type { ImportKind } from '@domain/import/schema';
 import type { Cell, Table, TableRow } from '@domain/import/table';
 
+import { getErrorProperty } from '../../lib/errors';
 import { decodeText } from './decode-text';
 import { assertColumnCount, assertRowCount, createUnreadableFileError } from './file-errors';
 
@@ -33,21 +34,28 @@ const featureSchema = z.object({
 });
 type Feature = z.infer<typeof featureSchema>;
 
+const uncheckedListSchema = z.object({ features: z.custom<unknown[]>(Array.isArray) });
 const featureListSchema = z.union([
   z.object({ features: z.array(featureSchema) }).transform(({ features }) => features),
   featureSchema.extend({ type: z.literal('Feature') }).transform((feature) => [feature]),
 ]);
 
-function parseFeatures(text: string): Feature[] {
+function parseJson(text: string): unknown {
   try {
-    return featureListSchema.parse(JSON.parse(text));
+    return JSON.parse(text);
   } catch (error) {
-    throw createUnreadableFileError(
-      error instanceof SyntaxError
-        ? `This file is not valid GeoJSON, and may be incomplete (${error.message}).`
-        : 'This file is not GeoJSON: it has no list of features.'
-    );
+    const reason = getErrorProperty(error, 'message');
+    throw createUnreadableFileError(`This file is not valid GeoJSON, and may be incomplete (${reason}).`);
   }
+}
+
+function parseFeatures(text: string): Feature[] {
+  const json = parseJson(text);
+  // Counted first, because validating a huge list takes seconds.
+  assertRowCount(uncheckedListSchema.safeParse(json).data?.features.length ?? 0);
+  const { data: features } = featureListSchema.safeParse(json);
+  if (!features) throw createUnreadableFileError('This file is not GeoJSON: it has no list of features.');
+  return features;
 }
 
 function measureWidth(polygon: Position[][]): number {
@@ -96,7 +104,6 @@ export function readGeoJson(kind: ImportKind, bytes: Uint8Array): Table[] {
     throw createUnreadableFileError('GeoJSON holds places. For contacts, choose a CSV or Excel file.');
 
   const features = parseFeatures(decodeText(bytes));
-  assertRowCount(features.length);
   const propertyNames = [...new Set(features.flatMap(({ properties }) => Object.keys(properties ?? {})))];
   assertColumnCount(propertyNames.length);
 
