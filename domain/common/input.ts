@@ -9,6 +9,7 @@ export const REORDER_MAX_IDS = 5000;
 
 const MIN_TIMESTAMP_MS = Date.UTC(2000, 0);
 const MAX_TIMESTAMP_MS = Date.UTC(2100, 0);
+const TIMESTAMP_FORMAT_MESSAGE = 'Give a real date and time with its offset, such as 2027-07-06T19:00:00+01:00';
 
 /** Normalises line endings, and drops control characters and unpaired surrogates, which XML and UTF-8 cannot hold. */
 export function cleanText(text: string): string {
@@ -56,7 +57,8 @@ export const idInputSchema = z.string({ message: ID_MESSAGE }).uuid(ID_MESSAGE).
 export function createTimestampSchema(requiredMessage: string): Schema<string, string> {
   return z
     .string({ message: requiredMessage })
-    .datetime({ offset: true, message: requiredMessage })
+    .min(1, requiredMessage)
+    .datetime({ offset: true, message: TIMESTAMP_FORMAT_MESSAGE })
     .refine(
       (timestamp) => Date.parse(timestamp) >= MIN_TIMESTAMP_MS && Date.parse(timestamp) < MAX_TIMESTAMP_MS,
       'Choose a year between 2000 and 2099'
@@ -84,6 +86,14 @@ export const itemInputSchema = z.object({
 });
 
 export type ItemInput = z.output<typeof itemInputSchema>;
+
+/** A boolean in a query string or a multipart form. */
+export const flagSchema = z
+  .enum(['true', 'false'], { message: 'Choose true or false' })
+  .default('false')
+  .transform((flag) => flag === 'true');
+
+export const previewQuerySchema = z.object({ preview: flagSchema });
 
 export const listQuerySchema = z.object({
   q: createTextSchema(SEARCH_QUERY_MAX_LENGTH).default(''),

@@ -1,13 +1,8 @@
 import { z } from 'zod/v3';
 
-import { createOptionalTextSchema } from '../common/input';
+import { createOptionalTextSchema, flagSchema } from '../common/input';
 import { CONTACT_LIMITS } from '../contacts/input';
 import { columnMappingSchema, CONFLICT_ACTIONS } from './schema';
-
-const flagSchema = z
-  .enum(['true', 'false'], { message: 'Choose true or false' })
-  .default('false')
-  .transform((flag) => flag === 'true');
 
 const jsonTextSchema = z.string().transform((text, context): unknown => {
   try {
@@ -17,8 +12,6 @@ const jsonTextSchema = z.string().transform((text, context): unknown => {
     return z.NEVER;
   }
 });
-
-export const importQuerySchema = z.object({ preview: flagSchema });
 
 /** The text fields of the multipart form. */
 export const importOptionsSchema = z.object({

@@ -18,7 +18,3 @@ export const OUTLINE_MAX_FILE_BYTES = OUTLINE_LIMITS.fileMegabytes * 1024 * 1024
 export const outlineInputSchema = z.object({
   credit: createRequiredTextSchema(OUTLINE_LIMITS.credit, 'Enter the credit line for this map data'),
 });
-
-export const outlineUploadQuerySchema = z.object({
-  preview: z.enum(['true', 'false'], { message: 'Choose true or false' }).default('false'),
-});

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
+  flagSchema,
   itemInputSchema,
   latitudeSchema,
   longitudeSchema,
@@ -42,9 +43,7 @@ export const placeStatusInputSchema = z.object({
 
 export type PlaceStatusInput = z.output<typeof placeStatusInputSchema>;
 
-export const placeDeleteQuerySchema = z.object({
-  confirm: z.enum(['true', 'false'], { message: 'Choose true or false' }).default('false'),
-});
+export const placeDeleteQuerySchema = z.object({ confirm: flagSchema });
 
 /** The warning that an editor must confirm, or null when `position` is within `PLACE_LIMITS.distanceKm`. */
 export function getDistanceWarning(

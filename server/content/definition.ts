@@ -12,7 +12,7 @@ import type { ContentTable } from './table';
 /** Query parameters that some kinds accept on PUT or DELETE. */
 export interface WriteOptions {
   scope?: SeriesScope;
-  confirm?: 'true' | 'false';
+  confirm?: boolean;
 }
 
 export type ManagerListQuery = ListQuery & Partial<EventListQuery>;

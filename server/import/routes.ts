@@ -1,6 +1,7 @@
 import { errorResponseSchema } from '@domain/common/api-error';
 import { ERROR_STATUS_BY_CODE } from '@domain/common/error-codes';
-import { importOptionsSchema, importQuerySchema } from '@domain/import/input';
+import { previewQuerySchema } from '@domain/common/input';
+import { importOptionsSchema } from '@domain/import/input';
 import { contactMatchRules, placeMatchRules } from '@domain/import/match-rows';
 import {
   contactValuesSchema,
@@ -47,7 +48,7 @@ function defineImportRoute<Kind extends ImportKind>(kind: Kind): Route {
     path: `/${kind}/import`,
     summary: `Import ${kind} from a file, all or nothing. A save with problems answers 400, with the same body and an error`,
     access: MEMBER_ROLES,
-    query: importQuerySchema,
+    query: previewQuerySchema,
     body: importOptionsSchema,
     maxUploadBytes: IMPORT_MAX_BYTES,
     response: importResultSchema.extend(errorResponseSchema.partial().shape),

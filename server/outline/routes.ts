@@ -1,4 +1,5 @@
-import { OUTLINE_MAX_FILE_BYTES, outlineInputSchema, outlineUploadQuerySchema } from '@domain/outline/input';
+import { previewQuerySchema } from '@domain/common/input';
+import { OUTLINE_MAX_FILE_BYTES, outlineInputSchema } from '@domain/outline/input';
 import { outlineResponseSchema } from '@domain/outline/schema';
 import { getCommunityCentre } from '@domain/places/geometry';
 
@@ -25,7 +26,7 @@ export const outlineWriteRoutes: Route[] = [
     path: '/outline',
     summary: 'Replace the offline map’s outline with a GeoJSON file, or preview the result',
     access: WRITER_ROLES,
-    query: outlineUploadQuerySchema,
+    query: previewQuerySchema,
     body: outlineInputSchema,
     maxUploadBytes: OUTLINE_MAX_FILE_BYTES,
     response: outlineResponseSchema,
@@ -38,7 +39,7 @@ export const outlineWriteRoutes: Route[] = [
       });
       // The caller's membership, or the whole community, may have been deleted during the conversion.
       authorizeRequest(context, request, WRITER_ROLES, community.id);
-      if (query.preview === 'false') saveOutline(context, community.id, outline);
+      if (!query.preview) saveOutline(context, community.id, outline);
       return { outline };
     },
   }),

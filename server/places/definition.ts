@@ -28,7 +28,7 @@ export const placesDefinition: ContentDefinition<Place, PlaceInput> = {
       parameters: { placeId: place.id },
     });
     if (linkedEvents.length === 0) return;
-    if (options?.confirm !== 'true') {
+    if (!options?.confirm) {
       throw new ApiError(
         'place_has_events',
         `This place is used by ${formatCount(linkedEvents.length, 'event')}, which will lose the link to the map.`

@@ -26,6 +26,10 @@ test('an end before the start is refused under endsAt', async () => {
   expect(response.body.error.fields).toEqual({ endsAt: 'The end must be after the start' });
 });
 
+test('a time with no offset is refused with the expected format', async () => {
+  await fixture.postItem('events', { startsAt: '2090-03-07T10:00:00' }).expect(400, /with its offset/);
+});
+
 test('another community’s place is refused', async () => {
   const other = await createTestCommunity(fixture.server);
   const { body: place } = await other.admin.client.post(`${other.path}/places`).send(VALID_INPUTS.places);
