@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { dismissToast } from '../toast';
+
 interface DialogText {
   title: string;
   message: string;
@@ -32,6 +34,8 @@ export function requestChoice<const Value>(
   request: DialogText & { choices: (ChoiceButton & { value: Value })[] }
 ): Promise<Value | undefined> {
   closeDialog();
+  // The previous action's toast would cover the dialog's buttons.
+  dismissToast();
   return new Promise((resolveValue) => {
     const resolve = (choiceIndex: number | undefined): void =>
       resolveValue(choiceIndex === undefined ? undefined : request.choices[choiceIndex]?.value);

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { useIsOnline } from '@/stores/connectivity';
 import { confirmAndDeleteItem } from '@/stores/manage/item-deletion';
 import { queryClient } from '@/stores/manage/query-client';
+import { dismissToast } from '@/stores/toast';
 import { ALERT_LIMITS, type AlertFormValues } from '@domain/alerts/input';
 import type { ManagerAlert } from '@domain/alerts/manager-schema';
 import { ALERT_SEVERITIES } from '@domain/alerts/schema';
@@ -44,6 +45,8 @@ export function AlertForm({ initialValues, draft }: AlertFormProps): ReactElemen
   function openConfirmation(): Promise<void> {
     return editor.submit(async () => {
       void queryClient.invalidateQueries({ queryKey: ['overview'] });
+      // The previous alert's "Alert sent" would otherwise cover the button that sends this one.
+      dismissToast();
       setConfirmingAlertId(editor.alertId);
     });
   }

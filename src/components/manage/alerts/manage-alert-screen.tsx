@@ -11,6 +11,7 @@ import { alertSchema } from '@domain/alerts/schema';
 import { ItemLoader } from '../form/item-loader';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath, NEW_ITEM_ID } from '../shell/sections';
+import { findActiveAlert } from './active-alerts';
 import { AlertForm } from './alert-form';
 import { AlertPreview } from './alert-preview';
 import { deriveAlertValues, EMPTY_ALERT_VALUES, toAlertValues } from './alert-values';
@@ -51,5 +52,11 @@ function ExistingAlert({ alert }: { alert: ManagerAlert }): ReactElement {
 }
 
 export function ManageAlertScreen(): ReactElement {
-  return <ItemLoader kind="alerts">{(alert) => alert && <ExistingAlert alert={alert} />}</ItemLoader>;
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const activeAlert = findActiveAlert(useManagedCommunity(), itemId);
+  return (
+    <ItemLoader kind="alerts" initialItem={activeAlert}>
+      {(alert) => alert && <ExistingAlert alert={alert} />}
+    </ItemLoader>
+  );
 }

@@ -76,7 +76,7 @@ export function SentAlertDetail({ alert }: { alert: ManagerAlert }): ReactElemen
 
   return (
     <>
-      <ConnectionNotice query={recentAlerts} />
+      <ConnectionNotice query={{ ...recentAlerts, data: alert }} />
       <AlertCard alert={publicAlert} community={community} isReplaced={isReplaced} />
       {canWithdraw && alert.type !== 'all_clear' ? (
         <View className="flex-row flex-wrap gap-3">

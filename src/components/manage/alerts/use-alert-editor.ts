@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import { type GuardedForm, useGuardedForm } from '../form/use-editor';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath } from '../shell/sections';
+import { recordSentAlert } from './active-alerts';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 const CONTENT_FIELDS = ['severity', 'title', 'message', 'durationMinutes'] as const;
@@ -72,15 +74,23 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
     setValue('replacesId', alert.id, { shouldDirty: true });
   }
 
+  function openSentAlert(alert: ManagerAlert, requestedState: RequestedState): void {
+    if (requestedState === 'sent') showToast(t('manageAlerts.send.done'));
+    else showToast(t('manageAlerts.send.alreadySent'), 'urgent');
+    guardedForm.exit(() => router.replace(buildManagePath(community.id, 'alerts', alert.id)));
+  }
+
   function handleStoredAlert(alert: ManagerAlert, requestedState: RequestedState): void {
     setUnconfirmedAttemptId(undefined);
+    if (alert.state === 'draft') {
+      showToast(t('manageAlerts.form.draftSaved'));
+      guardedForm.exit();
+    } else {
+      recordSentAlert(alert);
+      if (matchesFormValues(alert)) openSentAlert(alert, requestedState);
+      else startFollowUp(alert);
+    }
     void refreshAfterWrite(community.id);
-    if (alert.state !== 'draft' && !matchesFormValues(alert)) return startFollowUp(alert);
-
-    if (alert.state === 'draft') showToast(t('manageAlerts.form.draftSaved'));
-    else if (requestedState === 'sent') showToast(t('manageAlerts.send.done'));
-    else showToast(t('manageAlerts.send.alreadySent'), 'urgent');
-    guardedForm.exit();
   }
 
   const handleConfirmedSend = useEffectEvent((alert: ManagerAlert) => handleStoredAlert(alert, 'sent'));

@@ -15,12 +15,19 @@ interface ItemLoaderProps<Kind extends ContentKind> {
   kind: Kind;
   /** Defaults to the route's `itemId`. */
   itemId?: string;
+  /** Displayed until the fetch succeeds. Only for an item that cannot be edited. */
+  initialItem?: ManagedItemByKind[Kind];
   /** `item` is undefined when `itemId` is `new`. */
   children: (item: ManagedItemByKind[Kind] | undefined) => ReactNode;
 }
 
 /** Fetches an item before rendering its form. */
-export function ItemLoader<Kind extends ContentKind>({ kind, itemId, children }: ItemLoaderProps<Kind>): ReactElement {
+export function ItemLoader<Kind extends ContentKind>({
+  kind,
+  itemId,
+  initialItem,
+  children,
+}: ItemLoaderProps<Kind>): ReactElement {
   const { t } = useTranslation();
   const { community } = useManagedCommunity();
   const routeParams = useLocalSearchParams<{ itemId: string }>();
@@ -30,6 +37,7 @@ export function ItemLoader<Kind extends ContentKind>({ kind, itemId, children }:
     queryKey: ['item', community.id, kind, id],
     queryFn: () => fetchManagedItem(community.id, kind, id),
     enabled: !isNew,
+    initialData: initialItem,
     // A form must never start from a cached version.
     gcTime: 0,
   });
