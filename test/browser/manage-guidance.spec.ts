@@ -71,3 +71,15 @@ test('a topic moves to the top', async ({ page, village }) => {
   const topics = await listManagedItems(village, 'guidance');
   expect(topics.map(({ title }) => title)).toEqual([third, first, second, ...others]);
 });
+
+test('Ctrl+Enter saves from within a step', async ({ page, village }) => {
+  const [topic] = await listManagedItems(village, 'guidance');
+  await openAsEditor(page, village, `guidance/${topic.id}`);
+  await fillFields(page, { 'During, step 1': 'Go to the hall.' });
+
+  await page.keyboard.press('Control+Enter');
+
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  const [savedTopic] = await listManagedItems(village, 'guidance');
+  expect(savedTopic.steps).toContain('During: Go to the hall.');
+});

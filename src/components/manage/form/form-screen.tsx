@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Screen, type ScreenScrollView } from '@/components/common/screen';
-import type { ButtonProps } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
@@ -16,10 +16,11 @@ import { TONE_CLASSES } from '@/lib/theme/tones';
 import { useIsOnline } from '@/stores/connectivity';
 import type { Tone } from '@domain/common/palette';
 
-import { ActionButton } from '../common/action-button';
+import { ActionButton, useAsyncAction } from '../common/action-button';
 import { describeError } from '../common/describe-error';
 import { ScrollToViewContext } from './focus-target';
 import { UPLOAD_MUTATION_KEY } from './image-field';
+import { getSubmitShortcutProps, HAS_SUBMIT_SHORTCUT } from './submit-shortcut';
 import type { GuardedForm } from './use-editor';
 
 export interface FormAction extends Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'isDisabled'> {
@@ -72,6 +73,12 @@ export function FormScreen<Values extends FieldValues, Input>({
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   const { errors } = useFormState({ control: editor.form.control });
 
+  const { isLoading, onPress: runPrimaryAction } = useAsyncAction(primaryAction.onPress);
+  const isDisabled = primaryAction.isDisabled || isUploading || !isOnline;
+  const shortcutProps = getSubmitShortcutProps(() => {
+    if (!isDisabled && !isLoading) runPrimaryAction();
+  });
+
   const scrollRef = useRef<ScreenScrollView>(null);
   const fieldsRef = useRef<View>(null);
   const scrollToView = useCallback((view: View | null, clearance = 0): void => {
@@ -100,12 +107,19 @@ export function FormScreen<Values extends FieldValues, Input>({
     <>
       {displayedStatus ? <StatusLine {...displayedStatus} /> : null}
       <View className="flex-row flex-wrap gap-3">
-        <ActionButton
+        <Button
           {...primaryAction}
-          isDisabled={primaryAction.isDisabled || isUploading}
+          isDisabled={isDisabled}
+          isLoading={isLoading}
+          onPress={runPrimaryAction}
           className={isWideScreen ? 'min-w-40' : 'grow'}
         />
         {isWideScreen ? secondaryButtons : null}
+        {isWideScreen && HAS_SUBMIT_SHORTCUT ? (
+          <Text variant="secondary" className="ml-auto self-center">
+            {t('manage.form.shortcut', { action: primaryAction.label })}
+          </Text>
+        ) : null}
       </View>
     </>
   );
@@ -113,7 +127,7 @@ export function FormScreen<Values extends FieldValues, Input>({
   return (
     <FormProvider {...editor.form}>
       <Screen title={title} backHref={editor.exitHref} footer={footer} scrollRef={scrollRef}>
-        <View ref={fieldsRef} collapsable={false} className="gap-4">
+        <View ref={fieldsRef} collapsable={false} className="gap-4" {...shortcutProps}>
           <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
           {isWideScreen ? null : secondaryButtons}
           {onDelete ? (
