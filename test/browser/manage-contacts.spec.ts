@@ -6,15 +6,15 @@ import { expectAccessibleScreen } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { fillFields, getButton, openAsEditor, submitForm } from './support/manage-content';
 
-test('the contact form suggests the categories in use', async ({ page, village }) => {
-  const category = 'Clubs '.padEnd(CONTACT_LIMITS.category, 'W');
+test('the contact form suggests the categories in use, then the unused starters', async ({ page, village }) => {
+  const category = 'Health '.padEnd(CONTACT_LIMITS.category, 'W');
   await publishItem(village, 'contacts', { category });
   await publishItem(village, 'contacts', { category: category.toLowerCase(), name: 'W'.repeat(CONTACT_LIMITS.name) });
   await openAsEditor(page, village, 'contacts/new');
   await fillFields(page, { Name: 'Bowls', 'Web address': 'example.org' });
 
-  await expect(page.getByRole('radio')).toHaveText([category]);
-  await page.getByRole('radio').click();
+  await expect(page.getByRole('radio')).toHaveText([category, 'Council', 'Community groups', 'Transport']);
+  await page.getByRole('radio').first().click();
   await expectAccessibleScreen(page);
   await submitForm(page, 'Save');
 

@@ -4,22 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/chip-group';
-import { suggestCategories } from '@domain/contacts/category-suggestions';
+import { addStarterCategories, suggestCategories } from '@domain/contacts/category-suggestions';
 import { groupContacts } from '@domain/contacts/directory';
 import { CONTACT_LIMITS, type ContactFormValues } from '@domain/contacts/input';
 
 import { usePublishedItems } from '../common/use-published-items';
 import { ControlledTextField } from '../form/fields';
 
-/** Free text, with the categories in use as suggestions. An empty directory gets starter suggestions. */
+/** Free text, with the categories in use as suggestions. Starter categories follow while few are in use. */
 export function CategoryField(): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<ContactFormValues, unknown, unknown>();
   const typedText = useWatch({ control, name: 'category' });
   const contacts = usePublishedItems('contacts').data;
   const usedCategories = useMemo(() => groupContacts(contacts ?? []).map(({ category }) => category), [contacts]);
-  const categories =
-    contacts?.length === 0 ? t('manageContent.contacts.starterCategories', { returnObjects: true }) : usedCategories;
+  const starterCategories = contacts ? t('manageContent.contacts.starterCategories', { returnObjects: true }) : [];
+  const categories = addStarterCategories(usedCategories, starterCategories);
   const suggestions = suggestCategories(categories, typedText);
 
   return (
