@@ -17,7 +17,7 @@ export const CONTACT_LIMITS = {
   count: 10_000,
 } as const;
 
-const MAX_SORT_ORDER = 1_000_000;
+export const MAX_SORT_ORDER = 1_000_000;
 const SORT_ORDER_MESSAGE = 'Enter a whole number from 0 to 1,000,000';
 
 const webAddressSchema = z

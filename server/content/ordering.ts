@@ -1,4 +1,5 @@
 import { reorderInputSchema } from '@domain/common/input';
+import { MAX_SORT_ORDER } from '@domain/contacts/input';
 import { MEMBER_ROLES } from '@domain/members/schema';
 
 import type { ServerContext } from '../context';
@@ -9,10 +10,10 @@ import { recordChange } from '../sync/revisions';
 
 type OrderedKind = 'contacts' | 'guidance';
 
+/** Stays within the input limit, so that the item can be saved again. Ties sort by insertion order. */
 export function getNextSortOrder(database: Database, kind: OrderedKind, communityId: string): number {
-  return database.selectNumber(`SELECT max(sort_order) + 1 FROM ${kind} WHERE community_id = @communityId`, {
-    communityId,
-  });
+  const sql = `SELECT max(sort_order) + 1 FROM ${kind} WHERE community_id = @communityId`;
+  return Math.min(database.selectNumber(sql, { communityId }), MAX_SORT_ORDER);
 }
 
 /** Leaves `version` alone, so that reordering does not conflict with a form that someone has open. */

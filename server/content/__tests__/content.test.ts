@@ -151,3 +151,9 @@ describe.each(['contacts', 'guidance'] as const)('reordering %s', (kind) => {
     await putOrder([randomUUID()]).expect(409);
   });
 });
+
+test('a contact added after the highest sortOrder can be saved as it was read', async () => {
+  await fixture.createItem('contacts', { sortOrder: 1_000_000 });
+
+  await fixture.putItem('contacts', await fixture.createItem('contacts')).expect(200);
+});
