@@ -13,7 +13,6 @@ function createMetroConfig(projectRoot) {
   config.resolver.assetExts.push('wasm');
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'src/global.css'),
-    configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

@@ -1,30 +1,28 @@
 import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 
 import { palettes } from '@domain/common/palette';
 
-function compileNativeStyles() {
-  const css = execFileSync(
+function runTailwind(cliArguments: string[], cwd?: string) {
+  return execFileSync(
     process.execPath,
-    [
-      require.resolve('tailwindcss/lib/cli'),
-      '--input',
-      'src/global.css',
-      '--content',
-      'src/**/!(*.web|*.test).{ts,tsx}',
-      '--no-autoprefixer',
-    ],
-    { env: { ...process.env, NATIVEWIND_OS: 'android' }, stdio: 'pipe' }
+    [require.resolve('tailwindcss/lib/cli'), '--input', path.resolve('src/global.css'), ...cliArguments],
+    { cwd, env: { ...process.env, NATIVEWIND_OS: 'android' }, stdio: 'pipe' }
   );
-  return cssToReactNativeRuntime(css, { inlineRem: 16 });
 }
 
 function formatHexColor(channels: number[]) {
   return `#${Buffer.from(channels).toString('hex').toUpperCase()}`;
 }
 
-const { rules, rootVariables } = compileNativeStyles();
+const phoneCss = runTailwind(['--content', 'src/**/!(*.web|*.test).{ts,tsx}', '--no-autoprefixer']);
+const { rules, rootVariables } = cssToReactNativeRuntime(phoneCss, { inlineRem: 16 });
+
+test('the project in dev/ compiles the app’s classes too', () => {
+  expect(runTailwind([], 'dev').toString()).toContain('.bg-card');
+});
 
 test('every hyphenated class compiles to a native style', () => {
   // Tailwind also takes single words in code and comments, such as "grid" and "filter", for classes.

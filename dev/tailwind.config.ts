@@ -1,0 +1,2 @@
+// NativeWind runs the Tailwind CLI, which reads its configuration only from the working directory.
+export { default } from '../tailwind.config';
