@@ -19,6 +19,8 @@ jest.mock('@expo/dom-webview', () => ({
   },
 }));
 
+jest.mock('react-native-maps', () => ({}));
+
 // Outside a release build, a DOM component loads its page from Metro.
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
   __esModule: true,
@@ -126,6 +128,7 @@ test('an end before the start scrolls into view', async () => {
 
 test('the place form saves pasted coordinates', async () => {
   await openAsEditor('places/new');
+  await screen.findByLabelText('Zoom in');
   await enterText('Name', 'Phone box');
   await selectOption('Defibrillator');
   await enterText('Coordinates', '57.2° N, 3.07° W');

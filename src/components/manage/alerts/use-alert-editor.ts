@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { QueryObserver } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -8,7 +8,7 @@ import { ConnectionError, hasErrorCode } from '@/api/common/api-error';
 import { findSentAlert } from '@/api/manage/alerts';
 import { createItem, fetchManagedItem } from '@/api/manage/content';
 import { requestConfirmation } from '@/stores/manage/dialog';
-import { refreshAfterWrite } from '@/stores/manage/query-client';
+import { queryClient, refreshAfterWrite } from '@/stores/manage/query-client';
 import { showToast } from '@/stores/toast';
 import { type AlertFormValues, type AlertInput, alertInputSchema } from '@domain/alerts/input';
 import type { ManagerAlert } from '@domain/alerts/manager-schema';
@@ -40,25 +40,14 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
   const [alertId, setAlertId] = useState(initialAlertId);
   // The version that the form's values came from. A background refetch of `draft` must not advance it.
   const [draftVersion] = useState(draft?.version);
-  const [unconfirmedAttemptId, setUnconfirmedAttemptId] = useState<string>();
+  const [unconfirmedSend, setUnconfirmedSend] = useState<{ attemptId: string; status: 'checking' | 'notSent' }>();
   const isFollowUp = alertId !== initialAlertId;
-
-  // Polling continues after "not sent", because a delayed request can still reach the server.
-  const { data: sentAlert } = useQuery({
-    queryKey: ['alert-delivery', unconfirmedAttemptId],
-    queryFn: () => findSentAlert(community.id, alertId),
-    enabled: unconfirmedAttemptId !== undefined,
-    refetchInterval: POLL_INTERVAL_MS,
-    gcTime: 0,
-  });
-  const pollResult = sentAlert === null ? 'notSent' : 'checking';
-  const unconfirmedStatus = unconfirmedAttemptId ? pollResult : undefined;
 
   const guardedForm = useGuardedForm(
     alertInputSchema,
     initialValues,
     buildManagePath(community.id, 'alerts'),
-    unconfirmedStatus
+    unconfirmedSend?.status
   );
   const { getValues, setValue } = guardedForm.form;
 
@@ -70,7 +59,7 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
   /** Keeps the text that was typed after `alert` went out, as a new alert that would replace it. */
   function startFollowUp(alert: ManagerAlert): void {
     setAlertId(randomUUID());
-    if (alert.type === 'alert') setValue('type', 'update');
+    setValue('type', alert.type === 'all_clear' ? 'all_clear' : 'update');
     setValue('replacesId', alert.id, { shouldDirty: true });
   }
 
@@ -81,7 +70,7 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
   }
 
   function handleStoredAlert(alert: ManagerAlert, requestedState: RequestedState): void {
-    setUnconfirmedAttemptId(undefined);
+    setUnconfirmedSend(undefined);
     if (alert.state === 'draft') {
       showToast(t('manageAlerts.form.draftSaved'));
       guardedForm.exit();
@@ -94,16 +83,30 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
   }
 
   const handleConfirmedSend = useEffectEvent((alert: ManagerAlert) => handleStoredAlert(alert, 'sent'));
+  const attemptId = unconfirmedSend?.attemptId;
   useEffect(() => {
-    if (sentAlert) handleConfirmedSend(sentAlert);
-  }, [sentAlert]);
+    if (!attemptId) return;
+    const observer = new QueryObserver(queryClient, {
+      queryKey: ['alert-delivery', attemptId],
+      queryFn: () => findSentAlert(community.id, alertId),
+      // Polling continues after "not sent", because a delayed request can still reach the server.
+      refetchInterval: POLL_INTERVAL_MS,
+      notifyOnChangeProps: ['data'],
+      gcTime: 0,
+    });
+    return observer.subscribe(({ data: sentAlert }) => {
+      if (sentAlert) handleConfirmedSend(sentAlert);
+      else if (sentAlert === null) setUnconfirmedSend({ attemptId, status: 'notSent' });
+    });
+  }, [attemptId, community.id, alertId]);
 
   /** A POST with a known ID updates its draft, or returns the alert unchanged if it has already been sent. */
   async function writeAlert(input: AlertRequest): Promise<void> {
     try {
       handleStoredAlert(await createItem(community.id, 'alerts', input), input.state);
     } catch (error) {
-      if (error instanceof ConnectionError && input.state === 'sent') return setUnconfirmedAttemptId(randomUUID());
+      if (error instanceof ConnectionError && input.state === 'sent')
+        return setUnconfirmedSend({ attemptId: randomUUID(), status: 'checking' });
       if (!hasErrorCode(error, 'version_conflict')) throw error;
       await overwriteDraft(input);
     }
@@ -131,6 +134,6 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
       guardedForm.submit((input) =>
         writeAlert({ ...input, id: alertId, version: isFollowUp ? undefined : draftVersion, state })
       ),
-    deliveryStatus: unconfirmedStatus ?? (isFollowUp ? 'earlierVersionSent' : undefined),
+    deliveryStatus: unconfirmedSend?.status ?? (isFollowUp ? 'earlierVersionSent' : undefined),
   };
 }
