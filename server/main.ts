@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { SECOND_MS } from '@domain/common/durations';
 
 import { createServer } from './create-server';
+import { createHttpServer } from './http/http-server';
 import { exitWithError } from './lib/errors';
 import { loadSettings } from './settings';
 
@@ -19,7 +19,7 @@ async function runServer(): Promise<void> {
   // The listeners stay attached, because npm forwards a Ctrl-C that the terminal has already delivered.
   const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
-  const httpServer = http.createServer(server.app).on('upgrade', (request, socket, head) => {
+  const httpServer = createHttpServer(server.app).on('upgrade', (request, socket, head) => {
     if (!httpServer.listening || !server.handleUpgrade(request, socket, head)) socket.destroy();
   });
   await once(httpServer.listen({ port: settings.port, host: settings.host, backlog: LISTEN_BACKLOG }), 'listening');
