@@ -40,6 +40,10 @@
         outline-offset: -3px;
         box-shadow: inset 0 0 0 5px rgb(var(--card));
       }
+      html [role='heading']:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
       /* Shown until React replaces the content of #root. The colours are the palette's page, title and hero-raised. */
       #splash {
         display: flex;

@@ -71,8 +71,8 @@ export function renderFollowCard({ community }: RenderScope): TrustedHtml {
       <p class="meta">Get alerts, and keep all this for when there is no signal. No account needed.</p>
     </div>
     <div class="inline actions">
-      <a class="button primary" href="bellcote://join/${community.slug}">Open the Bellcote app</a>
-      <a class="button" href="/join/${community.slug}">Follow in this browser</a>
+      <a class="button primary" href="/join/${community.slug}">Follow in this browser</a>
+      <a class="button" href="bellcote://join/${community.slug}">I have the Bellcote app</a>
     </div>
   </div>`;
 }

@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import { Platform } from 'react-native';
 
 /** Goes back, or to `fallback` when a link opened the screen directly. */
 export function navigateBack(fallback: Href = '/'): void {
@@ -8,6 +9,9 @@ export function navigateBack(fallback: Href = '/'): void {
 
 /** Closes every stacked screen and opens `href`, so that the tabs are never stacked on themselves. */
 export function navigateFromRoot(href: Href): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
+  const isStacked = router.canDismiss();
+  if (isStacked) router.dismissAll();
+  // If both happened in one task, the router would overwrite the root's browser history entry instead of adding one.
+  if (isStacked && Platform.OS === 'web') setTimeout(() => router.navigate(href));
+  else router.navigate(href);
 }

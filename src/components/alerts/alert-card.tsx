@@ -11,6 +11,7 @@ import { formatDateTime } from '@domain/common/date-format';
 import type { Community } from '@domain/communities/schema';
 
 import { Card, PressableCard } from '../ui/card';
+import { useIsCompactLayout } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { Pill } from '../ui/pill';
 import { Text } from '../ui/text';
@@ -37,6 +38,7 @@ interface AlertCardProps {
 export function AlertCard({ alert, community, onPress, isReplaced = false }: AlertCardProps): ReactElement {
   const { t } = useTranslation();
   const { nowMs, isReliable } = useClockStore();
+  const previewLineCount = useIsCompactLayout() ? 5 : 2;
   const state = getAlertState(alert, nowMs);
   const isActive = state === 'sent';
   const severity = getDisplaySeverity(alert);
@@ -75,7 +77,7 @@ export function AlertCard({ alert, community, onPress, isReplaced = false }: Ale
           <Text variant={isSolid ? 'heading' : 'cardTitle'} className={isSolid ? 'text-on-fill' : 'text-title'}>
             {alert.title}
           </Text>
-          <Text numberOfLines={onPress ? 2 : undefined} className={style.text}>
+          <Text numberOfLines={onPress ? previewLineCount : undefined} className={style.text}>
             {alert.message}
           </Text>
         </View>

@@ -16,6 +16,8 @@ import { formatDateTime } from '@domain/common/date-format';
 import type { Community } from '@domain/communities/schema';
 
 import { PhoneLinkedText } from '../common/phone-linked-text';
+import { Section } from '../common/section';
+import { QuickLinks } from '../home/quick-links';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
@@ -104,6 +106,11 @@ export function AlertDetail({ alert, community, communityAlerts }: AlertDetailPr
       </View>
       {thread.length > 1 ? (
         <AlertThread thread={thread} currentAlertId={alert.id} timeZone={community.timeZone} />
+      ) : null}
+      {isActive && alert.type !== 'all_clear' ? (
+        <Section title={t('alerts.detail.help')}>
+          <QuickLinks communityId={community.id} />
+        </Section>
       ) : null}
     </>
   );

@@ -1,7 +1,7 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFollowsStore } from '@/stores/follows/store';
 import { setCommunityAlerts, setNewsNotifications } from '@/stores/notifications/actions';
@@ -12,15 +12,10 @@ import { RowGroup } from '../ui/list-row';
 import { SwitchRow } from '../ui/switch-row';
 import { Heading } from '../ui/text';
 
-/** Below this width, divided by the text scale, a badge would force names to break mid-word. */
-const MIN_WIDTH_FOR_BADGES = 340;
-
 export function NotificationSwitches(): ReactElement {
   const { t } = useTranslation();
   const follows = useFollowsStore((state) => state.follows);
   const hasPermission = usePermissionState() === 'on';
-  const { width, fontScale } = useWindowDimensions();
-  const showsBadges = width / fontScale >= MIN_WIDTH_FOR_BADGES;
 
   return (
     <View className="gap-2">
@@ -33,7 +28,7 @@ export function NotificationSwitches(): ReactElement {
           .map(({ communityId, community, alertsOn }) => (
             <SwitchRow
               key={communityId}
-              leading={showsBadges ? <CommunityBadge community={community} size="small" /> : null}
+              leading={<CommunityBadge community={community} size="small" />}
               label={community.name}
               description={t('bell.switches.community')}
               value={alertsOn}
@@ -41,7 +36,7 @@ export function NotificationSwitches(): ReactElement {
             />
           ))}
         <SwitchRow
-          icon={showsBadges ? Newspaper : undefined}
+          icon={Newspaper}
           tone="info"
           label={t('bell.switches.news')}
           description={t('bell.switches.newsDescription')}

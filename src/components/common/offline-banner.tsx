@@ -9,6 +9,7 @@ import { useClockStore } from '@/stores/clock';
 import { formatDateTime } from '@domain/common/date-format';
 
 import { Button } from '../ui/button';
+import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { type ColumnWidth, ContentColumn } from './content-column';
@@ -34,7 +35,9 @@ export function OfflineBanner({ kinds, communityId, width, className = '' }: Off
     <View role="status" aria-live="polite" className={`bg-warning-tint ${className}`}>
       <ContentColumn width={width} className="flex-row flex-wrap items-center justify-end gap-x-3 py-1">
         <View className="shrink grow basis-[12rem] flex-row items-center gap-3">
-          <Icon as={WifiOff} color="warning-ink" />
+          <Decoration>
+            <Icon as={WifiOff} color="warning-ink" />
+          </Decoration>
           <View className="flex-1 py-1">
             <Text variant="caption" className="text-warning-ink">
               {t('common.offlineBanner', { time: formatDateTime(syncedAt, timeZone) })}

@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Platform, View } from 'react-native';
 
 import { useDocumentTitle } from '@/hooks/use-document-title';
+import { useInitialFocus } from '@/hooks/use-initial-focus';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 
@@ -18,10 +19,13 @@ export function ScreenFrame({
   ...headerProps
 }: ScreenFrameProps & { children: ReactNode }): ReactElement {
   useDocumentTitle(headerProps.title);
+  const isFocused = useIsFocused();
+  const frameRef = useRef<View>(null);
+  useInitialFocus(frameRef, isFocused);
   // Inactive tabs stay in the document, where a keyboard could otherwise reach their controls.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isHidden = !isFocused && Platform.OS === 'web';
   return (
-    <View role="main" className={`flex-1 bg-page ${isHidden ? 'web:invisible' : ''}`}>
+    <View ref={frameRef} role="main" className={`flex-1 bg-page ${isHidden ? 'web:invisible' : ''}`}>
       {header === undefined ? <ScreenHeader {...headerProps} /> : header}
       {children}
     </View>

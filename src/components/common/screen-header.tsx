@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigateBack } from '@/lib/navigation';
+import { useCurrentFollow, useFollowsStore } from '@/stores/follows/store';
 
+import { useIsCompactLayout } from '../ui/compact-layout';
 import { IconButton } from '../ui/icon-button';
-import { Heading } from '../ui/text';
+import { Heading, Text } from '../ui/text';
 import { type ColumnWidth, ContentColumn } from './content-column';
 
 export interface ScreenHeaderProps {
@@ -16,13 +18,28 @@ export interface ScreenHeaderProps {
   title: string;
   /** Shows Back, which goes here when there is no history. Tabs omit it. */
   backHref?: Href;
+  /** Names the current community beneath the title, for a follower of several. */
+  showsCommunity?: boolean;
   actions?: ReactNode;
   width?: ColumnWidth;
 }
 
-export function ScreenHeader({ title, backHref, actions, width }: ScreenHeaderProps): ReactElement {
+function CommunityName(): ReactElement | null {
+  const name = useCurrentFollow()?.community.name;
+  const hasSeveralFollows = useFollowsStore(({ follows }) => follows.length > 1);
+  if (!hasSeveralFollows) return null;
+  return (
+    <Text variant="secondary" numberOfLines={1}>
+      {name}
+    </Text>
+  );
+}
+
+export function ScreenHeader({ title, backHref, showsCommunity, actions, width }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const regularVariant = backHref ? 'heading' : 'title';
+  const titleVariant = useIsCompactLayout() ? 'label' : regularVariant;
   return (
     <View className="border-b border-divider bg-card" style={{ paddingTop: insets.top }}>
       <ContentColumn width={width} className="min-h-16 flex-row items-center gap-1 py-1">
@@ -34,9 +51,12 @@ export function ScreenHeader({ title, backHref, actions, width }: ScreenHeaderPr
             className="-ml-3"
           />
         ) : null}
-        <Heading level={1} variant={backHref ? 'heading' : 'title'} className="flex-1">
-          {title}
-        </Heading>
+        <View className="flex-1">
+          <Heading level={1} variant={titleVariant}>
+            {title}
+          </Heading>
+          {showsCommunity ? <CommunityName /> : null}
+        </View>
         {actions ? <View className="flex-row items-center">{actions}</View> : null}
       </ContentColumn>
     </View>

@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { openLink } from '@/stores/device-actions';
 import type { Contact } from '@domain/contacts/schema';
 
+import { PhoneLinkedText } from '../common/phone-linked-text';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
-import { Heading, Text } from '../ui/text';
+import { Heading } from '../ui/text';
 import { CallButton } from './call-button';
 
 export const ContactCard = memo(function ContactCard({ contact }: { contact: Contact }): ReactElement {
@@ -20,7 +21,7 @@ export const ContactCard = memo(function ContactCard({ contact }: { contact: Con
         <Heading level={3} variant="cardTitle">
           {name}
         </Heading>
-        {description ? <Text>{description}</Text> : null}
+        {description ? <PhoneLinkedText>{description}</PhoneLinkedText> : null}
       </View>
       {phone || web ? (
         <View className="shrink flex-row flex-wrap gap-2">

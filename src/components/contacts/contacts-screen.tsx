@@ -74,6 +74,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
     <ListScreen
       title={t('contacts.title')}
       backHref="/"
+      showsCommunity
       actions={<RefreshButton />}
       contentKinds={['contacts']}
       onRefresh={refresh}

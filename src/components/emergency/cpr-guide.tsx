@@ -8,6 +8,7 @@ import type { Tone } from '@domain/common/palette';
 
 import { PhoneLinkedText } from '../common/phone-linked-text';
 import { Section } from '../common/section';
+import { useIsCompactLayout } from '../ui/compact-layout';
 import { RowGroup } from '../ui/list-row';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
@@ -19,16 +20,19 @@ interface NumberedStepsProps {
 
 function NumberedSteps({ steps, tone }: NumberedStepsProps): ReactElement {
   const { tint, ink } = TONE_CLASSES[tone];
+  const isCompact = useIsCompactLayout();
   return (
     <RowGroup>
       {steps.map(({ title, text }, index) => (
-        <View key={title} className="flex-row flex-wrap items-start gap-x-3 gap-y-1 p-4">
-          <View className={`min-h-[2rem] min-w-[2rem] items-center justify-center rounded-full px-2 ${tint}`}>
+        <View key={title} className={`gap-x-3 gap-y-1 p-4 ${isCompact ? 'flex-col' : 'flex-row'}`}>
+          <View
+            className={`min-h-[2rem] min-w-[2rem] items-center justify-center self-start rounded-full px-2 ${tint}`}
+          >
             <Text variant="label" className={ink}>
               {index + 1}
             </Text>
           </View>
-          <View className="shrink grow basis-[10rem] gap-1 pt-1">
+          <View className="shrink gap-1 pt-1">
             <PhoneLinkedText variant="cardTitle">{title}</PhoneLinkedText>
             <Text variant="large">{text}</Text>
           </View>

@@ -5,6 +5,7 @@ import { TONE_CLASSES } from '@/lib/theme/tones';
 import { formatInTimeZone } from '@domain/common/date-format';
 import type { Tone } from '@domain/common/palette';
 
+import { useIsCompactLayout } from '../ui/compact-layout';
 import { Text } from '../ui/text';
 
 interface DateTileProps {
@@ -14,7 +15,9 @@ interface DateTileProps {
 }
 
 /** Decorative and of fixed size: the text beside it also gives the date. */
-export const DateTile = memo(function DateTile({ timestamp, timeZone, tone }: DateTileProps): ReactElement {
+export const DateTile = memo(function DateTile({ timestamp, timeZone, tone }: DateTileProps): ReactElement | null {
+  if (useIsCompactLayout()) return null;
+
   const { fill, tint, ink } = TONE_CLASSES[tone];
   const [month, day] = formatInTimeZone(timestamp, timeZone, 'MMM d').split(' ');
   return (

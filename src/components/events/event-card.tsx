@@ -30,12 +30,9 @@ export const EventCard = memo(function EventCard({ event, hasDayHeading = false 
   const location = describeLocation(event, useEventPlace(event));
 
   return (
-    <PressableCard
-      onPress={() => router.navigate(`/events/${event.id}`)}
-      className="flex-row flex-wrap gap-x-4 gap-y-2"
-    >
+    <PressableCard onPress={() => router.navigate(`/events/${event.id}`)} className="flex-row gap-4">
       <DateTile timestamp={event.startsAt} timeZone={timeZone} tone={getDateTileTone(event.category, state)} />
-      <View className="shrink grow basis-[8rem] gap-2">
+      <View className="flex-1 gap-2">
         <View className="gap-1">
           <Text variant="cardTitle" className={state === 'cancelled' ? 'text-meta line-through' : ''}>
             {event.title}

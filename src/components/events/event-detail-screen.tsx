@@ -47,9 +47,9 @@ function EventDetails({ event, community }: { event: CommunityEvent; community: 
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-4 pt-2">
+      <View className="flex-row gap-4 pt-2">
         <DateTile timestamp={event.startsAt} timeZone={community.timeZone} tone={tone} />
-        <View className="shrink grow basis-[12rem] gap-2">
+        <View className="flex-1 gap-2">
           <Heading variant="title" className={isCancelled ? 'text-meta line-through' : ''}>
             {event.title}
           </Heading>

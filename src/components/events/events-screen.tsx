@@ -75,6 +75,7 @@ export function EventsScreen(): ReactElement {
   return (
     <ListScreen
       title={t('events.title')}
+      showsCommunity
       actions={<RefreshButton />}
       contentKinds={events ? ['events', 'places'] : undefined}
       onRefresh={refresh}

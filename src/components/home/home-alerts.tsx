@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,9 @@ import { AlertCard } from '../alerts/alert-card';
 import { AlertStrip } from '../alerts/alert-strip';
 import { PendingContent } from '../common/pending-content';
 import { Section } from '../common/section';
+import { Button } from '../ui/button';
 import { ListRow, RowGroup } from '../ui/list-row';
+import { Notice } from '../ui/notice';
 
 const CONFIRMATION_MAX_AGE_MS = 5 * MINUTE_MS;
 
@@ -71,6 +74,20 @@ export function HomeAlerts({ follow }: { follow: FollowedCommunity }): ReactElem
       title={t('home.alerts.title')}
       action={{ label: t('alerts.earlier.title'), onPress: () => router.navigate('/alerts') }}
     >
+      {follow.isDeleted ? (
+        <Notice
+          tone="warning"
+          icon={MapPinOff}
+          title={t('common.communityUnavailable')}
+          message={t('home.deletedMessage', { community: follow.community.name })}
+        >
+          <Button
+            variant="secondary"
+            label={t('home.switcher.followAnother')}
+            onPress={() => router.navigate('/search')}
+          />
+        </Notice>
+      ) : null}
       {activeAlerts.map((alert) => (
         <AlertCard
           key={alert.id}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ import { AlertsPrompt } from '../bell/alerts-prompt';
 import { RefreshButton } from '../common/refresh-button';
 import { Screen } from '../common/screen';
 import { Button } from '../ui/button';
-import { Notice } from '../ui/notice';
 import { HomeAlerts } from './home-alerts';
 import { LatestNews, NextEvents, PlaceStatuses } from './home-sections';
 import { Masthead } from './masthead';
@@ -29,14 +27,6 @@ export function HomeScreen(): ReactElement | null {
 
   const alertSections = (
     <>
-      {follow.isDeleted ? (
-        <Notice
-          tone="warning"
-          icon={MapPinOff}
-          title={t('common.communityUnavailable')}
-          message={t('home.deletedMessage', { community: follow.community.name })}
-        />
-      ) : null}
       <HomeAlerts follow={follow} />
       <AlertsPrompt />
     </>
@@ -57,7 +47,7 @@ export function HomeScreen(): ReactElement | null {
             <LatestNews />
           </View>
           <View className="flex-[4] gap-6">
-            <QuickLinks />
+            <QuickLinks communityId={follow.communityId} />
             <PlaceStatuses />
             <NextEvents />
           </View>
@@ -65,7 +55,7 @@ export function HomeScreen(): ReactElement | null {
       ) : (
         <>
           {alertSections}
-          <QuickLinks />
+          <QuickLinks communityId={follow.communityId} />
           <PlaceStatuses />
           <LatestNews />
           <NextEvents />

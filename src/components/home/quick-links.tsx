@@ -6,6 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { navigateFromRoot } from '@/lib/navigation';
+import { selectCommunity } from '@/stores/follows/store';
+
 import { PressableCard } from '../ui/card';
 import { IconTile } from '../ui/icon-tile';
 import { Text } from '../ui/text';
@@ -17,14 +20,22 @@ const QUICK_LINKS = [
 ] as const;
 
 /** Each tile is as wide as its text needs, so the row wraps under a large text setting. */
-export function QuickLinks(): ReactElement {
+export function QuickLinks({ communityId }: { communityId: string }): ReactElement {
   const { t } = useTranslation();
+
+  function openScreen(key: (typeof QUICK_LINKS)[number]['key']): void {
+    selectCommunity(communityId);
+    // Prepare is a tab, so it must not be stacked on the current screen.
+    if (key === 'prepare') navigateFromRoot('/prepare');
+    else router.navigate(`/${key}`);
+  }
+
   return (
     <View className="flex-row flex-wrap gap-2">
       {QUICK_LINKS.map(({ key, icon, tone }) => (
         <PressableCard
           key={key}
-          onPress={() => router.navigate(`/${key}`)}
+          onPress={() => openScreen(key)}
           className="max-w-full grow items-center gap-2 rounded-xl px-2 py-3"
         >
           <IconTile icon={icon} tone={tone} />

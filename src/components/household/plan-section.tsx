@@ -63,9 +63,9 @@ export function PlanSection({ id, fields }: { id: PlanSectionId; fields: readonl
   );
   return (
     <Card className="gap-4 rounded-xl">
-      <View className="flex-row flex-wrap items-center gap-3">
+      <View className="flex-row items-center gap-3">
         <IconTile size="small" {...SECTION_ICON_STYLES[id]} />
-        <Heading className="shrink grow basis-[8rem]">{t(`household.sections.${id}`)}</Heading>
+        <Heading className="flex-1">{t(`household.sections.${id}`)}</Heading>
       </View>
       {fields.map((field) => (
         <PlanInput key={field} field={field} />

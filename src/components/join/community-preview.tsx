@@ -86,6 +86,7 @@ export function CommunityPreview({
             />
           ))}
         </RowGroup>
+        <Text variant="secondary">{t('join.welcome.disclaimer')}</Text>
       </Section>
     </>
   );

@@ -46,7 +46,13 @@ export function MapScreen(): ReactElement {
 
   if (!places?.length) {
     return (
-      <Screen title={t('map.title')} contentKinds={['places']} actions={<RefreshButton />} onRefresh={refresh}>
+      <Screen
+        title={t('map.title')}
+        showsCommunity
+        contentKinds={['places']}
+        actions={<RefreshButton />}
+        onRefresh={refresh}
+      >
         {places ? (
           <EmptyState
             icon={MapPinned}
@@ -74,7 +80,7 @@ export function MapScreen(): ReactElement {
   );
 
   return (
-    <ScreenFrame title={t('map.title')} width="full" actions={actions}>
+    <ScreenFrame title={t('map.title')} showsCommunity width="full" actions={actions}>
       <View className="flex-1">
         <PlacesExplorer
           key={community.id}

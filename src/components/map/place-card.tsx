@@ -3,10 +3,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
+import { useInitialFocus } from '@/hooks/use-initial-focus';
 import { KEYBOARD_SCROLL_PROPS } from '@/lib/scroll-props';
 import { buildDirectionsUrl } from '@/services/directions';
 import { openLink } from '@/stores/device-actions';
@@ -14,6 +15,7 @@ import type { Coordinates } from '@domain/places/geometry';
 import { measurePlace } from '@domain/places/nearest';
 import type { Place } from '@domain/places/schema';
 
+import { PhoneLinkedText } from '../common/phone-linked-text';
 import { PLACE_CATEGORY_APPEARANCE } from '../places/place-appearance';
 import { PlaceStatusSummary } from '../places/place-status';
 import { formatDistanceAndDirection } from '../places/place-text';
@@ -33,7 +35,7 @@ function Detail({ icon, label, text }: { icon: LucideIcon; label: string; text: 
           {label}
         </Text>
       </View>
-      <Text>{text}</Text>
+      <PhoneLinkedText>{text}</PhoneLinkedText>
     </View>
   );
 }
@@ -49,12 +51,14 @@ export function PlaceCard({ place, centre, position, onClose }: PlaceCardProps):
   const { t } = useTranslation();
   const distance = formatDistanceAndDirection(measurePlace(place, position ?? centre));
   const label = t('map.card.label', { name: place.name });
+  const cardRef = useRef<View>(null);
+  useInitialFocus(cardRef, true);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(label);
   }, [label]);
 
   return (
-    <View role="region" aria-label={label} className="max-h-[58%] border-t border-outline bg-card">
+    <View ref={cardRef} role="region" aria-label={label} className="max-h-[58%] border-t border-outline bg-card">
       <ScrollView contentContainerClassName="gap-3 p-4" {...KEYBOARD_SCROLL_PROPS}>
         <View className="gap-1.5">
           <Heading className="pr-10">{place.name}</Heading>

@@ -8,6 +8,8 @@ import { ColorSchemeContext } from '@/hooks/use-palette';
 import { useThemeStore } from '@/stores/theme';
 import { palettes } from '@domain/common/palette';
 
+import { CompactLayoutProvider } from '../ui/compact-layout';
+
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const preference = useThemeStore((state) => state.preference);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -29,7 +31,9 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      <ThemeProvider value={navigationTheme}>
+        <CompactLayoutProvider>{children}</CompactLayoutProvider>
+      </ThemeProvider>
     </ColorSchemeContext>
   );
 }

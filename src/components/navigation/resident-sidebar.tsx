@@ -6,6 +6,7 @@ import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
 import { navigateFromRoot } from '@/lib/navigation';
 import { useCurrentFollow } from '@/stores/follows/store';
 
+import { AlertBadge } from './alert-badge';
 import { type Destination, isWithinPath, SECONDARY_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
 import { Sidebar, SidebarDivider, SidebarItem } from './sidebar';
 
@@ -23,6 +24,7 @@ export function ResidentSidebar(): ReactElement | null {
       icon={icon}
       label={t(`common.navigation.${labelKey}`)}
       isActive={isWithinPath(pathname, path)}
+      trailing={path === '/' && pathname !== '/' ? <AlertBadge /> : null}
       onPress={() => navigateFromRoot(path)}
     />
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInitialHistoryEntry } from '@/hooks/use-initial-history-entry';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { startAutoSync } from '@/stores/content/auto-sync';
 import { startNotificationRouting } from '@/stores/notifications/open-notification';
@@ -15,6 +16,7 @@ import { ResidentSidebar } from './resident-sidebar';
 export function RootLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useInitialHistoryEntry();
   useEffect(() => startAutoSync(), []);
   useEffect(() => startNotificationRouting(), []);
 

@@ -35,9 +35,10 @@ interface SidebarItemProps {
   label: string;
   onPress: () => void;
   isActive?: boolean;
+  trailing?: ReactNode;
 }
 
-export function SidebarItem({ icon, label, onPress, isActive = false }: SidebarItemProps): ReactElement {
+export function SidebarItem({ icon, label, onPress, isActive = false, trailing }: SidebarItemProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -50,6 +51,7 @@ export function SidebarItem({ icon, label, onPress, isActive = false }: SidebarI
       <Text variant={isActive ? 'label' : 'body'} className="flex-1">
         {label}
       </Text>
+      {trailing}
     </Pressable>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
+import { AlertBadge } from './alert-badge';
 import { TAB_DESTINATIONS } from './destinations';
 
 export function TabBar({ activePath }: { activePath: string }): ReactElement {
@@ -45,6 +46,7 @@ export function TabBar({ activePath }: { activePath: string }): ReactElement {
               >
                 {label}
               </Text>
+              {path === '/' && !isActive ? <AlertBadge className="absolute left-1/2 top-0.5 ml-1.5" /> : null}
             </Pressable>
           );
         })}

@@ -10,6 +10,7 @@ import type { NewsItem } from '@domain/news/schema';
 
 import { ContentPicture } from '../common/content-picture';
 import { PressableCard } from '../ui/card';
+import { Decoration } from '../ui/compact-layout';
 import { Text } from '../ui/text';
 
 function PublicationDate({ timestamp }: { timestamp: string }): ReactElement {
@@ -40,9 +41,9 @@ export const NewsCard = memo(function NewsCard({ item, variant = 'compact' }: Ne
       {imageUrl && isFeatured ? (
         <ContentPicture communityId={communityId} path={imageUrl} className="aspect-[2/1] w-full" />
       ) : null}
-      {/* With large text, the thumbnail wraps above the title and leaves it the full width. */}
-      <View className="flex-row flex-wrap-reverse items-center gap-x-4 gap-y-3 p-4">
-        <View className="shrink grow basis-[9rem] gap-1">
+
+      <View className="flex-row items-center gap-4 p-4">
+        <View className="flex-1 gap-1">
           <PublicationDate timestamp={item.publishedAt ?? item.updatedAt} />
           <Text variant={isFeatured ? 'heading' : 'cardTitle'}>{item.title}</Text>
           <Text variant={isFeatured ? 'body' : 'secondary'} numberOfLines={isFeatured ? 3 : 2}>
@@ -50,7 +51,9 @@ export const NewsCard = memo(function NewsCard({ item, variant = 'compact' }: Ne
           </Text>
         </View>
         {imageUrl && !isFeatured ? (
-          <ContentPicture communityId={communityId} path={imageUrl} className="h-24 w-24 rounded-lg" />
+          <Decoration>
+            <ContentPicture communityId={communityId} path={imageUrl} className="h-24 w-24 rounded-lg" />
+          </Decoration>
         ) : null}
       </View>
     </PressableCard>

@@ -27,6 +27,7 @@ export function NewsScreen(): ReactElement {
     <ListScreen
       key={communityId}
       title={t('news.title')}
+      showsCommunity
       actions={<RefreshButton />}
       contentKinds={['news']}
       onRefresh={refresh}

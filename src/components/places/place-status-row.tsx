@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Place } from '@domain/places/schema';
 
+import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { IconTile } from '../ui/icon-tile';
 import { ROW_CLASSES } from '../ui/list-row';
@@ -28,9 +29,11 @@ export function PlaceStatusRow({ place, description, onPress = openPlaceOnMap }:
       onPress={() => onPress(place.id)}
       className={`${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`}
     >
-      <View className="self-start pt-0.5">
-        <IconTile size="small" {...PLACE_CATEGORY_APPEARANCE[place.category]} />
-      </View>
+      <Decoration>
+        <View className="self-start pt-0.5">
+          <IconTile size="small" {...PLACE_CATEGORY_APPEARANCE[place.category]} />
+        </View>
+      </Decoration>
       <View className="flex-1 gap-1">
         <View>
           <Text variant="label">{place.name}</Text>

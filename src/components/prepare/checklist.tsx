@@ -9,6 +9,7 @@ import { groupGuidanceSteps, type GuidanceStep, serializeGuidanceStep, type Step
 
 import { Checkable } from '../ui/checkable';
 import { ChipGroup } from '../ui/chip-group';
+import { useIsCompactLayout } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { RowGroup } from '../ui/list-row';
 import { Heading, Text } from '../ui/text';
@@ -17,13 +18,14 @@ import { CallButtons } from './call-buttons';
 function StepRow({ topic, step }: { topic: GuidanceTopic; step: GuidanceStep }): ReactElement {
   const stepKey = serializeGuidanceStep(step);
   const isChecked = useCheckedKeys(topic).includes(stepKey);
+  const isCompact = useIsCompactLayout();
   return (
     <>
       <Checkable
         role="checkbox"
         isChecked={isChecked}
         onPress={() => toggleStep(topic, stepKey)}
-        className="flex-row gap-3 px-4 py-3.5 active:opacity-70 web:hover:bg-hover"
+        className={`flex-row py-3.5 active:opacity-70 web:hover:bg-hover ${isCompact ? 'gap-2 pl-3 pr-1' : 'gap-3 px-4'}`}
       >
         <View
           className={`h-7 w-7 items-center justify-center rounded-lg border-2 ${
@@ -36,7 +38,7 @@ function StepRow({ topic, step }: { topic: GuidanceTopic; step: GuidanceStep }):
           {step.text}
         </Text>
       </Checkable>
-      <CallButtons text={step.text} variant="tinted" className="pb-3.5 pl-14 pr-4" />
+      <CallButtons text={step.text} variant="tinted" className={`pb-3.5 pr-4 ${isCompact ? 'pl-3' : 'pl-14'}`} />
     </>
   );
 }

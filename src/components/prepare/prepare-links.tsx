@@ -13,6 +13,7 @@ import { printEmergencySheet } from '@/stores/print-actions';
 import type { Community } from '@domain/communities/schema';
 
 import { PressableCard } from '../ui/card';
+import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
@@ -20,21 +21,21 @@ function EmergencyLink(): ReactElement {
   const { t } = useTranslation();
   return (
     <PressableCard
-      className="flex-row items-center gap-2 rounded-xl border-urgent-ink/30 bg-urgent-tint"
+      className="flex-row items-center gap-3 rounded-xl border-urgent-ink/30 bg-urgent-tint"
       onPress={() => router.push('/emergency')}
     >
-      <View className="flex-1 flex-row flex-wrap items-center gap-3">
+      <Decoration>
         <View className="h-12 w-12 items-center justify-center rounded-xl bg-urgent">
           <Icon as={Siren} color="on-fill" size={24} />
         </View>
-        <View className="shrink grow basis-[8rem]">
-          <Text variant="cardTitle" className="text-urgent-ink">
-            {t('emergency.title')}
-          </Text>
-          <Text variant="secondary" className="text-body">
-            {t('prepare.emergencyDescription')}
-          </Text>
-        </View>
+      </Decoration>
+      <View className="flex-1">
+        <Text variant="cardTitle" className="text-urgent-ink">
+          {t('emergency.title')}
+        </Text>
+        <Text variant="secondary" className="text-body">
+          {t('prepare.emergencyDescription')}
+        </Text>
       </View>
       <Icon as={ChevronRight} color="urgent-ink" />
     </PressableCard>
@@ -47,8 +48,10 @@ function LinkTile({ icon, label, onPress }: { icon: LucideIcon; label: string; o
       className="min-h-12 shrink grow flex-row items-center justify-center gap-2 px-3 py-2"
       onPress={onPress}
     >
-      <Icon as={icon} color="neutral-ink" />
-      <Text variant="label" className="shrink">
+      <Decoration>
+        <Icon as={icon} color="neutral-ink" />
+      </Decoration>
+      <Text variant="label" className="shrink text-center">
         {label}
       </Text>
     </PressableCard>

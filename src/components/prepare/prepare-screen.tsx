@@ -25,7 +25,7 @@ export function PrepareScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={title} actions={<RefreshButton />} contentKinds={['guidance']} onRefresh={refresh}>
+    <Screen title={title} showsCommunity actions={<RefreshButton />} contentKinds={['guidance']} onRefresh={refresh}>
       <GuidanceNotice />
       <PrepareLinks community={follow.community} />
       <Section title={t('prepare.topics')}>

@@ -22,13 +22,11 @@ import { ProgressMeter } from './progress-meter';
 function TopicCard({ topic }: { topic: GuidanceTopic }): ReactElement {
   return (
     <PressableCard className="grow justify-between gap-3" onPress={() => router.push(`/prepare/${topic.id}`)}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-3">
-          <IconTile {...GUIDANCE_ICON_STYLES[topic.icon]} />
-          <View className="shrink grow basis-[8rem] gap-0.5">
-            <Text variant="cardTitle">{topic.title}</Text>
-            <ProgressMeter topic={topic} />
-          </View>
+      <View className="flex-row items-center gap-3">
+        <IconTile {...GUIDANCE_ICON_STYLES[topic.icon]} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="cardTitle">{topic.title}</Text>
+          <ProgressMeter topic={topic} />
         </View>
         <Icon as={ChevronRight} />
       </View>

@@ -29,9 +29,9 @@ function TopicDetail({ topic }: { topic: GuidanceTopic }): ReactElement {
   return (
     <>
       <View className="gap-3">
-        <View className="flex-row flex-wrap items-center gap-3">
+        <View className="flex-row items-center gap-3">
           <IconTile {...GUIDANCE_ICON_STYLES[topic.icon]} />
-          <View className="shrink grow basis-[10rem]">
+          <View className="flex-1">
             <Heading variant="title">{topic.title}</Heading>
             <ProgressMeter topic={topic} />
           </View>

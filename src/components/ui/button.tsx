@@ -6,6 +6,7 @@ import { ActivityIndicator, Platform, Pressable } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import type { ColorToken } from '@domain/common/palette';
 
+import { Decoration } from './compact-layout';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -72,7 +73,11 @@ export function Button({
       className={buttonStyle({ variant, size, isDisabled, class: className })}
     >
       {isLoading ? <ActivityIndicator aria-hidden color={color} /> : null}
-      {icon && !isLoading ? <Icon as={icon} color={colorToken} /> : null}
+      {icon && !isLoading ? (
+        <Decoration>
+          <Icon as={icon} color={colorToken} />
+        </Decoration>
+      ) : null}
       <Text variant={size === 'large' ? 'cardTitle' : 'label'} className="shrink text-center" style={{ color }}>
         {label}
       </Text>

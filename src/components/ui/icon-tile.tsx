@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import type { Tone } from '@domain/common/palette';
 
+import { useIsCompactLayout } from './compact-layout';
 import { Icon } from './icon';
 
 const SIZES = {
@@ -19,8 +20,10 @@ interface IconTileProps {
   size?: keyof typeof SIZES;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTileProps): ReactElement {
+/** Only the large tile sits above its text, so only it remains in the compact layout. */
+export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTileProps): ReactElement | null {
   const { className, iconSize, strokeWidth } = SIZES[size];
+  if (useIsCompactLayout() && size !== 'large') return null;
   return (
     <View className={`items-center justify-center ${className} ${TONE_CLASSES[tone].tint}`}>
       <Icon as={icon} color={`${tone}-ink`} size={iconSize} strokeWidth={strokeWidth} />

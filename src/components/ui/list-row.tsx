@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { Tone } from '@domain/common/palette';
 
 import { Card } from './card';
+import { Decoration } from './compact-layout';
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
@@ -24,7 +25,7 @@ export interface RowContentProps {
 export function RowContent({ label, description, icon, tone, leading }: RowContentProps): ReactElement {
   return (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} size="small" /> : leading}
+      {icon ? <IconTile icon={icon} tone={tone} size="small" /> : <Decoration>{leading}</Decoration>}
       <View className="flex-1">
         <Text variant="label">{label}</Text>
         {description ? <Text variant="secondary">{description}</Text> : null}

@@ -7,6 +7,7 @@ import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import type { Tone } from '@domain/common/palette';
 
+import { Decoration } from './compact-layout';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -38,9 +39,11 @@ export function Notice({
       className={`gap-3 rounded-xl p-4 ${tint}`}
     >
       <View className="flex-row gap-3">
-        <View className="pt-0.5">
-          <Icon as={icon} color={`${tone}-ink`} />
-        </View>
+        <Decoration>
+          <View className="pt-0.5">
+            <Icon as={icon} color={`${tone}-ink`} />
+          </View>
+        </Decoration>
         <View className="flex-1 gap-0.5">
           {title ? (
             <Text variant="label" className={ink}>

@@ -2,6 +2,8 @@ import { tva, type VariantProps } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useIsCompactLayout } from './compact-layout';
+
 const textStyle = tva({
   // A browser would otherwise keep text in a row as wide as its longest word.
   base: 'min-w-0 font-regular',
@@ -28,5 +30,6 @@ export function Text({ variant = 'body', className, ...props }: TextProps): Reac
 
 /** Level 1 is the screen's title, which `ScreenHeader` renders. */
 export function Heading({ level = 2, variant = 'heading', ...props }: TextProps & { level?: 1 | 2 | 3 }): ReactElement {
-  return <Text role="heading" aria-level={level} variant={variant} {...props} />;
+  const isOversized = useIsCompactLayout() && variant === 'title';
+  return <Text role="heading" aria-level={level} variant={isOversized ? 'heading' : variant} {...props} />;
 }

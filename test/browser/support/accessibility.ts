@@ -51,6 +51,26 @@ function findClippedText(page: Page) {
   });
 }
 
+/** Words that are split across lines, other than in text that is cut to a number of lines. */
+export function findBrokenWords(page: Page) {
+  return page.evaluate(() => {
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode;
+      if (getComputedStyle(node.parentElement).textOverflow === 'ellipsis') continue;
+
+      for (const { 0: word, index } of node.textContent.matchAll(/\p{L}+/gu)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (range.getClientRects().length > 1) brokenWords.push(word);
+      }
+    }
+    return brokenWords;
+  });
+}
+
 /** Asserts that axe finds nothing in either theme, and that the screen holds at 320 wide with 200% text. */
 export async function expectAccessibleScreen(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
