@@ -38,6 +38,16 @@ export function CommunitySwitcher({ currentCommunity, onClose }: CommunitySwitch
     router.navigate(href);
   }
 
+  if (isConfirmingUnfollow) {
+    return (
+      <UnfollowDialog
+        community={currentCommunity}
+        onCancel={() => setIsConfirmingUnfollow(false)}
+        onUnfollowed={onClose}
+      />
+    );
+  }
+
   return (
     <Sheet isOpen title={t('home.switcher.title')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('home.switcher.title')}>
@@ -73,13 +83,6 @@ export function CommunitySwitcher({ currentCommunity, onClose }: CommunitySwitch
         <ListRow icon={Settings} label={t('common.navigation.settings')} onPress={() => openScreen('/settings')} />
         <ListRow icon={KeyRound} label={t('join.managerSignIn')} onPress={() => openScreen('/manage')} />
       </RowGroup>
-      {isConfirmingUnfollow ? (
-        <UnfollowDialog
-          community={currentCommunity}
-          onCancel={() => setIsConfirmingUnfollow(false)}
-          onUnfollowed={onClose}
-        />
-      ) : null}
     </Sheet>
   );
 }

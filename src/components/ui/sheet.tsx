@@ -1,7 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, PanResponder, ScrollView, View } from 'react-native';
+import { Modal, PanResponder, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
@@ -23,10 +24,16 @@ export interface SheetProps {
 }
 
 /**
- * A bottom sheet on a phone and a centred dialog on a wide screen. iOS presents one sibling modal at a time,
- * so a sheet that opens from another must be rendered among that sheet's children.
+ * A bottom sheet on a phone and a centred dialog on a wide screen. On iOS, open only one at a time: a second sibling
+ * is not presented, and closing a nested pair together leaves the outer one covering the app.
  */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactElement | null {
+export function Sheet({ isOpen, ...modalProps }: SheetProps): ReactElement | null {
+  // A modal would otherwise cover the screen that a notification or link opens.
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <SheetModal {...modalProps} /> : null;
+}
+
+function SheetModal({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWideScreen = useIsWideScreen();
@@ -42,15 +49,19 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
     [onClose]
   );
 
-  if (!isOpen) return null;
+  // iOS can refuse to present the next sheet while this one is still fading out, so there it only fades in.
+  const [isPresented, setIsPresented] = useState(false);
+  const isAnimated = !isMotionReduced && !(Platform.OS === 'ios' && isPresented);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType={isAnimated ? 'fade' : 'none'}
       aria-label={title}
+      onShow={() => setIsPresented(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

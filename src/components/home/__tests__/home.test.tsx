@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Share } from 'react-native';
+import { Modal, Platform, Share } from 'react-native';
 
 import { httpClient } from '@/api/common/client';
 import { storage } from '@/lib/storage';
@@ -133,6 +133,33 @@ describe('switcher', () => {
     fireEvent.press(screen.getByRole('radio', { name: /Newton/ }));
 
     expect(screen.getByRole('heading', { name: 'Newton' })).toBeVisible();
+  });
+
+  test('the unfollow confirmation replaces the sheet instead of nesting in it', async () => {
+    await launchAsFollower();
+
+    await pressButton(/Switch community/);
+    await pressButton('Unfollow Test Village');
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('the sheet does not cover a screen that a link opens', async () => {
+    await launchAsFollower();
+    await pressButton(/Switch community/);
+
+    await act(async () => router.navigate('/alerts'));
+
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+
+  test('the sheet closes without an animation only on iOS', async () => {
+    await launchAsFollower();
+    await pressButton(/Switch community/);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+
+    expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe(Platform.OS === 'ios' ? 'none' : 'fade');
   });
 
   test('the last unfollow returns to Welcome without a connection', async () => {
