@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '@/hooks/use-refresh-control';
@@ -70,7 +71,9 @@ export function ItemList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      // Only iOS adjusts the insets. On Android the keyboard would cover the last rows.
       automaticallyAdjustKeyboardInsets
+      keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
       {...KEYBOARD_SCROLL_PROPS}
     />
   );

@@ -1,18 +1,20 @@
-import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { KEYBOARD_SCROLL_PROPS } from '@/lib/scroll-props';
 import type { CacheKind } from '@/services/content-cache';
 
-import { KeyboardAwareScrollView } from '../ui/keyboard';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../ui/keyboard';
 import { ContentColumn } from './content-column';
 import { OfflineBanner } from './offline-banner';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
 /** Keeps a focused field's error and character count above the keyboard. */
 const KEYBOARD_CLEARANCE = 72;
+/** In a shorter window, such as a phone in landscape, a footer above the keyboard would hide the field. */
+const STICKY_FOOTER_MIN_WINDOW_HEIGHT = 600;
 
 export type ScreenScrollView = ComponentRef<typeof KeyboardAwareScrollView>;
 
@@ -22,7 +24,7 @@ export interface ScreenProps extends ScreenFrameProps {
   /** The community that `contentKinds` belong to. Defaults to the current one. */
   communityId?: string;
   onRefresh?: () => Promise<unknown>;
-  /** An action bar fixed beneath the scrolling body. */
+  /** An action bar beneath the scrolling body. It rises with the keyboard. */
   footer?: ReactNode;
   scrollRef?: Ref<ScreenScrollView>;
   children: ReactNode;
@@ -40,11 +42,14 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const isFooterSticky = useWindowDimensions().height >= STICKY_FOOTER_MIN_WINDOW_HEIGHT;
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_CLEARANCE + (footer && isFooterSticky ? footerHeight : 0)}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
@@ -58,11 +63,17 @@ export function Screen({
         </ContentColumn>
       </KeyboardAwareScrollView>
       {footer ? (
-        <View className="border-t border-divider bg-card" style={{ paddingBottom: insets.bottom }}>
-          <ContentColumn width={frameProps.width} className="py-3">
-            {footer}
-          </ContentColumn>
-        </View>
+        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: insets.bottom }}>
+          <View className="border-t border-divider bg-card" style={{ paddingBottom: insets.bottom }}>
+            <ContentColumn
+              width={frameProps.width}
+              className="py-3"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </ContentColumn>
+          </View>
+        </KeyboardStickyView>
       ) : null}
     </ScreenFrame>
   );

@@ -10,8 +10,8 @@ import RichTextEditor, { type RichTextEditorProps } from './rich-text-editor';
 
 /** Reached only if the web view has stopped, in which case it holds no input to recover. */
 const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
-/** The web view fits between the header and the keyboard, and its text scrolls inside it. */
-const WINDOW_HEIGHT_RATIO = 0.4;
+/** The web view fits between the header and the raised action bar, and its text scrolls inside it. */
+const WINDOW_HEIGHT_RATIO = 0.36;
 const MIN_WEB_VIEW_HEIGHT = 240;
 
 export interface EditorHostHandle {
@@ -67,6 +67,7 @@ export function EditorHost({ ref, onTerminate, ...editorProps }: EditorHostProps
         containerStyle: { flex: 0, height: Math.max(height * WINDOW_HEIGHT_RATIO, MIN_WEB_VIEW_HEIGHT) },
         contentInsetAdjustmentBehavior: 'never',
         bounces: false,
+        hideKeyboardAccessoryView: true,
         nestedScrollEnabled: true,
         // Expo would reload the page with its first props, which discards everything typed since.
         onContentProcessDidTerminate: onTerminate,
