@@ -95,7 +95,8 @@ function MeasuredPlacesMap({
   return (
     <>
       {google.apiKey && google.status !== 'off' ? (
-        <View aria-hidden={google.status === 'loading'} className="absolute inset-0">
+        // Flattening this view once it is no longer hidden would detach and reattach the native map.
+        <View collapsable={false} aria-hidden={google.status === 'loading'} className="absolute inset-0">
           <GoogleScene scene={scene} apiKey={google.apiKey} onLoaded={google.markLoaded} />
         </View>
       ) : null}

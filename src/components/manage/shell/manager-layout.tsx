@@ -25,7 +25,11 @@ export function ManagerLayout(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       {/* Sign-in covers the stack without unmounting it, so an open form keeps its values. */}
-      <View aria-hidden={needsSignIn} className={`flex-1 flex-row ${needsSignIn ? 'web:hidden' : ''}`}>
+      <View
+        collapsable={false}
+        aria-hidden={needsSignIn}
+        className={`flex-1 flex-row ${needsSignIn ? 'web:hidden' : ''}`}
+      >
         {isWideScreen && profile && !isPublicPath ? <ManagerSidebar profile={profile} /> : null}
         <View className="flex-1">
           <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
