@@ -39,6 +39,12 @@ export function useOldestSyncTime(kinds: readonly CacheKind[], requestedId?: str
   return useContentStore((state) => kinds.flatMap((kind) => state[communityId]?.[kind]?.syncedAt ?? []).sort()[0]);
 }
 
+/** Returns the function that syncs the current community. Unlike `useSync`, it does not re-render on each sync. */
+export function useRefresh(): () => Promise<void> {
+  const communityId = useCurrentCommunityId();
+  return () => syncCommunity(communityId);
+}
+
 export function useSync(requestedId?: string): SyncStatus & { refresh: () => Promise<void> } {
   const communityId = useCommunityId(requestedId);
   const status = useSyncStatusStore((state) => state[communityId] ?? IDLE_SYNC_STATUS);

@@ -3,7 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useContent, useSync } from '@/hooks/use-content';
+import { useContent, useRefresh } from '@/hooks/use-content';
 import { useNow } from '@/stores/clock';
 import { useCurrentFollow } from '@/stores/follows/store';
 import { isAlertActive } from '@domain/alerts/state';
@@ -21,7 +21,7 @@ export function EarlierAlertsScreen(): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const alerts = useContent('alerts');
-  const { refresh } = useSync();
+  const refresh = useRefresh();
   const community = useCurrentFollow()?.community;
   if (!community) return <WelcomeScreen />;
 

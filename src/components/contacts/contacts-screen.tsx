@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useContent, useSync } from '@/hooks/use-content';
+import { useContent, useRefresh } from '@/hooks/use-content';
 import { useCurrentFollow } from '@/stores/follows/store';
 import type { Nation } from '@domain/communities/schema';
 import { groupContacts } from '@domain/contacts/directory';
@@ -40,7 +40,7 @@ function renderRow(row: ContactRow): ReactElement {
 
 function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
   const { t } = useTranslation();
-  const { refresh } = useSync();
+  const refresh = useRefresh();
   const contacts = useContent('contacts');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('all');
   const [searchText, setSearchText] = useState('');

@@ -3,7 +3,7 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useContent, useSync, useTimeZone } from '@/hooks/use-content';
+import { useContent, useRefresh, useTimeZone } from '@/hooks/use-content';
 import { useNow } from '@/stores/clock';
 import { formatDateKey } from '@domain/common/date-format';
 import { type EventDay, groupEventsByDay } from '@domain/events/schedule';
@@ -35,7 +35,7 @@ function buildDayRows({ dateKey, events }: EventDay, category: CategoryChoice): 
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { refresh } = useSync();
+  const refresh = useRefresh();
   const events = useContent('events');
   const timeZone = useTimeZone();
   const nowMs = useNow();

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useContent, useSync } from '@/hooks/use-content';
+import { useContent, useRefresh } from '@/hooks/use-content';
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
 import { useCurrentFollow } from '@/stores/follows/store';
 
@@ -22,7 +22,7 @@ export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const community = useCurrentFollow()?.community;
   const places = useContent('places');
-  const { refresh } = useSync();
+  const refresh = useRefresh();
   const isWideScreen = useIsWideScreen();
   const { place: selectedId } = useLocalSearchParams<{ place?: string }>();
   const [phoneLayout, setPhoneLayout] = useState<'map' | 'list'>('map');

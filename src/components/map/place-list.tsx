@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSync } from '@/hooks/use-content';
+import { useRefresh } from '@/hooks/use-content';
 import type { UserPosition } from '@/hooks/use-user-position';
 import type { Community } from '@domain/communities/schema';
 import { getCommunityCentre } from '@domain/places/geometry';
@@ -28,7 +28,7 @@ interface PlaceListProps {
 /** Nearest first: to the user if their position is known, and otherwise to the community's centre. */
 export function PlaceList({ community, places, userPosition, header, onSelect }: PlaceListProps): ReactElement {
   const { t } = useTranslation();
-  const { refresh } = useSync();
+  const refresh = useRefresh();
   const { position, status, requestPosition } = userPosition;
   const items = useMemo(
     () => sortByDistance(places, position ?? getCommunityCentre(community)),

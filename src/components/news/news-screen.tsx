@@ -2,7 +2,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useContentEntry, useSync } from '@/hooks/use-content';
+import { useContentEntry, useRefresh } from '@/hooks/use-content';
 import { useCurrentFollow } from '@/stores/follows/store';
 import { loadOlderNews, useNewsArchiveStore } from '@/stores/news-archive';
 import { NEWS_PAGE_SIZE } from '@domain/news/schema';
@@ -16,7 +16,7 @@ import { OlderNewsFooter } from './older-news-footer';
 
 export function NewsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { refresh } = useSync();
+  const refresh = useRefresh();
   const communityId = useCurrentFollow()?.communityId ?? '';
   const entry = useContentEntry('news');
   const archive = useNewsArchiveStore((state) => state[communityId]);

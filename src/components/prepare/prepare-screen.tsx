@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSync } from '@/hooks/use-content';
+import { useRefresh } from '@/hooks/use-content';
 import { useCurrentFollow } from '@/stores/follows/store';
 
 import { RefreshButton } from '../common/refresh-button';
@@ -14,7 +14,7 @@ import { TopicList } from './topic-list';
 export function PrepareScreen(): ReactElement {
   const { t } = useTranslation();
   const follow = useCurrentFollow();
-  const { refresh } = useSync();
+  const refresh = useRefresh();
   const title = t('common.navigation.prepare');
 
   if (!follow) {
