@@ -39,3 +39,18 @@ test('a contact keeps the keyboard focus while it is moved', async ({ page, vill
   const contacts = await listManagedItems(village, 'contacts');
   expect(contacts.map(({ name }) => name)).toEqual(expectedNames);
 });
+
+test('the Tab key visits a long list in order', async ({ page, village }) => {
+  const names = Array.from({ length: 30 }, (_, index) => `Club ${index + 1}`);
+  for (const name of names) await publishItem(village, 'contacts', { name });
+  await openAsEditor(page, village, 'contacts');
+  await getButton(page, 'Delete Club 1').focus();
+
+  for (const name of names.slice(1)) {
+    const deleteButton = page.getByLabel(`Delete ${name}`, { exact: true });
+    await deleteButton.waitFor();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(deleteButton).toBeFocused();
+  }
+});

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,11 +6,12 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { KEYBOARD_SCROLL_PROPS } from '@/lib/scroll-props';
 import type { CacheKind } from '@/services/content-cache';
 
+import { VirtualList } from '../ui/virtual-list';
 import { type ColumnWidth, ContentColumn } from './content-column';
 import { OfflineBanner } from './offline-banner';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
-export interface ItemListProps<Item> {
+interface ItemListProps<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
@@ -44,7 +44,7 @@ export function ItemList<Item>({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}
@@ -67,8 +67,6 @@ export function ItemList<Item>({
           {listFooter}
         </ContentColumn>
       }
-      // Otherwise a newly published first item would be inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       // Only iOS adjusts the insets. On Android the keyboard would cover the last rows.

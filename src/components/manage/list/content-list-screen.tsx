@@ -10,7 +10,7 @@ import { PagedListScreen, type PagedListScreenProps } from './paged-list-screen'
 
 interface ContentListScreenProps<Kind extends ContentKind> extends Pick<
   PagedListScreenProps<ManagedItemByKind[Kind]>,
-  'renderItem' | 'listHeader' | 'isVirtualized'
+  'renderItem' | 'listHeader'
 > {
   kind: Kind;
   /** Further query parameters, such as the events' `period`. */

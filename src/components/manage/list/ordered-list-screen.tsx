@@ -92,7 +92,7 @@ export function OrderedListScreen<Kind extends OrderedKind>({
   return (
     <ContentListScreen
       kind={kind}
-      isVirtualized={false}
+
       renderItem={(item, context) =>
         isReordering ? <ReorderRow kind={kind} {...getRowText(item)} {...context} /> : renderItem(item)
       }

@@ -20,7 +20,6 @@ import type { Page } from '@domain/common/schema';
 
 import { ConnectionNotice } from '../common/connection-notice';
 import { PendingQuery } from '../common/pending-query';
-import { UnvirtualizedListScreen } from './unvirtualized-list-screen';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -43,8 +42,6 @@ export interface PagedListScreenProps<Item> {
   renderItem: (item: Item, context: RowContext<Item>) => ReactElement;
   /** Beneath the search field: filter chips, notices and further actions. */
   listHeader?: ReactNode;
-  /** Set it to false if the user can reorder the rows. */
-  isVirtualized?: boolean;
 }
 
 /** The manager area's list: server-side search and paging, Create, and every loading state. */
@@ -59,7 +56,6 @@ export function PagedListScreen<Item>({
   getKey,
   renderItem,
   listHeader,
-  isVirtualized = true,
 }: PagedListScreenProps<Item>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -84,9 +80,8 @@ export function PagedListScreen<Item>({
     return <EmptyState icon={SearchX} title={t('manage.list.noMatches')} message={t('manage.list.noMatchesHint')} />;
   }
 
-  const ListComponent = isVirtualized ? ListScreen : UnvirtualizedListScreen;
   return (
-    <ListComponent
+    <ListScreen
       title={title}
       backHref={backHref}
       items={items}
