@@ -37,6 +37,30 @@ function pasteHtml(page: Page, html: string) {
   }, html);
 }
 
+test('the editor downloads only for the form, which can retry a failed download', async ({ page, village }) => {
+  await page.route('**/manager-news-editor-*', (route) => route.abort(), { times: 1 });
+  await openAsEditor(page, village, 'news');
+  await getButton(page, 'Create news item').click();
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getTextbox(page, 'Story')).toBeVisible();
+});
+
+test('a chunk that downloads but cannot be imported is reported as an error', async ({
+  page,
+  village,
+  browserProblems,
+}) => {
+  await page.route('**/manager-news-editor-*', (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
+
+  await openAsEditor(page, village, 'news/new');
+
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  expect(browserProblems.splice(0)).toContainEqual(expect.stringContaining('unknown module'));
+});
+
 test('a paste from Word keeps its structure and drops its styling', async ({ page, village }) => {
   await openAsEditor(page, village, 'news/new');
   await fillFields(page, { Title: 'Gala' });

@@ -1,4 +1,4 @@
-// The manager area's only `import()` target, so that the web build makes one chunk that residents never download.
+// The manager screens' only `import()` target, so that the web build makes one chunk that residents never download.
 import { i18n } from '@/lib/i18n';
 import { managerTranslations } from '@/translations/manager';
 

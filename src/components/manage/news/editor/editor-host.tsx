@@ -2,11 +2,17 @@ import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react'
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 
+import { createLazyComponent } from '@/components/common/lazy-component';
 import { usePalette } from '@/hooks/use-palette';
 import { SECOND_MS } from '@domain/common/durations';
+import { NEWS_LINK_PATTERN, parseLinkAddress } from '@domain/news/link-address';
 
 import type { RichTextEditorHandle } from './editor-types';
-import RichTextEditor, { type RichTextEditorProps } from './rich-text-editor';
+import type { RichTextEditorProps } from './rich-text-editor';
+
+const RichTextEditor = createLazyComponent(() =>
+  import('./manager-news-editor').then((module) => module.RichTextEditor)
+);
 
 /** Reached only if the web view has stopped, in which case it holds no input to recover. */
 const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
@@ -59,6 +65,8 @@ export function EditorHost({ ref, onTerminate, ...editorProps }: EditorHostProps
       ref={editorRef}
       labels={t('manageContent.editor', { returnObjects: true })}
       palette={palette}
+      linkPattern={NEWS_LINK_PATTERN.source}
+      parseLinkAddress={async (text) => parseLinkAddress(text)}
       // Android's web view applies the system's text size itself.
       fontScale={Platform.OS === 'android' ? 1 : fontScale}
       onFlush={() => finishFlushRef.current?.()}

@@ -10,7 +10,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import type { EditorLabels } from './editor-types';
-import { LinkForm } from './link-form';
+import { LinkForm, type LinkFormProps } from './link-form';
 
 interface Format {
   /** Both the Tiptap node or mark, and the key of its label. */
@@ -46,7 +46,7 @@ function ToolbarButton({
   );
 }
 
-export function EditorToolbar({ editor, labels }: { editor: Editor; labels: EditorLabels }): ReactElement {
+export function EditorToolbar({ editor, labels, parseLinkAddress }: Omit<LinkFormProps, 'onClose'>): ReactElement {
   const [isLinkFormOpen, setIsLinkFormOpen] = useState(false);
   const activeNames = useEditorState({
     editor,
@@ -82,7 +82,9 @@ export function EditorToolbar({ editor, labels }: { editor: Editor; labels: Edit
           onClick={isLinkFormOpen ? closeLinkForm : () => setIsLinkFormOpen(true)}
         />
       </div>
-      {isLinkFormOpen ? <LinkForm editor={editor} labels={labels} onClose={closeLinkForm} /> : null}
+      {isLinkFormOpen ? (
+        <LinkForm editor={editor} labels={labels} parseLinkAddress={parseLinkAddress} onClose={closeLinkForm} />
+      ) : null}
     </>
   );
 }

@@ -1,25 +1,24 @@
 import type { Editor } from '@tiptap/core';
 import { type ReactElement, type SyntheticEvent, useState } from 'react';
 
-import { parseLinkAddress } from '@domain/news/link-address';
+import type { EditorLabels, LinkAddressParser } from './editor-types';
 
-import type { EditorLabels } from './editor-types';
-
-interface LinkFormProps {
+export interface LinkFormProps {
   editor: Editor;
   labels: EditorLabels;
+  parseLinkAddress: LinkAddressParser;
   onClose: () => void;
 }
 
 /** Adds, changes or removes the link at the selection. */
-export function LinkForm({ editor, labels, onClose }: LinkFormProps): ReactElement {
+export function LinkForm({ editor, labels, parseLinkAddress, onClose }: LinkFormProps): ReactElement {
   const [address, setAddress] = useState<string>(editor.getAttributes('link').href ?? '');
   const [isInvalid, setIsInvalid] = useState(false);
   const hasLink = editor.isActive('link');
 
-  function applyLink(event: SyntheticEvent): void {
+  async function applyLink(event: SyntheticEvent): Promise<void> {
     event.preventDefault();
-    const href = parseLinkAddress(address);
+    const href = await parseLinkAddress(address);
     setIsInvalid(!href);
     if (!href) return;
 

@@ -1,39 +1,43 @@
 'use dom';
 
+import type { Extensions } from '@tiptap/core';
 import { TableKit } from '@tiptap/extension-table';
 import { EditorContent, useEditor } from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
 import { type DOMProps, IS_DOM, useDOMImperativeHandle } from 'expo/dom';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useMemo } from 'react';
 
 import type { Palette } from '@domain/common/palette';
 import { NEWS_BODY_CLASS } from '@domain/news/body-style';
-import { NEWS_LINK_PATTERN, parseLinkAddress } from '@domain/news/link-address';
 
 import { cleanPastedHtml } from './clean-pasted-html';
 import { buildEditorCss, buildWebViewCss } from './editor-css';
 import { EditorToolbar } from './editor-toolbar';
-import type { EditorLabels, RichTextEditorHandle } from './editor-types';
+import type { EditorLabels, LinkAddressParser, RichTextEditorHandle } from './editor-types';
 
 /** ProseMirror reads the result of a keyboard's composition up to 20 ms after it ends. */
 const COMPOSITION_DELAY_MS = 50;
 
+/** A host name or email address as typed. Autolinking validates it before adding the scheme. */
+const BARE_ADDRESS_PATTERN = /^[^\s/:#?.][^\s/:#?]*\.[a-z]{2,}([/:?#]|$)/i;
+
 /** Only formats that the server's allow-list keeps. */
-const EXTENSIONS = [
-  StarterKit.configure({
-    code: false,
-    codeBlock: false,
-    heading: { levels: [2, 3] },
-    link: {
-      openOnClick: false,
-      defaultProtocol: 'https',
-      HTMLAttributes: { target: null, rel: null },
-      // Autolinking passes the text as typed, before it has a scheme.
-      isAllowedUri: (url) => NEWS_LINK_PATTERN.test(url) || parseLinkAddress(url) !== null,
-    },
-  }),
-  TableKit,
-];
+function createExtensions(linkPattern: RegExp): Extensions {
+  return [
+    StarterKit.configure({
+      code: false,
+      codeBlock: false,
+      heading: { levels: [2, 3] },
+      link: {
+        openOnClick: false,
+        defaultProtocol: 'https',
+        HTMLAttributes: { target: null, rel: null },
+        isAllowedUri: (url) => linkPattern.test(url) || BARE_ADDRESS_PATTERN.test(url),
+      },
+    }),
+    TableKit,
+  ];
+}
 
 export interface RichTextEditorProps {
   ref: Ref<RichTextEditorHandle>;
@@ -44,6 +48,9 @@ export interface RichTextEditorProps {
   palette: Palette;
   fontScale: number;
   isInvalid: boolean;
+  /** The source of a case-insensitive pattern for the URLs that a link may have. */
+  linkPattern: string;
+  parseLinkAddress: LinkAddressParser;
   onChange: (html: string) => void;
   onFocusChange: (isFocused: boolean) => void;
   onFlush: () => void;
@@ -61,12 +68,14 @@ export default function RichTextEditor({
   palette,
   fontScale,
   isInvalid,
+  linkPattern,
+  parseLinkAddress,
   onChange,
   onFocusChange,
   onFlush,
 }: RichTextEditorProps): ReactElement {
   const editor = useEditor({
-    extensions: EXTENSIONS,
+    extensions: useMemo(() => createExtensions(new RegExp(linkPattern, 'i')), [linkPattern]),
     content: initialHtml,
     immediatelyRender: true,
     editorProps: {
@@ -102,7 +111,7 @@ export default function RichTextEditor({
     <div className="editor" data-invalid={isInvalid}>
       <style>{buildEditorCss(palette)}</style>
       {IS_DOM ? <style>{buildWebViewCss(fontScale)}</style> : null}
-      <EditorToolbar editor={editor} labels={labels} />
+      <EditorToolbar editor={editor} labels={labels} parseLinkAddress={parseLinkAddress} />
       <EditorContent editor={editor} className="editor-content" />
     </div>
   );
