@@ -21,6 +21,16 @@ test('the manager area downloads only when sign-in is opened', async ({ page, co
   expect(chunkUrls).not.toEqual([]);
 });
 
+test('a failed download of the manager area leaves a way back', async ({ page }) => {
+  await page.route('**/manager-screens-*', (route) => route.abort());
+  await page.goto('/manage');
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Scan QR' })).toBeVisible();
+});
+
 test('refused credentials show an inline error', async ({ page, village }) => {
   await page.goto('/manage');
   await submitSignIn(page, { email: village.admin.email, password: 'not the password' });

@@ -226,3 +226,9 @@ test('the dashboard says when a community’s active alerts could not be refresh
 
   await expect(page.getByText('This may be out of date')).toBeVisible();
 });
+
+test('the header tells the operator which community a screen changes', async ({ page, server, village }) => {
+  await signInAs(page, await createTestOperator(server), `/manage/${village.community.id}/members`);
+
+  await expect(page.getByRole('main').getByText(village.community.name, { exact: true })).toBeVisible();
+});

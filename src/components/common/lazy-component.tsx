@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import type { FailureKind } from '@/api/common/api-error';
 import { reloadIfOutdated } from '@/services/app-cache';
@@ -13,12 +13,17 @@ function isDownloadError(error: unknown): boolean {
   return error instanceof Error && error.name === 'AsyncRequireError';
 }
 
+function InlineFrame({ children }: { children: ReactNode }): ReactElement {
+  return <ContentColumn className="py-4">{children}</ContentColumn>;
+}
+
 /**
  * Defers a component's code until its first render; on the web that code is a separate download. Unlike
- * `React.lazy`, a failed download can be retried.
+ * `React.lazy`, a failed download can be retried. `Frame` surrounds the loading and failure states.
  */
 export function createLazyComponent<Props extends object>(
-  loadComponent: () => Promise<ComponentType<Props>>
+  loadComponent: () => Promise<ComponentType<Props>>,
+  Frame: ComponentType<{ children: ReactNode }> = InlineFrame
 ): ComponentType<Props> {
   let LoadedComponent: ComponentType<Props> | undefined;
 
@@ -47,13 +52,13 @@ export function createLazyComponent<Props extends object>(
 
     if (LoadedComponent) return <LoadedComponent {...props} />;
     return (
-      <ContentColumn className="py-4">
+      <Frame>
         {status === 'offline' || status === 'error' ? (
           <ErrorState failure={status} onRetry={() => setStatus('loading')} />
         ) : (
           <SkeletonList rowCount={2} />
         )}
-      </ContentColumn>
+      </Frame>
     );
   };
 }

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useIsCompactLayout } from '../ui/compact-layout';
 import { IconButton } from '../ui/icon-button';
 import { Heading, Text } from '../ui/text';
 import { type ColumnWidth, ContentColumn } from './content-column';
+import { ScreenSubtitleContext } from './screen-subtitle';
 
 export interface ScreenHeaderProps {
   /** Short, because the header stays on screen. An item's own title belongs in the body. */
@@ -24,20 +25,25 @@ export interface ScreenHeaderProps {
   width?: ColumnWidth;
 }
 
+function Subtitle({ text }: { text: string | undefined }): ReactElement | null {
+  if (!text) return null;
+  return (
+    <Text variant="secondary" numberOfLines={1}>
+      {text}
+    </Text>
+  );
+}
+
 function CommunityName(): ReactElement | null {
   const name = useCurrentFollow()?.community.name;
   const hasSeveralFollows = useFollowsStore(({ follows }) => follows.length > 1);
-  if (!hasSeveralFollows) return null;
-  return (
-    <Text variant="secondary" numberOfLines={1}>
-      {name}
-    </Text>
-  );
+  return hasSeveralFollows ? <Subtitle text={name} /> : null;
 }
 
 export function ScreenHeader({ title, backHref, showsCommunity, actions, width }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const subtitle = use(ScreenSubtitleContext);
   const regularVariant = backHref ? 'heading' : 'title';
   const titleVariant = useIsCompactLayout() ? 'label' : regularVariant;
   return (
@@ -55,7 +61,7 @@ export function ScreenHeader({ title, backHref, showsCommunity, actions, width }
           <Heading level={1} variant={titleVariant}>
             {title}
           </Heading>
-          {showsCommunity ? <CommunityName /> : null}
+          {showsCommunity ? <CommunityName /> : <Subtitle text={subtitle} />}
         </View>
         {actions ? <View className="flex-row items-center">{actions}</View> : null}
       </ContentColumn>

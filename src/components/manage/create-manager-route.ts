@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { createLazyComponent } from '../common/lazy-component';
+import { GateScreen } from './gate-screen';
 import type * as managerScreens from './manager-screens';
 import type { RouteAccess } from './shell/access-gate';
 
@@ -11,5 +12,5 @@ export function createManagerRoute(screenName: ScreenName, access: RouteAccess =
   return createLazyComponent(async () => {
     const screens = await import('./manager-screens');
     return screens.withAccessGate(screens[screenName], access);
-  });
+  }, GateScreen);
 }

@@ -1,29 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, Fragment, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { refreshSession } from '@/api/manage/client';
 import { hasStoredSession } from '@/api/stored-session';
-import { Screen } from '@/components/common/screen';
 import { ScreenSubtitleContext } from '@/components/common/screen-subtitle';
 import { useIsOperator, useProfile } from '@/stores/manage/session';
 
 import { SignInScreen } from '../accounts/sign-in-screen';
 import { ForbiddenState, PendingQuery } from '../common/pending-query';
+import { GateScreen } from '../gate-screen';
 import { ManagedCommunityContext, useOverviewQuery } from './managed-community';
 import { type CommunityAccess, hasAccess } from './sections';
 
 export type RouteAccess = 'public' | 'signedIn' | 'operator' | CommunityAccess;
-
-function GateScreen({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('manage.title')} backHref="/manage">
-      {children}
-    </Screen>
-  );
-}
 
 /** Restores the stored session if there is one, and otherwise asks for credentials. */
 function SignedOutGate(): ReactElement {

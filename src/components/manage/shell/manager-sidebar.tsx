@@ -75,7 +75,7 @@ export function ManagerSidebar({ profile }: { profile: Profile }): ReactElement 
   const { account, memberships } = profile;
   const { communityId = memberships[0]?.community.id } = useGlobalSearchParams<{ communityId?: string }>();
   return (
-    <Sidebar label={t('manage.title')}>
+    <Sidebar label={t('common.managerArea')}>
       <View className="grow">
         <SidebarLink isExact icon={LayoutDashboard} label={t('manage.dashboard.title')} path="/manage" />
         {account.isOperator ? (
