@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
 
+import { checkSentryExclusion } from './check-sentry';
 import { exportApp } from './export-app';
 import { writeServiceWorker } from './write-service-worker';
 
@@ -28,6 +29,7 @@ async function buildWeb(): Promise<void> {
     options: { output: { type: 'string', default: 'dist/web' }, uncompressed: { type: 'boolean' } },
   });
   exportApp(['--platform', 'web', '--output-dir', options.output], { BUILD_TARGET: 'web' });
+  checkSentryExclusion(options.output, process.env.SENTRY_DSN);
   await writeServiceWorker(options.output);
   if (!options.uncompressed) await compressFiles(options.output);
 }
