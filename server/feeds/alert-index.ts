@@ -31,7 +31,7 @@ function buildEntry(scope: RenderScope, alert: Alert): object {
   const messageUrl = buildUrl(scope, 'alerts', alert.id, alert.state === 'withdrawn' ? 'cancel.xml' : 'cap.xml');
   return {
     id: messageUrl,
-    title: buildAlertHeadline(alert, scope.nowMs),
+    title: buildAlertHeadline(scope, alert),
     updated: getLastChangeTime(alert),
     summary: alert.message,
     link: [

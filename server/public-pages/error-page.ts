@@ -1,4 +1,3 @@
-import { Signpost } from '@lucide/icons';
 import type { ErrorRequestHandler } from 'express';
 
 import { COMMUNITY_NOT_FOUND } from '@domain/common/api-error';
@@ -17,7 +16,7 @@ function renderNotFoundPage(title: string, community: Community | undefined): st
   return renderDocument(
     title,
     html`<main class="column empty">
-      ${renderIconTile({ icon: Signpost, tone: 'neutral' })}
+      ${renderIconTile({ icon: 'signpost', tone: 'neutral' })}
       <h1>${title}</h1>
       <p>It may have been removed, or the address may be mistyped.</p>
       <a class="button primary" href="${href}">${community ? `Go to ${community.name}` : 'Find your community'}</a>

@@ -1,5 +1,3 @@
-import { ChevronRight } from '@lucide/icons';
-
 import { html, type HtmlValue, type TrustedHtml } from '@domain/common/html';
 import type { Tone } from '@domain/common/palette';
 import { buildTelUrl } from '@domain/contacts/phone-number';
@@ -26,7 +24,7 @@ export function renderLinkRow(href: string, content: HtmlValue, leading?: HtmlVa
   return html`<a class="row" href="${href}">
     ${leading}
     <div class="grow">${content}</div>
-    ${renderIcon(ChevronRight)}
+    ${renderIcon('chevron-right')}
   </a>`;
 }
 

@@ -1,5 +1,3 @@
-import { CalendarPlus, Clock, Info, MapPin, Users } from '@lucide/icons';
-
 import { formatDate } from '@domain/common/date-format';
 import { html, type HtmlValue, type TrustedHtml, trustHtml } from '@domain/common/html';
 import { labels } from '@domain/common/labels';
@@ -72,11 +70,12 @@ function buildEventContent(scope: RenderScope, itemId: string): PageContent {
       <h1>${renderEventTitle(event)}</h1>
       ${renderEventState(event, scope.nowMs)}
       ${renderCard([
-        renderFactRow({ icon: Clock, tone }, schedule.dates, schedule.times),
-        location && renderFactRow({ icon: MapPin, tone }, location, place ? renderDirectionsLink(place) : 'Location'),
-        event.organiser && renderFactRow({ icon: Users, tone }, event.organiser, 'Organiser'),
+        renderFactRow({ icon: 'clock', tone }, schedule.dates, schedule.times),
+        location &&
+          renderFactRow({ icon: 'map-pin', tone }, location, place ? renderDirectionsLink(place) : 'Location'),
+        event.organiser && renderFactRow({ icon: 'users', tone }, event.organiser, 'Organiser'),
       ])}
-      ${!isOver && html`<a class="button primary" href="${calendarPath}">${renderIcon(CalendarPlus)}Add to calendar</a>`}
+      ${!isOver && html`<a class="button primary" href="${calendarPath}">${renderIcon('calendar-plus')}Add to calendar</a>`}
       <p class="large">${renderText(event.description)}</p>
     </article>`,
   };
@@ -88,12 +87,12 @@ function buildAlertContent(scope: RenderScope, itemId: string): PageContent {
 
   return {
     segments: ['alerts', alert.id],
-    title: buildAlertHeadline(alert, scope.nowMs),
+    title: buildAlertHeadline(scope, alert),
     description: alert.message,
     main: [
       replacement &&
         html`<a class="notice info" href="${buildPath(scope, 'alerts', replacement.id)}">
-          ${renderIcon(Info)}This alert has been replaced. Read the latest: ${replacement.title}
+          ${renderIcon('info')}This alert has been replaced. Read the latest: ${replacement.title}
         </a>`,
       renderAlertCard(scope, alert, html`<h1>${alert.title}</h1>`),
       alert.replacesId &&

@@ -1,5 +1,4 @@
-import { Bell, CalendarPlus, Rss } from '@lucide/icons';
-
+import { ALERT_TONES } from '@domain/alerts/appearance';
 import type { Alert } from '@domain/alerts/schema';
 import { getDisplaySeverity } from '@domain/alerts/state';
 import { formatDateTime } from '@domain/common/date-format';
@@ -9,7 +8,7 @@ import { palettes } from '@domain/common/palette';
 
 import { buildAlertHeadline } from './alert-card';
 import { loadActiveAlerts } from './content-lists';
-import { ALERT_APPEARANCES, renderIcon, renderIconTile } from './icons';
+import { ALERT_ICON_NAMES, renderIcon, renderIconTile } from './icons';
 import { buildPath, buildUrl, type RenderedBody, type RenderScope } from './public-route';
 import { STYLE_SHEET } from './style-sheet';
 
@@ -65,7 +64,7 @@ export function renderBadge({ community }: RenderScope): TrustedHtml {
 
 export function renderFollowCard({ community }: RenderScope): TrustedHtml {
   return html`<div class="card row">
-    ${renderIconTile({ icon: Bell, tone: 'warning' })}
+    ${renderIconTile({ icon: 'bell', tone: 'warning' })}
     <div class="grow wide">
       <h2>Follow ${community.name}</h2>
       <p class="meta">Get alerts, and keep all this for when there is no signal. No account needed.</p>
@@ -85,8 +84,8 @@ function renderFooter(scope: RenderScope): TrustedHtml {
         Correct as of ${formatDateTime(scope.nowMs, scope.community.timeZone)}. This page is run by the community and
         cannot summon help. In an emergency, call <a href="tel:999">999</a>.
       </p>
-      <a class="link" href="${calendarUrl}">${renderIcon(CalendarPlus)}Subscribe to events</a>
-      <a class="link" href="${buildPath(scope, 'alerts.atom')}">${renderIcon(Rss)}Alerts feed</a>
+      <a class="link" href="${calendarUrl}">${renderIcon('calendar-plus')}Subscribe to events</a>
+      <a class="link" href="${buildPath(scope, 'alerts.atom')}">${renderIcon('rss')}Alerts feed</a>
     </div>
   </footer>`;
 }
@@ -109,9 +108,9 @@ export function renderCommunityPage(scope: RenderScope, header: HtmlValue, conte
 }
 
 function renderAlertStrip(scope: RenderScope, alert: Alert): TrustedHtml {
-  const { icon, tone } = ALERT_APPEARANCES[getDisplaySeverity(alert)];
-  return html`<a class="notice ${tone}" href="${buildPath(scope, 'alerts')}">
-    ${renderIcon(icon)}${buildAlertHeadline(alert, scope.nowMs)}
+  const severity = getDisplaySeverity(alert);
+  return html`<a class="notice ${ALERT_TONES[severity]}" href="${buildPath(scope, 'alerts')}">
+    ${renderIcon(ALERT_ICON_NAMES[severity])}${buildAlertHeadline(scope, alert)}
   </a>`;
 }
 

@@ -1,5 +1,3 @@
-import { CircleCheck } from '@lucide/icons';
-
 import { formatDateTime } from '@domain/common/date-format';
 import { html, type TrustedHtml } from '@domain/common/html';
 import { getNationalNumbers } from '@domain/contacts/national-numbers';
@@ -57,7 +55,7 @@ function renderSection(scope: RenderScope, { kind, itemCount, renderItems }: Sec
 
 function renderNoAlertsNotice({ community, nowMs }: RenderScope): TrustedHtml {
   const time = formatDateTime(nowMs, community.timeZone);
-  return html`<p class="notice good">${renderIcon(CircleCheck)}No alerts as of ${time}</p>`;
+  return html`<p class="notice good">${renderIcon('circle-check')}No alerts as of ${time}</p>`;
 }
 
 function renderNationalNumbers({ community }: RenderScope): TrustedHtml {

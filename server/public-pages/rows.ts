@@ -1,4 +1,3 @@
-import { Globe, Navigation, Phone } from '@lucide/icons';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { formatDate, formatDateTime, formatInTimeZone } from '@domain/common/date-format';
@@ -12,22 +11,17 @@ import type { Contact } from '@domain/contacts/schema';
 import { EVENT_STATE_TONES, getDateTileTone } from '@domain/events/appearance';
 import { describeLocation, describeSchedule, getEventState } from '@domain/events/schedule';
 import type { CommunityEvent } from '@domain/events/schema';
+import { GUIDANCE_TONES } from '@domain/guidance/appearance';
 import type { GuidanceTopic } from '@domain/guidance/schema';
 import type { NewsItem } from '@domain/news/schema';
-import type { Place, PlaceStatus } from '@domain/places/schema';
+import { PLACE_CATEGORY_TONES, PLACE_STATUS_TONES } from '@domain/places/appearance';
+import type { Place } from '@domain/places/schema';
 
 import { findItem } from '../content/table';
 import { placesTable } from '../places/table';
 import { renderLinkRow, renderPill, renderText } from './fragments';
-import { GUIDANCE_APPEARANCES, PLACE_APPEARANCES, renderIcon, renderIconTile } from './icons';
+import { GUIDANCE_ICON_NAMES, PLACE_ICON_NAMES, renderIcon, renderIconTile } from './icons';
 import { buildPath, type RenderScope } from './public-route';
-
-const PLACE_STATUS_TONES: Record<PlaceStatus, Tone> = {
-  open: 'good',
-  full: 'warning',
-  closed: 'neutral',
-  out_of_service: 'urgent',
-};
 
 function renderPlaceStatus({ community, nowMs }: RenderScope, { status, statusNote, statusSetAt }: Place): HtmlValue {
   if (!status || !statusSetAt) return null;
@@ -45,12 +39,14 @@ function renderPlaceStatus({ community, nowMs }: RenderScope, { status, statusNo
 
 export function renderDirectionsLink({ name, lat, lng }: Place): TrustedHtml {
   const url = `https://www.google.com/maps/dir/?api=1&destination=${lat.toFixed(5)},${lng.toFixed(5)}`;
-  return html`<a class="link" href="${url}" aria-label="Directions to ${name}">${renderIcon(Navigation)}Directions</a>`;
+  return html`<a class="link" href="${url}" aria-label="Directions to ${name}"
+    >${renderIcon('navigation')}Directions</a
+  >`;
 }
 
 export function renderPlaceRow(scope: RenderScope, place: Place): TrustedHtml {
   return html`<div class="row top">
-    ${renderIconTile(PLACE_APPEARANCES[place.category])}
+    ${renderIconTile({ icon: PLACE_ICON_NAMES[place.category], tone: PLACE_CATEGORY_TONES[place.category] })}
     <div class="grow">
       <h3>${place.name}</h3>
       <p class="meta">${labels.placeCategory[place.category]}${place.openingHours && ` · ${place.openingHours}`}</p>
@@ -61,7 +57,7 @@ export function renderPlaceRow(scope: RenderScope, place: Place): TrustedHtml {
 }
 
 function renderCallButton(phone: string, tone: Tone = 'neutral'): TrustedHtml {
-  return html`<a class="button ${tone}" href="${buildTelUrl(phone)}">${renderIcon(Phone)}${phone}</a>`;
+  return html`<a class="button ${tone}" href="${buildTelUrl(phone)}">${renderIcon('phone')}${phone}</a>`;
 }
 
 export function renderNationalNumberRow({ id, name, description, phone }: NationalNumber): TrustedHtml {
@@ -82,13 +78,13 @@ export function renderContactRow({ name, category, description, phone, web }: Co
     </div>
     <div class="inline">
       ${phone && renderCallButton(phone)}
-      ${web && html`<a class="button" href="${web}" aria-label="Website of ${name}">${renderIcon(Globe)}Website</a>`}
+      ${web && html`<a class="button" href="${web}" aria-label="Website of ${name}">${renderIcon('globe')}Website</a>`}
     </div>
   </div>`;
 }
 
 export function renderGuidanceRow(scope: RenderScope, { id, icon, title }: GuidanceTopic): TrustedHtml {
-  const tile = renderIconTile(GUIDANCE_APPEARANCES[icon]);
+  const tile = renderIconTile({ icon: GUIDANCE_ICON_NAMES[icon], tone: GUIDANCE_TONES[icon] });
   return renderLinkRow(buildPath(scope, 'guidance', id), html`<h3>${title}</h3>`, tile);
 }
 

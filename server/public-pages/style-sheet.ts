@@ -21,7 +21,7 @@ h3,b{font-size:1.0625rem}
 a{color:inherit}
 small{display:block;font-size:.875rem}
 :focus-visible{outline:3px solid var(--info-ink);outline-offset:-3px;box-shadow:inset 0 0 0 5px var(--card)}
-svg{flex:none;width:20px;height:20px;fill:none;stroke:currentColor;stroke-width:2;stroke-linecap:round;stroke-linejoin:round}
+svg{flex:none;width:20px;height:20px}
 img{width:100%;border-radius:12px;aspect-ratio:auto 16/9;background:var(--neutral-tint)}
 .column{max-width:760px;margin:auto;padding:16px}
 main,section,.stack{display:flex;flex-direction:column;gap:12px}
@@ -68,7 +68,8 @@ footer{border-top:1px solid var(--divider);margin-top:16px}
 .row .status{margin:8px 0;padding:10px 12px;border-radius:8px;background:var(--tint)}
 .empty{align-items:center;gap:16px;max-width:420px;padding-top:15vh;text-align:center}
 .empty .tile{width:80px;height:80px;border-radius:24px}
-.empty svg{width:40px;height:40px;stroke-width:1.5}
+.empty svg{width:40px;height:40px}
+.empty svg *{stroke-width:1.5}
 ol.card{padding:4px 16px 4px calc(16px + 1.6em)}
 ol.card li{padding:10px 0}
 ol.card li::marker{color:var(--ink);font-weight:600}

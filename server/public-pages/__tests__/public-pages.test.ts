@@ -146,7 +146,7 @@ describe('item pages', () => {
     });
 
     const page = await readPage(`/alerts/${alert.id}`);
-    expect(page).toContain('content="Withdrawn: Bridge closed"');
+    expect(page).toContain('content="Replaced: Bridge closed"');
     expect(page).toMatch(new RegExp(`${allClear.id}.*Read the latest: Bridge open`));
   });
 
