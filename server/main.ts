@@ -20,7 +20,8 @@ async function runServer(): Promise<void> {
   const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
   const httpServer = createHttpServer(server.app).on('upgrade', (request, socket, head) => {
-    if (!httpServer.listening || !server.handleUpgrade(request, socket, head)) socket.destroy();
+    if (httpServer.listening) server.handleUpgrade(request, socket, head);
+    else socket.destroy();
   });
   await once(httpServer.listen({ port: settings.port, host: settings.host, backlog: LISTEN_BACKLOG }), 'listening');
   const { port } = httpServer.address() as AddressInfo;

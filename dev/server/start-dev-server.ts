@@ -42,7 +42,7 @@ export async function startDevServer(
 
   const httpServer = http.createServer(app).on('upgrade', (request, socket, head) => {
     if (metroProxy && !SERVER_PATH_PATTERN.test(request.url ?? '')) metroProxy.upgrade(request, request.socket, head);
-    else if (!server.handleUpgrade(request, socket, head)) socket.destroy();
+    else server.handleUpgrade(request, socket, head);
   });
 
   try {

@@ -17,8 +17,7 @@ const MAX_CONNECTION_COUNT = 50_000;
 // Unknown IDs are accepted, so that one deleted community does not disconnect a device from its others.
 const communityIdsSchema = z.array(idInputSchema).max(MAX_FOLLOWED_COMMUNITIES);
 
-/** Returns false, leaving `socket` untouched, when the request is not for the live channel. */
-export type UpgradeHandler = (request: IncomingMessage, socket: Duplex, head: Buffer) => boolean;
+export type UpgradeHandler = (request: IncomingMessage, socket: Duplex, head: Buffer) => void;
 
 function refuseUpgrade(socket: Duplex, code: ErrorCode, message: string): void {
   const status = ERROR_STATUS_BY_CODE[code];
@@ -32,7 +31,11 @@ export function createUpgradeHandler(hub: LiveHub): UpgradeHandler {
 
   return (request, socket, head) => {
     const [pathname, queryString] = (request.url ?? '').split('?', 2);
-    if (pathname !== LIVE_PATH) return false;
+    if (pathname !== LIVE_PATH) {
+      // Node routes every request with an Upgrade header here, including an HTTP client's offer of h2c.
+      refuseUpgrade(socket, 'invalid_input', `Only ${LIVE_PATH} accepts an Upgrade header. Use plain HTTP/1.1`);
+      return;
+    }
 
     const communities = new URLSearchParams(queryString).get('communities') ?? '';
     const { data: communityIds } = communityIdsSchema.safeParse(communities.split(',').filter(Boolean));
@@ -43,6 +46,5 @@ export function createUpgradeHandler(hub: LiveHub): UpgradeHandler {
     } else {
       server.handleUpgrade(request, socket, head, (webSocket) => hub.addConnection(webSocket, communityIds));
     }
-    return true;
   };
 }

@@ -40,9 +40,7 @@ export async function startTestServer({ settings, startTime, logger }: TestServe
     { ...loadSettings({ PUBLIC_URL: url, LOG_LEVEL: 'error' }), databaseFile: ':memory:', ...settings },
     { now: () => (startTime ? Date.parse(startTime) : Date.now()) + clockOffsetMs, logger }
   );
-  httpServer.on('request', server.app).on('upgrade', (request, socket, head) => {
-    if (!server.handleUpgrade(request, socket, head)) socket.destroy();
-  });
+  httpServer.on('request', server.app).on('upgrade', server.handleUpgrade);
 
   function createClient(session?: Pick<Session, 'accessToken'>): ApiClient {
     const client = supertest.agent(url);

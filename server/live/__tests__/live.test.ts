@@ -71,6 +71,13 @@ test('a peer that pings without reading is dropped', async () => {
   socket.terminate();
 });
 
+test('an upgrade of another route is refused with the reason', async () => {
+  await fixture.server.anonymous
+    .get('/health')
+    .set({ Connection: 'Upgrade', Upgrade: 'h2c' })
+    .expect(400, /plain HTTP/);
+});
+
 test('an unknown community ID gets no channel', async () => {
   const unknownId = randomUUID();
 
