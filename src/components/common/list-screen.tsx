@@ -80,12 +80,20 @@ export function ItemList<Item>({
 export function ListScreen<Item>({
   title,
   backHref,
+  showsCommunity,
   actions,
   header,
   ...listProps
 }: ScreenFrameProps & ItemListProps<Item>): ReactElement {
   return (
-    <ScreenFrame title={title} backHref={backHref} actions={actions} header={header} width={listProps.width}>
+    <ScreenFrame
+      title={title}
+      backHref={backHref}
+      showsCommunity={showsCommunity}
+      actions={actions}
+      header={header}
+      width={listProps.width}
+    >
       <ItemList {...listProps} />
     </ScreenFrame>
   );

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { resetChecklist, useCheckedKeys } from '@/stores/checklists';
+import { resetChecklist } from '@/stores/checklists';
 import { showToast } from '@/stores/toast';
-import { calculateProgress } from '@domain/guidance/checklist';
+import { listStepKeys } from '@domain/guidance/checklist';
 import type { GuidanceTopic } from '@domain/guidance/schema';
 
 import { Button } from '../ui/button';
@@ -15,8 +15,7 @@ import { Text } from '../ui/text';
 export function ChecklistReset({ topic }: { topic: GuidanceTopic }): ReactElement | null {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { checkedCount, stepCount } = calculateProgress(topic.steps, useCheckedKeys(topic));
-  if (stepCount === 0) return null;
+  if (listStepKeys(topic.steps).length === 0) return null;
 
   function handleConfirm(): void {
     setIsConfirming(false);
@@ -30,7 +29,7 @@ export function ChecklistReset({ topic }: { topic: GuidanceTopic }): ReactElemen
         icon={RotateCcw}
         variant="secondary"
         label={t('prepare.reset.action')}
-        isDisabled={checkedCount === 0}
+
         onPress={() => setIsConfirming(true)}
       />
       <Text variant="secondary" className="text-center">

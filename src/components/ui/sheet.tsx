@@ -9,6 +9,7 @@ import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { KEYBOARD_SCROLL_PROPS } from '@/lib/scroll-props';
 
+import { useIsCompactLayout } from './compact-layout';
 import { IconButton } from './icon-button';
 import { KeyboardAvoidingView } from './keyboard';
 import { Heading } from './text';
@@ -37,6 +38,7 @@ function SheetModal({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): R
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWideScreen = useIsWideScreen();
+  const isCompact = useIsCompactLayout();
   const isMotionReduced = useReducedMotion();
   const handleResponder = useMemo(
     () =>
@@ -81,7 +83,9 @@ function SheetModal({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): R
           <View {...handleResponder.panHandlers}>
             {isWideScreen ? null : <View className="mt-2 h-1 w-10 self-center rounded-full bg-outline" />}
             <View className="flex-row items-center gap-2 py-1 pl-4 pr-2">
-              <Heading className="flex-1">{title}</Heading>
+              <Heading variant={isCompact ? 'label' : 'heading'} className="flex-1">
+                {title}
+              </Heading>
               <IconButton icon={X} color="meta" label={t('common.close')} onPress={onClose} />
             </View>
           </View>
