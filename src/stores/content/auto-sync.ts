@@ -7,6 +7,7 @@ import { SECOND_MS } from '@domain/common/durations';
 import { refreshClock } from '../clock';
 import { useConnectivityStore } from '../connectivity';
 import { getFollows } from '../follows/store';
+import { runWithBackgroundJitter } from './background-jitter';
 import { syncAllCommunities, syncCommunity } from './sync';
 import { getSyncStatus } from './sync-status';
 
@@ -27,18 +28,28 @@ function handleResume(): void {
   void syncAllCommunities();
 }
 
-function handleConnectivityChange(isOnline: boolean): void {
+function applyConnectivity(isOnline: boolean): void {
   if (isOnline === useConnectivityStore.getState().isOnline) return;
   useConnectivityStore.setState({ isOnline });
   // Going offline syncs too: the failure is what raises the banner.
   void syncAllCommunities();
 }
 
+/** A mast that comes back reaches every phone at once, so background apps delay their socket and sync. */
+function watchConnectivity(): () => void {
+  let isOnline = true;
+  return subscribeToConnectivity((isNowOnline) => {
+    isOnline = isNowOnline;
+    if (isOnline) runWithBackgroundJitter('connectivity', () => applyConnectivity(isOnline));
+    else applyConnectivity(false);
+  });
+}
+
 /** Syncs at launch, on resume and on network changes, and retries failures. Returns the function that stops it. */
 export function startAutoSync(): () => void {
   void syncAllCommunities();
   const timer = setInterval(handleTick, TICK_INTERVAL_MS);
-  const unsubscribeFromConnectivity = subscribeToConnectivity(handleConnectivityChange);
+  const unsubscribeFromConnectivity = watchConnectivity();
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') handleResume();
   });

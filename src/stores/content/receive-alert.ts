@@ -1,8 +1,10 @@
 import type { Alert } from '@domain/alerts/schema';
 
 import { getFollow } from '../follows/store';
+import { runWithBackgroundJitter } from './background-jitter';
 import { getContentEntry, saveContent } from './store';
 import { cancelSync, syncCommunity } from './sync';
+import { getSyncStatus } from './sync-status';
 
 /** Saves an alert or withdrawal that arrived outside a sync, so Home has it even if the connection then drops. */
 export function receiveAlert(alert: Alert): void {
@@ -20,8 +22,12 @@ export function receiveAlert(alert: Alert): void {
     .map((item): Alert => (replacedIds.has(item.id) ? { ...item, state: 'withdrawn' } : item))
     .sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt));
 
+  const { isSyncing, failure } = getSyncStatus(communityId);
   // A list that is already in flight may predate this alert and would overwrite it.
   cancelSync(communityId);
   saveContent(communityId, 'alerts', { data, revision: null, syncedAt: entry?.syncedAt ?? alert.sentAt });
-  void syncCommunity(communityId);
+
+  // An interrupted or failed sync may have missed an earlier alert, so it restarts without delay.
+  if (isSyncing || failure) void syncCommunity(communityId);
+  else runWithBackgroundJitter(`sync/${communityId}`, () => void syncCommunity(communityId));
 }
