@@ -9,6 +9,9 @@ export type Instant = string | number;
 // Constructing a formatter costs far more than using one.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+const MAX_CACHED_INSTANT_COUNT = 2000;
+const wallClockCache = new Map<string, number>();
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByTimeZone.get(timeZone) ??
@@ -25,8 +28,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** What a clock in `timeZone` reads at `instant`, encoded as if it were UTC. */
-export function toWallClockMs(instant: Instant, timeZone: string): number {
+function calculateWallClockMs(instant: Instant, timeZone: string): number {
   const date = new Date(instant);
   const parts = getFormatter(timeZone).formatToParts(date);
   const readPart = (type: Intl.DateTimeFormatPartTypes): number =>
@@ -34,6 +36,18 @@ export function toWallClockMs(instant: Instant, timeZone: string): number {
   date.setUTCFullYear(readPart('year'), readPart('month') - 1, readPart('day'));
   // Some engines write midnight as hour 24.
   return date.setUTCHours(readPart('hour') % 24, readPart('minute'));
+}
+
+/**
+ * What a clock in `timeZone` reads at `instant`, encoded as if it were UTC. It is cached, because lists convert the
+ * same instants on every render and clock tick.
+ */
+export function toWallClockMs(instant: Instant, timeZone: string): number {
+  const key = JSON.stringify([instant, timeZone]);
+  const wallClockMs = wallClockCache.get(key) ?? calculateWallClockMs(instant, timeZone);
+  if (wallClockCache.size >= MAX_CACHED_INSTANT_COUNT) wallClockCache.clear();
+  wallClockCache.set(key, wallClockMs);
+  return wallClockMs;
 }
 
 /**

@@ -23,9 +23,10 @@ export function ScreenFrame({
   const frameRef = useRef<View>(null);
   useInitialFocus(frameRef, isFocused);
   // Inactive tabs stay in the document, where a keyboard could otherwise reach their controls.
+  // Unlike `visibility`, `content-visibility` restyles no descendant.
   const isHidden = !isFocused && Platform.OS === 'web';
   return (
-    <View ref={frameRef} role="main" className={`flex-1 bg-page ${isHidden ? 'web:invisible' : ''}`}>
+    <View ref={frameRef} role="main" className={`flex-1 bg-page ${isHidden ? 'web:[content-visibility:hidden]' : ''}`}>
       {header === undefined ? <ScreenHeader {...headerProps} /> : header}
       {children}
     </View>

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContent, useRefresh, useTimeZone } from '@/hooks/use-content';
@@ -33,7 +33,7 @@ function buildDayRows({ dateKey, events }: EventDay, category: CategoryChoice): 
   return rows.length > 0 ? [{ type: 'day', key: dateKey }, ...rows] : [];
 }
 
-export function EventsScreen(): ReactElement {
+export const EventsScreen = memo(function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const refresh = useRefresh();
   const events = useContent('events');
@@ -103,4 +103,4 @@ export function EventsScreen(): ReactElement {
       placeholder={renderPlaceholder()}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ import { QuickLinks } from './quick-links';
 
 const CONTENT_KINDS = ['alerts', 'places', 'news', 'events'] as const;
 
-export function HomeScreen(): ReactElement | null {
+export const HomeScreen = memo(function HomeScreen(): ReactElement | null {
   const { t } = useTranslation();
   const isWideScreen = useIsWideScreen();
   const follow = useCurrentFollow();
@@ -72,4 +72,4 @@ export function HomeScreen(): ReactElement | null {
       </View>
     </Screen>
   );
-}
+});

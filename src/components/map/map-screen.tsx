@@ -2,7 +2,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +18,7 @@ import { ScreenFrame } from '../common/screen-frame';
 import { Button } from '../ui/button';
 import { PlacesExplorer } from './places-explorer';
 
-export function MapScreen(): ReactElement {
+export const MapScreen = memo(function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const community = useCurrentFollow()?.community;
   const places = useContent('places');
@@ -93,4 +93,4 @@ export function MapScreen(): ReactElement {
       </View>
     </ScreenFrame>
   );
-}
+});

@@ -11,6 +11,7 @@ function getTabPath(routeName = 'index'): string {
   return routeName === 'index' ? '/' : `/${routeName}`;
 }
 
+/** The router re-renders a screen whenever it gains or loses focus, so each tab's screen is wrapped in `memo`. */
 export function TabsLayout(): ReactElement {
   const isWideScreen = useIsWideScreen();
   const hasFollows = useFollowsStore((state) => state.follows.length > 0);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTimeZone } from '@/hooks/use-content';
-import { useNow } from '@/stores/clock';
+import { useClockStore } from '@/stores/clock';
 import { countCalendarDays, formatDate } from '@domain/common/date-format';
 import type { NewsItem } from '@domain/news/schema';
 
@@ -16,7 +16,7 @@ import { Text } from '../ui/text';
 function PublicationDate({ timestamp }: { timestamp: string }): ReactElement {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
-  const dayCount = countCalendarDays(timestamp, useNow(), timeZone);
+  const dayCount = useClockStore(({ nowMs }) => countCalendarDays(timestamp, nowMs, timeZone));
   if (dayCount === 0) {
     return (
       <Text variant="caption" className="text-info-ink">

@@ -1,5 +1,5 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useContentEntry, useRefresh } from '@/hooks/use-content';
@@ -14,7 +14,7 @@ import { RefreshButton } from '../common/refresh-button';
 import { NewsCard } from './news-card';
 import { OlderNewsFooter } from './older-news-footer';
 
-export function NewsScreen(): ReactElement {
+export const NewsScreen = memo(function NewsScreen(): ReactElement {
   const { t } = useTranslation();
   const refresh = useRefresh();
   const communityId = useCurrentFollow()?.communityId ?? '';
@@ -44,4 +44,4 @@ export function NewsScreen(): ReactElement {
       }
     />
   );
-}
+});

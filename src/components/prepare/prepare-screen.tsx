@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRefresh } from '@/hooks/use-content';
@@ -11,7 +11,7 @@ import { GuidanceNotice, NotFollowingState } from './guidance-notices';
 import { PrepareLinks } from './prepare-links';
 import { TopicList } from './topic-list';
 
-export function PrepareScreen(): ReactElement {
+export const PrepareScreen = memo(function PrepareScreen(): ReactElement {
   const { t } = useTranslation();
   const follow = useCurrentFollow();
   const refresh = useRefresh();
@@ -33,4 +33,4 @@ export function PrepareScreen(): ReactElement {
       </Section>
     </Screen>
   );
-}
+});
