@@ -132,7 +132,7 @@ describe('switcher', () => {
     await pressButton(/Switch community/);
     fireEvent.press(screen.getByRole('radio', { name: /Newton/ }));
 
-    expect(screen.getByRole('heading', { name: 'Newton' })).toBeVisible();
+    expect(screen.getByRole('button', { name: /Newton/ })).toBeVisible();
   });
 
   test('the unfollow confirmation replaces the sheet instead of nesting in it', async () => {

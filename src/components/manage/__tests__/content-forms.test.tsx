@@ -128,6 +128,8 @@ test('an end before the start scrolls into view', async () => {
 
 test('the place form saves pasted coordinates', async () => {
   await openAsEditor('places/new');
+  const layout = { width: 360, height: 384 };
+  await fireEventAsync(await screen.findByTestId('map-viewport'), 'layout', { nativeEvent: { layout } });
   await screen.findByLabelText('Zoom in');
   await enterText('Name', 'Phone box');
   await selectOption('Defibrillator');
