@@ -1,4 +1,4 @@
-import type { ChainedCommands, Editor } from '@tiptap/core';
+import type { ChainedCommands } from '@tiptap/core';
 import { useEditorState } from '@tiptap/react';
 import type { LucideIcon } from 'lucide-react-native';
 import Bold from 'lucide-react-native/icons/bold';
