@@ -22,6 +22,9 @@ const MAX_HISTORY_LENGTH = 100;
 const historySchema = z.array(z.object({ id: z.string(), isShown: z.boolean() }));
 type History = z.infer<typeof historySchema>;
 
+/** Histories that exist only in memory, because storage was full. */
+const unsavedHistories = new Map<string, History>();
+
 let queueTail = Promise.resolve();
 
 /** Runs tasks one at a time, so that no two read the same history and both notify. */
@@ -40,7 +43,12 @@ function getHistoryKey(communityId: string, category: 'alerts' | 'announcements'
 }
 
 function readHistory(historyKey: string): History {
-  return readStoredValue(historyKey, historySchema) ?? [];
+  return unsavedHistories.get(historyKey) ?? readStoredValue(historyKey, historySchema) ?? [];
+}
+
+function writeHistory(historyKey: string, history: History): void {
+  if (writeEssentialValue(historyKey, history)) unsavedHistories.delete(historyKey);
+  else unsavedHistories.set(historyKey, history);
 }
 
 /** A muted notification is recorded too, so turning a switch on does not replay it. */
@@ -48,7 +56,7 @@ async function notifyOnce(historyKey: string, notification: LocalNotification, i
   const { id } = notification;
   if (readHistory(historyKey).some((entry) => entry.id === id)) return;
   if (isEnabled) await getPushService().showNotification(notification);
-  writeEssentialValue(historyKey, [...readHistory(historyKey), { id, isShown: isEnabled }].slice(-MAX_HISTORY_LENGTH));
+  writeHistory(historyKey, [...readHistory(historyKey), { id, isShown: isEnabled }].slice(-MAX_HISTORY_LENGTH));
 }
 
 async function dismissEndedAlerts(communityId: string, endedAlerts: Alert[]): Promise<void> {
@@ -57,7 +65,7 @@ async function dismissEndedAlerts(communityId: string, endedAlerts: Alert[]): Pr
     if (!isShown || !endedAlerts.some((alert) => alert.id === id)) continue;
     await getPushService().dismissNotification(id);
     const history = readHistory(historyKey).map((entry) => (entry.id === id ? { id, isShown: false } : entry));
-    writeEssentialValue(historyKey, history);
+    writeHistory(historyKey, history);
   }
 }
 
@@ -97,6 +105,7 @@ export function clearCommunityNotifications(communityId: string): void {
     for (const historyKey of [getHistoryKey(communityId, 'alerts'), getHistoryKey(communityId, 'announcements')]) {
       const shownEntries = readHistory(historyKey).filter((entry) => entry.isShown);
       removeStoredValues(historyKey);
+      unsavedHistories.delete(historyKey);
       await Promise.all(shownEntries.map(({ id }) => getPushService().dismissNotification(id)));
     }
   });

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Modal, Platform, Share } from 'react-native';
+import { Dimensions, Modal, Platform, Share } from 'react-native';
 
 import { httpClient } from '@/api/common/client';
 import { storage } from '@/lib/storage';
 import { estimateFromDeviceClock, recordServerTime } from '@/services/server-clock';
 import { refreshClock } from '@/stores/clock';
-import { getContentEntry } from '@/stores/content/store';
+import { getContentEntry, saveContent } from '@/stores/content/store';
 import { followCommunity } from '@/stores/follows/actions';
 import { loadHouseholdPlan, setPlanField, useHouseholdPlanStore } from '@/stores/household-plan';
 import { PLAN_FIELDS } from '@domain/household/plan';
@@ -99,6 +99,30 @@ describe('Home', () => {
     resumeWithDeviceDate('1970-01-01');
 
     expect(screen.getByRole('button', { name: /Village hall/ })).toHaveTextContent(/Updated \w{3} \d+ \w{3}, /);
+  });
+
+  test('the offline banner gives the oldest sync time on screen', async () => {
+    const { community } = context.village;
+    await followCommunity(community);
+    saveContent(community.id, 'events', { data: [], revision: null, syncedAt: '2020-01-06T09:00:00.000Z' });
+    httpClient.defaults.adapter = () => Promise.reject(new Error('Network Error'));
+
+    await launchApp();
+
+    expect(screen.getByText('Offline – showing information from Mon 6 Jan, 9am')).toBeVisible();
+  });
+
+  test('large text on a narrow phone omits the date tile', async () => {
+    await publishItem(context.village, 'events', { startsAt: '2090-03-01T10:00:00.000Z' });
+    await launchAsFollower();
+    const window = Dimensions.get('window');
+    expect(screen.getByText('Mar', { includeHiddenElements: true })).toBeTruthy();
+
+    act(() => Dimensions.set({ window: { ...window, width: 320, fontScale: 2 } }));
+    const monthText = screen.queryByText('Mar', { includeHiddenElements: true });
+    act(() => Dimensions.set({ window }));
+
+    expect(monthText).toBeNull();
   });
 
   test('an alert in another followed community shows as a strip that opens it', async () => {

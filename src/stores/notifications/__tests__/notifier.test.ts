@@ -17,6 +17,7 @@ import {
   COMMUNITY_ID,
 } from '@test/builders/content';
 import { FakePushService } from '@test/fakes/fake-push-service';
+import { limitStorage, removeStorageLimit } from '@test/phone/storage-quota';
 
 import { setCommunityAlerts, setNewsNotifications } from '../actions';
 import { computeBellState } from '../bell-state';
@@ -62,6 +63,7 @@ function listTitles() {
 }
 
 beforeEach(installApp);
+afterEach(removeStorageLimit);
 
 test.each([
   ['blocked', [true], 'blocked'],
@@ -115,6 +117,17 @@ describe('alerts', () => {
     await relaunchApp();
 
     expect(listTitles()).toHaveLength(1);
+  });
+
+  test('an alert notifies once while storage is full', async () => {
+    const showNotification = jest.spyOn(pushService, 'showNotification');
+    const alert = buildAlert({ id: randomUUID() });
+    limitStorage(0);
+
+    await saveItems('alerts', [alert]);
+    await saveItems('alerts', [alert]);
+
+    expect(showNotification).toHaveBeenCalledTimes(1);
   });
 
   test('unfollowing clears the community’s notifications', async () => {
