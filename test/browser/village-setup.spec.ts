@@ -82,7 +82,8 @@ test('a village is set up from an empty database, and a resident scans its code 
     await openNewItem(page, 'Alerts', 'Create alert');
     await page.getByRole('radio', { name: 'Flooding' }).click();
     await getButton(page, 'Review and send').click();
-    await submitForm(page, 'Send now');
+    await getButton(page, 'Send now').click();
+    await expect(getButton(page, 'Send an update')).toBeVisible();
   });
 
   await test.step('the editor publishes each kind of content', async () => {
