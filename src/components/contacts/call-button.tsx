@@ -12,7 +12,7 @@ interface CallButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
 }
 
 /** Shows the number itself, so that it can also be dialled on a landline. */
-export function CallButton({ name, phone, variant = 'tinted', className }: CallButtonProps): ReactElement {
+export function CallButton({ name, phone, variant = 'tinted', className = '' }: CallButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
@@ -21,7 +21,7 @@ export function CallButton({ name, phone, variant = 'tinted', className }: CallB
       label={phone}
       accessibilityLabel={t('contacts.call', { name, phone })}
       onPress={() => callPhoneNumber(phone)}
-      className={className}
+      className={`px-3 ${className}`}
     />
   );
 }

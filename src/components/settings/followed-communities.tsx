@@ -10,6 +10,7 @@ import type { Community } from '@domain/communities/schema';
 import { CommunityBadge } from '../common/community-badge';
 import { Section } from '../common/section';
 import { Button } from '../ui/button';
+import { Decoration } from '../ui/compact-layout';
 import { ListRow, ROW_CLASSES, RowGroup } from '../ui/list-row';
 import { Text } from '../ui/text';
 import { UnfollowDialog } from './unfollow-dialog';
@@ -25,7 +26,9 @@ export function FollowedCommunities(): ReactElement {
       <RowGroup>
         {follows.map(({ community, isDeleted }) => (
           <View key={community.id} className={`${ROW_CLASSES} flex-wrap justify-end`}>
-            <CommunityBadge community={community} size="small" />
+            <Decoration>
+              <CommunityBadge community={community} size="small" />
+            </Decoration>
             <View className="shrink grow basis-[6rem]">
               <Text variant="label">{community.name}</Text>
               <Text variant="secondary">{isDeleted ? t('common.communityUnavailable') : community.area}</Text>
