@@ -52,7 +52,7 @@ function PinGlyph({ place }: { place: Place }): ReactElement {
 function CountGlyph({ pins }: { pins: Pin[] }): ReactElement {
   const palette = usePalette();
   const categoryIndices = pins.map(({ place }) => PLACE_CATEGORIES.indexOf(place.category));
-  // Each arc starts at the top and is drawn over the longer ones.
+  // Each arc starts at the top and is drawn over the longer ones. A dash offset is cheaper to pan than a rotation.
   const arcs = PLACE_CATEGORIES.flatMap((category, index) => {
     const fraction = categoryIndices.filter((categoryIndex) => categoryIndex >= index).length / pins.length;
     return categoryIndices.includes(index) ? { tone: PLACE_CATEGORY_APPEARANCE[category].tone, fraction } : [];
@@ -60,7 +60,7 @@ function CountGlyph({ pins }: { pins: Pin[] }): ReactElement {
 
   return (
     <>
-      <Svg width={44} height={44} viewBox="-22 -22 44 44">
+      <Svg width={44} height={44} viewBox="-22 -22 44 44" style={{ position: 'absolute', left: 2, top: 2 }}>
         <Circle r={22} fill={palette.scrim} fillOpacity={0.15} />
         <Circle r={21} fill={palette['on-fill']} />
         {arcs.map(({ tone, fraction }) => (
@@ -70,16 +70,14 @@ function CountGlyph({ pins }: { pins: Pin[] }): ReactElement {
             fill="none"
             stroke={palette[tone]}
             strokeWidth={4.5}
-            strokeDasharray={`${fraction * RING_LENGTH} ${RING_LENGTH}`}
-            transform="rotate(-90)"
+            strokeDasharray={`${fraction * RING_LENGTH} ${(1 - fraction) * RING_LENGTH}`}
+            strokeDashoffset={RING_LENGTH / 4}
           />
         ))}
       </Svg>
-      <View className="absolute inset-0 items-center justify-center">
-        <FixedText fontSize={pins.length < 100 ? 16 : 11} className="font-strong text-scrim">
-          {pins.length}
-        </FixedText>
-      </View>
+      <FixedText fontSize={pins.length < 100 ? 16 : 11} className="font-strong text-scrim">
+        {pins.length}
+      </FixedText>
     </>
   );
 }

@@ -115,6 +115,26 @@ describe('the grid', () => {
     expect(screen.queryByLabelText(HALL_PIN)).toBeNull();
   });
 
+  test('a long pan reports the camera before it ends', async () => {
+    const onCameraChange = jest.fn();
+    const size = { width: 390, height: 600 };
+    render(
+      <GestureSurface
+        camera={{ x: 0, y: 0, scale: 1 }}
+        viewport={size}
+        layerSize={size}
+        onCameraChange={onCameraChange}
+      />
+    );
+    const events = [
+      { state: State.BEGAN, translationX: 0 },
+      ...[0, 50, 150, 200].map((translationX) => ({ state: State.ACTIVE, translationX })),
+      { state: State.END },
+    ];
+    await act(async () => fireGestureHandler(getByGestureTestId('map-pan'), events));
+    expect(onCameraChange.mock.calls.map(([{ x }]) => x)).toEqual([-150, -200]);
+  });
+
   test('Directions opens the platform’s maps app', async () => {
     await openMap();
     fireEvent.press(screen.getByLabelText(HALL_PIN));

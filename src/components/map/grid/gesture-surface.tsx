@@ -1,12 +1,26 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '@domain/map/bounds';
 import { type Camera, panCamera, toScreenPoint, zoomCamera } from '@domain/map/camera';
 
 import { CAMERA_ANIMATION_MS, DRAG_THRESHOLD, type GestureSurfaceProps } from './surface-props';
+
+/** The map is drawn this far past each edge, so that a pan reveals map and not blank ground. */
+const OVERSCAN = 220;
+/** A pan lays the map out again each time it has travelled this far. The gesture continues on the UI thread. */
+const LAYOUT_PAN_DISTANCE = OVERSCAN / 2;
+/** Android rasterises an Svg to one bitmap, which must fit in a texture. */
+const MAX_TEXTURE_PIXELS = 4096;
+
+export function calculateLayerSize({ width, height }: Size): Size {
+  const spareLength = MAX_TEXTURE_PIXELS / PixelRatio.get() - Math.max(width, height);
+  const overscan = Math.max(0, Math.min(OVERSCAN, Math.floor(spareLength / 2)));
+  return { width: width + 2 * overscan, height: height + 2 * overscan };
+}
 
 interface LayerProps extends Pick<GestureSurfaceProps, 'camera' | 'viewport' | 'layerSize' | 'children'> {
   liveCamera: SharedValue<Camera>;
@@ -49,6 +63,7 @@ export function GestureSurface({
 }: GestureSurfaceProps): ReactElement {
   const liveCamera = useSharedValue(camera);
   const activeGestureCount = useSharedValue(0);
+  const panDistance = useSharedValue(0);
   const { x, y, scale } = camera;
 
   // Reanimated skips the animation when the system's reduce-motion setting is on.
@@ -71,8 +86,15 @@ export function GestureSurface({
     .minDistance(DRAG_THRESHOLD)
     .averageTouches(true)
     .onStart(startGesture)
-    .onChange(({ changeX, changeY }) => liveCamera.set(panCamera(liveCamera.get(), { x: changeX, y: changeY })))
-    .onEnd(endGesture);
+    .onChange(({ changeX, changeY }) => {
+      liveCamera.set(panCamera(liveCamera.get(), { x: changeX, y: changeY }));
+      panDistance.set(panDistance.get() + Math.hypot(changeX, changeY));
+      if (panDistance.get() < LAYOUT_PAN_DISTANCE || activeGestureCount.get() > 1) return;
+      panDistance.set(0);
+      scheduleOnRN(onCameraChange, liveCamera.get());
+    })
+    .onEnd(endGesture)
+    .onFinalize(() => panDistance.set(0));
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
     .onStart(startGesture)

@@ -1,6 +1,7 @@
 import { type KeyboardEvent, type ReactElement, useLayoutEffect, useRef } from 'react';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import type { Size } from '@domain/map/bounds';
 import { type Camera, interpolateCamera, panCamera, toScreenPoint, ZOOM_STEP, zoomCamera } from '@domain/map/camera';
 
 import { CAMERA_ANIMATION_MS, type GestureSurfaceProps } from './surface-props';
@@ -17,6 +18,14 @@ const KEY_ACTIONS: Record<string, (camera: Camera) => Camera> = {
   '=': (camera) => zoomCamera(camera, ZOOM_STEP),
   '-': (camera) => zoomCamera(camera, 1 / ZOOM_STEP),
 };
+
+/**
+ * One viewport past each edge, which a drag across the whole map does not exhaust. A layout during the drag would drop
+ * frames, whereas a browser rasterises only the tiles near the view.
+ */
+export function calculateLayerSize({ width, height }: Size): Size {
+  return { width: 3 * width, height: 3 * height };
+}
 
 function transformLayer(layer: HTMLElement | null, layoutCamera: Camera, liveCamera: Camera): void {
   const { x, y } = toScreenPoint(liveCamera, layoutCamera);

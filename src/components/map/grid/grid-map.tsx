@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useAgeFormatter } from '@/hooks/use-age-formatter';
-import { type Bounds, containsPoint, intersectsBounds, type Size } from '@domain/map/bounds';
+import { type Bounds, containsPoint, intersectsBounds } from '@domain/map/bounds';
 import { getWorldBounds, toWorldPoint } from '@domain/map/camera';
 import type { MapOutline } from '@domain/outline/schema';
 import { decodeShapes } from '@domain/outline/shapes';
@@ -11,7 +11,7 @@ import type { Point } from '@domain/places/geometry';
 
 import type { MapScene } from '../map-scene';
 import { buildLabels } from './build-labels';
-import { GestureSurface } from './gesture-surface';
+import { calculateLayerSize, GestureSurface } from './gesture-surface';
 import { GridLines } from './grid-lines';
 import { LabelLayer } from './label-layer';
 import { getLegendBounds, MapLegend } from './map-legend';
@@ -19,17 +19,6 @@ import { MarkerLayer } from './marker-layer';
 import { OutlineLayer } from './outline-layer';
 import { MIN_SCALES } from './outline-styles';
 import { useLabelScale } from './use-label-scale';
-
-/** The map is drawn this far past each edge, so that a pan reveals map and not blank ground. */
-const OVERSCAN = 220;
-/** Android rasterises an Svg to one bitmap, which must fit in a texture. */
-const MAX_TEXTURE_PIXELS = 4096;
-
-function calculateLayerSize({ width, height }: Size): Size {
-  const spareLength = MAX_TEXTURE_PIXELS / PixelRatio.get() - Math.max(width, height);
-  const overscan = Math.max(0, Math.min(OVERSCAN, Math.floor(spareLength / 2)));
-  return { width: width + 2 * overscan, height: height + 2 * overscan };
-}
 
 interface GridMapProps {
   scene: MapScene;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
@@ -22,6 +22,11 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
   const { camera, viewport, clusters, selection, userPoint, onPressCluster } = scene;
   const { t } = useTranslation();
   const formatAge = useAgeFormatter();
+
+  // A new scale replaces most markers, so those outside the viewport wait for a later render.
+  const isScaleNew = useDeferredValue(camera.scale, 0) !== camera.scale;
+  const paddedViewport = { width: viewport.width + MARKER_SIZE, height: viewport.height + MARKER_SIZE };
+  const renderedClusters = clusters.filter(({ point }) => !isScaleNew || isPointVisible(camera, paddedViewport, point));
 
   function getMarkerStyle(point: Point, anchorY = MARKER_SIZE / 2): ViewStyle {
     const { x, y } = toScreenPoint(camera, point);
@@ -61,7 +66,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
 
   return (
     <>
-      {clusters.map(renderCluster)}
+      {renderedClusters.map(renderCluster)}
       {userPoint ? (
         <View
           accessible

@@ -8,7 +8,7 @@ export const CAMERA_ANIMATION_MS = 220;
 /** A press that moves further than this many pixels is a drag. */
 export const DRAG_THRESHOLD = 7;
 
-/** During a gesture the surface only transforms its layer. It reports the camera once the gesture has ended. */
+/** A gesture transforms the layer. The surface reports the camera when it ends, and on a phone during a long pan. */
 export interface GestureSurfaceProps {
   label: string;
   /** The camera that `children` are laid out for. A change that no gesture caused is animated. */
