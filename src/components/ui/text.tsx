@@ -24,8 +24,18 @@ const textStyle = tva({
 
 export type TextProps = NativeTextProps & VariantProps<typeof textStyle>;
 
+// Merging classes is a large part of rendering a Text, and the app has few distinct combinations.
+const mergedClassCache = new Map<string, string>();
+
+function getMergedClasses(variant: TextProps['variant'], className = ''): string {
+  const key = `${variant} ${className}`;
+  const classes = mergedClassCache.get(key) ?? textStyle({ variant, class: className });
+  mergedClassCache.set(key, classes);
+  return classes;
+}
+
 export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
-  return <NativeText className={textStyle({ variant, class: className })} {...props} />;
+  return <NativeText className={getMergedClasses(variant, className)} {...props} />;
 }
 
 /** Level 1 is the screen's title, which `ScreenHeader` renders. */
