@@ -7,7 +7,16 @@ import { placeSchema } from '../places/schema';
 export const IMPORT_KINDS = ['places', 'contacts'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
-export const IMPORT_LIMITS = { megabytes: 10, inflatedMegabytes: 20, rowCount: 5000, columnCount: 500 } as const;
+export const IMPORT_LIMITS = {
+  megabytes: 10,
+  inflatedMegabytes: 20,
+  rowCount: 5000,
+  columnCount: 500,
+  nestingDepth: 20,
+  /** These two are totals over all sheets, each measured from A1 to its last row and column with a value. */
+  workbookRowCount: 25_000,
+  workbookCellCount: 3_000_000,
+} as const;
 
 export const IMPORT_MAX_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 

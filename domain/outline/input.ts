@@ -6,6 +6,8 @@ export const OUTLINE_LIMITS = {
   credit: 120,
   fileMegabytes: 20,
   nestingDepth: 20,
+  /** About as many features as fit in `fileMegabytes` at the minimum size of a point feature. */
+  featureCount: 250_000,
   /** Features are clipped to this distance north, south, east and west of the community's centre. */
   radiusKm: 10,
   compressedBytes: 100_000,

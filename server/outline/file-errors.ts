@@ -1,3 +1,4 @@
+import { formatCount } from '../lib/format-count';
 import { OUTLINE_LIMITS } from '@domain/outline/input';
 
 import { type ApiError, createFieldError } from '../http/api-error';
@@ -8,6 +9,7 @@ const MESSAGES = {
     'This file could not be read as GeoJSON. It may be another format, or cut short. Export it again as GeoJSON',
   noFeatures: 'This file holds no GeoJSON features. Export it again and choose GeoJSON, not raw data',
   nestingTooDeep: `This file is nested more than ${OUTLINE_LIMITS.nestingDepth} levels deep. Export it again as GeoJSON`,
+  tooManyFeatures: `This file has more than ${formatCount(OUTLINE_LIMITS.featureCount, 'feature')}. Export a smaller area`,
   invalidGeometry: 'A shape in this file has damaged coordinates. Export it again as GeoJSON',
   unsupportedCrs:
     'This file’s coordinates are neither latitude and longitude nor British National Grid. Export it again as WGS 84 (EPSG:4326)',

@@ -58,6 +58,8 @@ export function readPathGroups(source: Uint8Array, origin: Coordinates): PathGro
 
   for (const value of streamFeatures(source)) {
     featureCount += 1;
+    if (featureCount > OUTLINE_LIMITS.featureCount) throw createFileError('tooManyFeatures');
+
     const feature = drawableFeatureSchema.safeParse(value).data;
     const classification = feature && classifyFeature(feature.properties, feature.geometry.type.endsWith('Polygon'));
     if (!classification) continue;

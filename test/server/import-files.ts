@@ -1,3 +1,4 @@
+import { buildGeoJsonFile } from '../builders/geojson';
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import type { ImportKind } from '@domain/import/schema';
@@ -13,12 +14,11 @@ export function buildCsvFile(...lines: string[]): TestFile {
   return { name: 'list.csv', buffer: Buffer.from(lines.join('\n')) };
 }
 
-export function buildGeoJsonFile(...features: object[]): TestFile {
-  const collection = {
-    type: 'FeatureCollection',
-    features: features.map((feature) => ({ type: 'Feature', ...feature })),
+export function buildGeoJsonUpload(...features: object[]): TestFile {
+  return {
+    name: 'list.geojson',
+    buffer: buildGeoJsonFile(features.map((feature) => ({ type: 'Feature', ...feature }))),
   };
-  return { name: 'list.geojson', buffer: Buffer.from(JSON.stringify(collection)) };
 }
 
 export async function buildXlsxFile(

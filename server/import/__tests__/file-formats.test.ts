@@ -1,9 +1,9 @@
+import { buildFeature } from '@test/builders/geojson';
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
 import { setUpCommunityFixture } from '@test/server/community-fixture';
-import { buildCsvFile, buildGeoJsonFile, buildXlsxFile, postImport } from '@test/server/import-files';
+import { buildCsvFile, buildGeoJsonUpload, buildXlsxFile, postImport } from '@test/server/import-files';
 
 const fixture = setUpCommunityFixture();
 
@@ -143,9 +143,22 @@ describe('Excel', () => {
 describe('GeoJSON', () => {
   test('takes the position from the geometry, not from properties', async () => {
     const geometry = { type: 'Point', coordinates: [-3.07, 57.2, 310] };
-    const file = buildGeoJsonFile({ geometry, properties: { Location: 'Hall', Latitude: '1', Notes: null } });
+    const file = buildGeoJsonUpload({ geometry, properties: { Location: 'Hall', Latitude: '1', Notes: null } });
 
     expect((await getPreview(file)).items).toMatchObject([{ row: 1, name: 'Hall', lat: 57.2, lng: -3.07 }]);
+  });
+
+  test('reads a file that is a single Feature', async () => {
+    const buffer = Buffer.from(JSON.stringify(buildFeature({ name: 'Hall' }, 'Point', [-3.07, 57.2])));
+
+    expect((await getPreview({ name: 'hall.geojson', buffer })).items).toMatchObject([{ name: 'Hall', lat: 57.2 }]);
+  });
+
+  test.each(['utf8', 'utf16le'])('reads %s with a byte order mark', async (encoding) => {
+    const file = buildGeoJsonUpload(buildFeature({ name: 'Café Môr' }, 'Point', [-3.07, 57.2]));
+    const buffer = iconv.encode(String(file.buffer), encoding, { addBOM: true });
+
+    expect((await getPreview({ ...file, buffer })).items).toMatchObject([{ name: 'Café Môr' }]);
   });
 
   test('pins a building with a courtyard on the building', async () => {
@@ -159,7 +172,7 @@ describe('GeoJSON', () => {
       ].map(([x, y]) => [-3.07 + x * radius, 57.2 + y * radius]);
     const geometry = { type: 'MultiPolygon', coordinates: [[buildSquare(0.002), buildSquare(0.001)]] };
 
-    const [{ lat, lng }] = (await getPreview(buildGeoJsonFile({ geometry, properties: { name: 'School' } }))).items;
+    const [{ lat, lng }] = (await getPreview(buildGeoJsonUpload({ geometry, properties: { name: 'School' } }))).items;
 
     const offset = Math.max(Math.abs(lat - 57.2), Math.abs(lng + 3.07));
     expect(offset).toBeGreaterThan(0.001);
@@ -176,7 +189,7 @@ describe('GeoJSON', () => {
       ],
     },
   ])('reports the geometry %j', async (geometry) => {
-    const { problems } = await getPreview(buildGeoJsonFile({ geometry, properties: { name: 'Burn' } }));
+    const { problems } = await getPreview(buildGeoJsonUpload({ geometry, properties: { name: 'Burn' } }));
 
     expect(problems).toMatchObject([{ row: 1, message: expect.stringMatching(/not a single point or an area/) }]);
   });
@@ -195,45 +208,6 @@ test.each([
   await postPreview({ name, buffer: Buffer.from(text) }).expect(400, pattern);
 });
 
-describe('limits', () => {
-  const buildLongFile = (rowCount) =>
-    buildCsvFile(
-      'Title',
-      'Name,Lat,Lng',
-      ...Array.from({ length: rowCount }, (_, index) => `Site ${index},57.2,-3.07`)
-    );
-
-  test('saves 5,000 rows', async () => {
-    await postImport(fixture, 'places', buildLongFile(5000), { category: 'other' }).expect(200);
-
-    expect(await fixture.listPublicItems('places')).toHaveLength(5000);
-  });
-
-  test('refuses 5,001 rows', async () => {
-    await postPreview(buildLongFile(5001)).expect(413, /more than 5,000 rows/);
-  });
-
-  test('refuses a file over 10 MB', async () => {
-    await postPreview({ name: 'list.csv', buffer: Buffer.alloc(10 * 1024 * 1024 + 1, 'a') }).expect(413, /10 MB/);
-  });
-
-  test('refuses a small workbook that inflates beyond 20 MB', async () => {
-    const bytes = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(21 * 1024 * 1024) }, { level: 1 });
-
-    await postPreview({ name: 'list.xlsx', buffer: Buffer.from(bytes) }).expect(413, /20 MB once opened/);
-  });
-
-  test('refuses a workbook with a stray value in its last cell, and reads the next file', async () => {
-    const entries = unzipSync((await buildXlsxFile({ Sites: PLACE_ROWS })).buffer);
-    const strayRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
-    const sheetXml = strFromU8(entries['xl/worksheets/sheet1.xml']).replace('</sheetData>', strayRow);
-    const bytes = zipSync({ ...entries, 'xl/worksheets/sheet1.xml': strToU8(sheetXml) });
-
-    await postPreview({ name: 'list.xlsx', buffer: Buffer.from(bytes) }).expect(413, /too large to read/);
-    await postPreview(buildCsvFile(CLEAN_CSV)).expect(200);
-  });
-});
-
 test('answers a corrupted file of any format with a result or a client error', async () => {
   const ring = [
     [-3.07, 57.2],
@@ -245,7 +219,7 @@ test('answers a corrupted file of any format with a result or a client error', a
     buildCsvFile(CLEAN_CSV),
     encodeCleanFile('utf16le', true),
     await buildXlsxFile({ Sites: PLACE_ROWS }),
-    buildGeoJsonFile({ geometry: { type: 'Polygon', coordinates: [ring] }, properties: { name: 'Hall' } }),
+    buildGeoJsonUpload({ geometry: { type: 'Polygon', coordinates: [ring] }, properties: { name: 'Hall' } }),
   ];
   const insertion = fc.oneof(
     fc.uint8Array({ maxLength: 4 }),

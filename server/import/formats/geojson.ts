@@ -1,11 +1,12 @@
+import { createOversizedFileError } from '../../http/upload';
+import { type JsonStreamOptions, streamJsonEntries } from '../../files/stream-json';
 import polylabel from 'polylabel';
 import { z } from 'zod/v3';
 
 import { roundDegrees } from '@domain/import/coordinates';
-import type { ImportKind } from '@domain/import/schema';
+import { IMPORT_LIMITS, type ImportKind } from '@domain/import/schema';
 import type { Cell, Table, TableRow } from '@domain/import/table';
 
-import { getErrorProperty } from '../../lib/errors';
 import { decodeText } from './decode-text';
 import { assertColumnCount, assertRowCount, createUnreadableFileError } from './file-errors';
 
@@ -16,16 +17,37 @@ const PIN_PRECISION_RATIO = 0.001;
 const NO_POSITION_MESSAGE =
   'This is not a single point or an area, or its coordinates are not numbers, so it cannot be pinned.';
 
-const positionSchema = z
-  .tuple([z.number().finite(), z.number().finite()])
-  .rest(z.unknown())
-  .transform(([lng, lat]): Position => [lng, lat]);
-const polygonSchema = z.array(z.array(positionSchema).min(3)).min(1);
+const STREAM_OPTIONS: JsonStreamOptions = {
+  // The last two are members of the root when the file is a single Feature.
+  paths: ['$.features.*', '$.type', '$.geometry', '$.properties'],
+  maxDepth: IMPORT_LIMITS.nestingDepth,
+  createDepthError: () =>
+    createOversizedFileError(
+      `This file is nested more than ${IMPORT_LIMITS.nestingDepth} levels deep. Export it again as GeoJSON.`
+    ),
+  createSyntaxError: (reason) =>
+    createUnreadableFileError(`This file is not valid GeoJSON, and may be incomplete (${reason}).`),
+};
+
+// These stop at the first invalid element. `z.array` would record an issue for each of millions.
+function isPosition(value: unknown): boolean {
+  return Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
+}
+
+function createArrayPredicate(minLength: number, isElement: (value: unknown) => boolean): (value: unknown) => boolean {
+  return (value) => Array.isArray(value) && value.length >= minLength && value.every(isElement);
+}
+
+const isRing = createArrayPredicate(3, isPosition);
+const isPolygon = createArrayPredicate(1, isRing);
+const isMultiPolygon = createArrayPredicate(1, isPolygon);
+
+const positionSchema = z.custom<Position>(isPosition);
 const geometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: positionSchema }),
   z.object({ type: z.literal('MultiPoint'), coordinates: z.tuple([positionSchema]) }),
-  z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema).min(1) }),
+  z.object({ type: z.literal('Polygon'), coordinates: z.custom<Position[][]>(isPolygon) }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.custom<Position[][][]>(isMultiPolygon) }),
 ]);
 
 const featureSchema = z.object({
@@ -34,28 +56,27 @@ const featureSchema = z.object({
 });
 type Feature = z.infer<typeof featureSchema>;
 
-const uncheckedListSchema = z.object({ features: z.custom<unknown[]>(Array.isArray) });
-const featureListSchema = z.union([
-  z.object({ features: z.array(featureSchema) }).transform(({ features }) => features),
-  featureSchema.extend({ type: z.literal('Feature') }).transform((feature) => [feature]),
-]);
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    const reason = getErrorProperty(error, 'message');
-    throw createUnreadableFileError(`This file is not valid GeoJSON, and may be incomplete (${reason}).`);
-  }
+function rejectUnknownStructure(): never {
+  throw createUnreadableFileError('This file is not GeoJSON: it has no list of features.');
 }
 
-function parseFeatures(text: string): Feature[] {
-  const json = parseJson(text);
-  // Counted first, because validating a huge list takes seconds.
-  assertRowCount(uncheckedListSchema.safeParse(json).data?.features.length ?? 0);
-  const { data: features } = featureListSchema.safeParse(json);
-  if (!features) throw createUnreadableFileError('This file is not GeoJSON: it has no list of features.');
-  return features;
+function parseFeature(value: unknown): Feature {
+  return featureSchema.safeParse(value).data ?? rejectUnknownStructure();
+}
+
+/** Stops parsing at the first feature beyond the row limit. */
+function readFeatures(bytes: Uint8Array): Feature[] {
+  const features: Feature[] = [];
+  const rootMembers: Record<string, unknown> = {};
+
+  for (const { key, value } of streamJsonEntries(Buffer.from(decodeText(bytes)), STREAM_OPTIONS)) {
+    if (typeof key === 'string') rootMembers[key] = value;
+    else features.push(parseFeature(value));
+    assertRowCount(features.length);
+  }
+
+  if (features.length > 0 || rootMembers.type === 'FeatureCollection') return features;
+  return rootMembers.type === 'Feature' ? [parseFeature(rootMembers)] : rejectUnknownStructure();
 }
 
 function measureWidth(polygon: Position[][]): number {
@@ -103,7 +124,7 @@ export function readGeoJson(kind: ImportKind, bytes: Uint8Array): Table[] {
   if (kind !== 'places')
     throw createUnreadableFileError('GeoJSON holds places. For contacts, choose a CSV or Excel file.');
 
-  const features = parseFeatures(decodeText(bytes));
+  const features = readFeatures(bytes);
   const propertyNames = [...new Set(features.flatMap(({ properties }) => Object.keys(properties ?? {})))];
   assertColumnCount(propertyNames.length);
 

@@ -87,6 +87,7 @@ describe('routes', () => {
     ['OpenStreetMap XML', Buffer.from('<?xml version="1.0"?><osm/>'), /could not be read/],
     ['raw Overpass data', Buffer.from('{"elements":[]}'), /not raw data/],
     ['deep nesting', Buffer.from('['.repeat(100_000)), /nested more than 20/],
+    ['250,001 features', buildGeoJsonFile(Array(250_001).fill({})), /more than 250,000 features/],
     ['only points', buildGeoJsonFile([buildFeature(ROAD, 'Point', [-3, 57])]), /no roads, paths or water/],
     ['text coordinates', buildRoadFile('[["a","b"]]'), /damaged coordinates/],
     ['swapped coordinates', buildRoadFile('[[57.2,-3.07],[57.21,-3.07]]'), /within 10 km/],
