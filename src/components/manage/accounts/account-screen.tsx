@@ -7,11 +7,13 @@ import { View } from 'react-native';
 import { changePassword } from '@/api/manage/accounts';
 import { Screen } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
+import { useIsOnline } from '@/stores/connectivity';
 import { signOut, useProfile } from '@/stores/manage/session';
 import { showToast } from '@/stores/toast';
 import { changePasswordInputSchema } from '@domain/accounts/input';
 
 import { useAsyncAction } from '../common/action-button';
+import { ConnectionNotice } from '../common/connection-notice';
 import { FormCard } from '../form/form-card';
 import { useServerForm } from '../form/use-server-form';
 import { AccountRow } from './account-row';
@@ -24,13 +26,16 @@ async function signOutAndExit(): Promise<void> {
 
 function ChangePasswordCard({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { form, submit, ...submitState } = useServerForm(changePasswordInputSchema, {
     currentPassword: '',
     newPassword: '',
   });
 
-  function handleSubmit(): Promise<void> {
-    return submit(async (input) => {
+  async function handleSubmit(): Promise<void> {
+    // The Enter key submits even while the button is disabled.
+    if (!isOnline) return;
+    await submit(async (input) => {
       await changePassword(input);
       form.reset();
       showToast(t('manage.account.passwordChanged'));
@@ -39,7 +44,13 @@ function ChangePasswordCard({ email }: { email: string }): ReactElement {
 
   return (
     <FormCard title={t('manage.account.changePassword')} description={t('manage.account.changePasswordHint')}>
-      <CredentialForm submitLabel={t('manage.account.changePassword')} onSubmit={handleSubmit} {...submitState}>
+      <ConnectionNotice />
+      <CredentialForm
+        submitLabel={t('manage.account.changePassword')}
+        isDisabled={!isOnline}
+        onSubmit={handleSubmit}
+        {...submitState}
+      >
         <AccountEmailField email={email} />
         <PasswordField
           control={form.control}

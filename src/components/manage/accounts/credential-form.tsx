@@ -27,6 +27,7 @@ interface CredentialFormProps {
   onSubmit: () => void;
   isSubmitting: boolean;
   submitError: unknown;
+  isDisabled?: boolean;
   children: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export function CredentialForm({
   onSubmit,
   isSubmitting,
   submitError,
+  isDisabled,
   children,
 }: CredentialFormProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +46,7 @@ export function CredentialForm({
     <View role="form" className="gap-4">
       {children}
       {submitError ? <Notice isAlert tone="urgent" icon={CircleAlert} message={describeError(submitError)} /> : null}
-      <Button label={label} isLoading={isSubmitting} onPress={onSubmit} />
+      <Button label={label} isDisabled={isDisabled} isLoading={isSubmitting} onPress={onSubmit} />
     </View>
   );
 }

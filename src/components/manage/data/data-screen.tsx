@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 
 import { ConnectionNotice } from '../common/connection-notice';
 import { describeError } from '../common/describe-error';
+import { useDiscardGuard } from '../form/use-discard-guard';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath } from '../shell/sections';
 import { ColumnsSection } from './columns-section';
@@ -38,6 +39,7 @@ export function DataScreen(): ReactElement {
   const params = useLocalSearchParams<{ kind?: string }>();
   const importer = useImport(params.kind === 'contacts' ? 'contacts' : 'places');
   const { file, result, error } = importer;
+  useDiscardGuard(file ? 'unsaved' : undefined);
 
   return (
     <Screen

@@ -21,6 +21,7 @@ import { PendingQuery } from '../common/pending-query';
 import { useScreenQuery } from '../common/use-screen-query';
 import { ControlledChipsField, ControlledTextField } from '../form/fields';
 import { FormCard } from '../form/form-card';
+import { useDiscardGuard } from '../form/use-discard-guard';
 import { useServerForm } from '../form/use-server-form';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath } from '../shell/sections';
@@ -35,6 +36,8 @@ function InvitationCard({ onInvite }: { onInvite: (input: InvitationInput) => Pr
     role: defaultRole,
   });
   const role = useWatch({ control: form.control, name: 'role' }) ?? defaultRole;
+  const invitedEmail = useWatch({ control: form.control, name: 'invitedEmail' });
+  useDiscardGuard(invitedEmail.trim() ? 'unsaved' : undefined);
   const handleSubmit = (): Promise<void> => submit((input) => onInvite(input).then(() => form.reset()));
 
   return (

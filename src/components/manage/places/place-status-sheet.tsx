@@ -7,6 +7,7 @@ import { PLACE_STATUS_APPEARANCE } from '@/components/places/place-appearance';
 import { PlaceStatusSummary } from '@/components/places/place-status';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -19,6 +20,7 @@ import { type Place, PLACE_STATUSES, type PlaceStatus } from '@domain/places/sch
 
 import { ActionButton } from '../common/action-button';
 import { ConnectionNotice } from '../common/connection-notice';
+import { useDiscardGuard } from '../form/use-discard-guard';
 
 /** Pressing a status saves it at once, with the note. */
 export function PlaceStatusSheet({ place, onClose }: { place: Place; onClose: () => void }): ReactElement {
@@ -27,6 +29,14 @@ export function PlaceStatusSheet({ place, onClose }: { place: Place; onClose: ()
   const [note, setNote] = useState('');
   const parsedNote = placeStatusInputSchema.shape.statusNote.safeParse(note);
   const previousNote = place.statusNote;
+  const hasUnsavedNote = note.trim() !== '' && note !== previousNote;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useDiscardGuard(hasUnsavedNote ? 'unsaved' : undefined);
+
+  function requestClose(): void {
+    if (hasUnsavedNote) setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   async function saveStatus(status: PlaceStatus | null): Promise<void> {
     await updatePlaceStatus(place, { status, statusNote: parsedNote.data ?? null });
@@ -39,8 +49,21 @@ export function PlaceStatusSheet({ place, onClose }: { place: Place; onClose: ()
     );
   }
 
+  // The dialog replaces the sheet, because iOS presents one modal at a time.
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmDialog
+        isOpen
+        isDestructive
+        {...t('manage.form.exitWarnings.unsaved', { returnObjects: true })}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+
   return (
-    <Sheet isOpen title={t('manageContent.places.status.action')} onClose={onClose}>
+    <Sheet isOpen title={t('manageContent.places.status.action')} onClose={requestClose}>
       <ConnectionNotice />
       <Card className="gap-1">
         <Text variant="cardTitle">{place.name}</Text>
