@@ -1,7 +1,7 @@
-import { getRandomValues } from 'expo-crypto';
 import { z } from 'zod/v3';
 
 import { sendRequest } from '@/api/common/client';
+import { generateRandomHex } from '@/lib/random-hex';
 import { readStoredValue, removeStoredValues } from '@/lib/storage';
 import { writeEssentialValue } from '@/services/content-cache';
 import { readServerClock } from '@/services/server-clock';
@@ -45,13 +45,8 @@ function isSameInput(first: SubscriptionInput, second: SubscriptionInput): boole
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-function generateSecret(): string {
-  const bytes = getRandomValues(new Uint8Array(SECRET_BYTE_COUNT));
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
-
 export function getSubscriptionSecret(): string {
-  return readRecord()?.secret ?? generateSecret();
+  return readRecord()?.secret ?? generateRandomHex(SECRET_BYTE_COUNT);
 }
 
 function scheduleUpload(delayMs: number): void {

@@ -1,5 +1,7 @@
 import type { Nation } from '../communities/schema';
 
+export const EMERGENCY_NUMBER = '999';
+
 /** In display order. */
 export const NATIONAL_NUMBER_IDS = [
   'emergency',
@@ -26,7 +28,7 @@ type NumberTable = Record<NationalNumberId, Omit<NationalNumber, 'id'>>;
 const DEFAULT_NUMBERS: NumberTable = {
   emergency: {
     name: 'Emergency services',
-    phone: '999',
+    phone: EMERGENCY_NUMBER,
     description: 'Ambulance, fire, police or Coastguard, when a life is in danger.',
   },
   power: {

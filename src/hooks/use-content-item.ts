@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { ApiError, type FailureKind, getFailureKind } from '@/api/common/api-error';
 import { fetchContentItem } from '@/api/content';
 import { type CommunityContent, useContentStore } from '@/stores/content/store';
-import { useCurrentFollow, useFollowsStore } from '@/stores/follows/store';
+import { useCurrentFollow, useFollow } from '@/stores/follows/store';
 import type { Community } from '@domain/communities/schema';
 import type { ItemByKind } from '@domain/sync/content-kinds';
 
@@ -34,7 +34,7 @@ export function useContentItem<Kind extends DetailKind>(kind: Kind, itemId: stri
   const cachedItem = useContentStore((state) => findCachedItem(Object.values(state), kind, itemId));
   const currentCommunityId = useCurrentFollow()?.communityId;
   const communityId = cachedItem?.communityId ?? currentCommunityId;
-  const follow = useFollowsStore(({ follows }) => follows.find((candidate) => candidate.communityId === communityId));
+  const follow = useFollow(communityId);
   const syncedAt = useContentStore((state) => state[communityId ?? '']?.[kind]?.syncedAt);
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<FetchResult<ItemByKind[Kind]>>();

@@ -2,7 +2,7 @@ import type { CacheKind } from '@/services/content-cache';
 import { type ContentEntry, useContentStore } from '@/stores/content/store';
 import { syncCommunity } from '@/stores/content/sync';
 import { IDLE_SYNC_STATUS, type SyncStatus, useSyncStatusStore } from '@/stores/content/sync-status';
-import { useCurrentFollow, useFollowsStore } from '@/stores/follows/store';
+import { useCurrentFollow, useFollow } from '@/stores/follows/store';
 import { DEFAULT_TIME_ZONE } from '@domain/communities/schema';
 import type { DataByKind } from '@domain/sync/schema';
 
@@ -18,7 +18,7 @@ function useCommunityId(requestedId?: string): string {
 
 export function useTimeZone(requestedId?: string): string {
   const communityId = useCommunityId(requestedId);
-  const follow = useFollowsStore(({ follows }) => follows.find((candidate) => candidate.communityId === communityId));
+  const follow = useFollow(communityId);
   return follow?.community.timeZone ?? DEFAULT_TIME_ZONE;
 }
 

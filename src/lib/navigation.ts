@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import { Platform } from 'react-native';
 
 /** Goes back, or to `fallback` when a link opened the screen directly. */
-export function navigateBack(fallback: Href = '/'): void {
+export function navigateBack(fallback: Href): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }

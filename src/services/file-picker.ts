@@ -14,8 +14,8 @@ export interface PickedFile {
 }
 
 /** Resolves with null when the user cancels. */
-export async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
+export async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ base64: false });
   const asset = assets?.[0];
   if (!asset) return null;
   const { name, mimeType, size, uri, file } = asset;

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatAge, formatRelativeDateTime } from '@/lib/time-text';
+import { useTimestampFormatter } from '@/hooks/use-timestamp-formatter';
+import { formatAge } from '@/lib/time-text';
 import { useClockStore } from '@/stores/clock';
 import type { Alert } from '@domain/alerts/schema';
 import { getAlertState, getDisplaySeverity } from '@domain/alerts/state';
-import { formatDateTime } from '@domain/common/date-format';
 import type { Community } from '@domain/communities/schema';
 
 import { Card, PressableCard } from '../ui/card';
@@ -45,11 +45,7 @@ export function AlertCard({ alert, community, onPress, isReplaced = false }: Ale
   const isSolid = isActive && severity === 'urgent';
   const style = CARD_STYLES[isActive ? severity : 'inactive'];
 
-  // "Today" would be a guess while the clock is unreliable.
-  const formatTimestamp = (timestamp: string): string =>
-    isReliable
-      ? formatRelativeDateTime(timestamp, nowMs, community.timeZone)
-      : formatDateTime(timestamp, community.timeZone);
+  const formatTimestamp = useTimestampFormatter(community.timeZone);
 
   const content = (
     <>

@@ -1,18 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingItemState } from '@/components/common/missing-item-state';
 import { useFollowedAlerts } from '@/hooks/use-followed-alerts';
-import { navigateFromRoot } from '@/lib/navigation';
 import { syncAllCommunities } from '@/stores/content/sync';
 import { useSyncStatusStore } from '@/stores/content/sync-status';
 
-import { EmptyState } from '../common/empty-state';
 import { ErrorState } from '../common/error-state';
 import { Screen } from '../common/screen';
 import { SkeletonList } from '../common/skeleton-list';
-import { Button } from '../ui/button';
 import { AlertDetail } from './alert-detail';
 
 /** A notification or link can arrive before the alert is saved, so this syncs before it reports the alert missing. */
@@ -31,11 +28,7 @@ function MissingAlert(): ReactElement {
       <ErrorState failure={failedStatus.failure} isRetrying={failedStatus.isSyncing} onRetry={syncAllCommunities} />
     );
   }
-  return (
-    <EmptyState icon={SearchX} title={t('alerts.missing.title')} message={t('alerts.missing.message')}>
-      <Button label={t('common.notFound.action')} onPress={() => navigateFromRoot('/')} />
-    </EmptyState>
-  );
+  return <MissingItemState kind="alerts" />;
 }
 
 export function AlertScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
-import { useFollowsStore } from '@/stores/follows/store';
+import { useFollow } from '@/stores/follows/store';
 import type { Alert } from '@domain/alerts/schema';
 import { getDisplaySeverity } from '@domain/alerts/state';
 
@@ -21,9 +21,7 @@ interface AlertStripProps {
 /** An active alert from a followed community other than the one on screen. */
 export function AlertStrip({ alert, onPress }: AlertStripProps): ReactElement {
   const { t } = useTranslation();
-  const communityName = useFollowsStore(
-    ({ follows }) => follows.find(({ communityId }) => communityId === alert.communityId)?.community.name
-  );
+  const communityName = useFollow(alert.communityId)?.community.name;
   const severity = getDisplaySeverity(alert);
   const { icon, tone } = ALERT_APPEARANCES[severity];
   const { tint, ink } = TONE_CLASSES[tone];

@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NumberedList } from '@/components/ui/numbered-list';
+
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
@@ -27,18 +29,7 @@ export function OpenSettingsButton({ permission, variant, size }: OpenSettingsBu
         {areStepsVisible ? (
           <Card className="mt-3 gap-3">
             <Text variant="label">{t('bell.settings.stepsTitle')}</Text>
-            <View role="list" className="gap-3">
-              {steps.map((step, index) => (
-                <View key={step} role="listitem" className="flex-row items-start gap-3">
-                  <View className="min-w-6 items-center rounded-full bg-neutral-tint px-1.5 py-0.5">
-                    <Text variant="caption" className="text-neutral-ink">
-                      {index + 1}
-                    </Text>
-                  </View>
-                  <Text className="flex-1">{step}</Text>
-                </View>
-              ))}
-            </View>
+            <NumberedList items={steps} />
             <Text variant="secondary">{t('bell.settings.installed')}</Text>
           </Card>
         ) : null}

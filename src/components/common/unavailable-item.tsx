@@ -1,13 +1,10 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UnavailableStatus } from '@/hooks/use-content-item';
-import { navigateFromRoot } from '@/lib/navigation';
 
-import { Button } from '../ui/button';
-import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
+import { MissingItemState } from './missing-item-state';
 import { SkeletonList } from './skeleton-list';
 
 interface UnavailableItemProps {
@@ -21,9 +18,5 @@ export function UnavailableItem({ kind, status, retry }: UnavailableItemProps): 
   const { t } = useTranslation();
   if (status === 'loading') return <SkeletonList rowCount={2} />;
   if (status !== 'missing') return <ErrorState failure={status} onRetry={retry} />;
-  return (
-    <EmptyState icon={SearchX} title={t(`${kind}.missing.title`)} message={t(`${kind}.missing.message`)}>
-      <Button label={t(`${kind}.missing.action`)} onPress={() => navigateFromRoot(`/${kind}`)} />
-    </EmptyState>
-  );
+  return <MissingItemState kind={kind} />;
 }

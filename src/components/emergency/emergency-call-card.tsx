@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { callPhoneNumber } from '@/stores/device-actions';
+import { EMERGENCY_NUMBER } from '@domain/contacts/national-numbers';
 
 import { Icon } from '../ui/icon';
 import { Heading, Text } from '../ui/text';
-
-const EMERGENCY_NUMBER = '999';
 
 export function EmergencyCallCard(): ReactElement {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useContent } from '@/hooks/use-content';
 import { useUserPosition } from '@/hooks/use-user-position';
 import type { Community } from '@domain/communities/schema';
+import { getCommunityCentre } from '@domain/places/geometry';
 import { findNearestDefibrillators } from '@domain/places/nearest';
 import type { Place } from '@domain/places/schema';
 
@@ -25,7 +26,7 @@ function DefibrillatorList({ community, places }: { community: Community; places
   const { t } = useTranslation();
   const { position, status, requestPosition } = useUserPosition();
   const defibrillators = useMemo(
-    () => findNearestDefibrillators(places, position ?? { lat: community.centreLat, lng: community.centreLng }),
+    () => findNearestDefibrillators(places, position ?? getCommunityCentre(community)),
     [places, position, community]
   );
   if (defibrillators.length === 0) return <Text>{t('emergency.nearest.none')}</Text>;

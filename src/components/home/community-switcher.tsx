@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PRESSABLE_ROW_CLASSES } from '@/components/ui/list-row';
 import { selectCommunity, useFollowsStore } from '@/stores/follows/store';
 import type { Community } from '@domain/communities/schema';
 
@@ -15,7 +16,7 @@ import { CommunityBadge } from '../common/community-badge';
 import { UnfollowDialog } from '../settings/unfollow-dialog';
 import { Checkable } from '../ui/checkable';
 import { Icon } from '../ui/icon';
-import { ListRow, ROW_CLASSES, RowContent, RowGroup } from '../ui/list-row';
+import { ListRow, RowContent, RowGroup } from '../ui/list-row';
 import { Sheet } from '../ui/sheet';
 
 interface CommunitySwitcherProps {
@@ -58,7 +59,7 @@ export function CommunitySwitcher({ currentCommunity, onClose }: CommunitySwitch
               role="radio"
               isChecked={community.id === currentCommunity.id}
               onPress={() => switchCommunity(community.id)}
-              className={`${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`}
+              className={PRESSABLE_ROW_CLASSES}
             >
               <RowContent
                 leading={<CommunityBadge community={community} size="small" />}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError, getFailureKind } from '@/api/common/api-error';
 import { useCommunitySearch } from '@/hooks/use-community-search';
-import { useFollowsStore } from '@/stores/follows/store';
+import { useFollow } from '@/stores/follows/store';
 import type { Community } from '@domain/communities/schema';
 
 import { CommunityBadge } from '../common/community-badge';
@@ -24,7 +24,7 @@ import { ScanButton } from './join-buttons';
 
 function SearchResultRow({ community }: { community: Community }): ReactElement {
   const { t } = useTranslation();
-  const isFollowed = useFollowsStore(({ follows }) => follows.some(({ communityId }) => communityId === community.id));
+  const isFollowed = useFollow(community.id) !== undefined;
   return (
     <RowGroup>
       <ListRow

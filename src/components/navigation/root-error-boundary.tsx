@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { reportError } from '@/services/crash-reporting';
 import { callPhoneNumber } from '@/stores/device-actions';
+import { EMERGENCY_NUMBER } from '@domain/contacts/national-numbers';
 
 import { Button } from '../ui/button';
 import { IconTile } from '../ui/icon-tile';
@@ -44,7 +45,7 @@ export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactEl
                 variant="danger"
                 icon={Phone}
                 label={t('bell.crash.call')}
-                onPress={() => callPhoneNumber('999')}
+                onPress={() => callPhoneNumber(EMERGENCY_NUMBER)}
               />
             </Notice>
           </View>

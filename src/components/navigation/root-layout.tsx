@@ -1,10 +1,8 @@
-import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useInitialHistoryEntry } from '@/hooks/use-initial-history-entry';
-import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { startAutoSync } from '@/stores/content/auto-sync';
 import { startNotificationRouting } from '@/stores/notifications/open-notification';
 
@@ -12,10 +10,10 @@ import { ToastHost } from '../ui/toast-host';
 import { AppThemeProvider } from './app-theme-provider';
 import { DeviceProviders } from './device-providers';
 import { ResidentSidebar } from './resident-sidebar';
+import { ScreenStack } from './screen-stack';
 
 export function RootLayout(): ReactElement {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   useInitialHistoryEntry();
   useEffect(() => startAutoSync(), []);
   useEffect(() => startNotificationRouting(), []);
@@ -26,7 +24,7 @@ export function RootLayout(): ReactElement {
         <View className="flex-1 flex-row bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
           <ResidentSidebar />
           <View className="flex-1">
-            <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+            <ScreenStack />
             <ToastHost />
           </View>
         </View>

@@ -2,12 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { PRESSABLE_ROW_CLASSES } from '@/components/ui/list-row';
 import type { Place } from '@domain/places/schema';
 
 import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { IconTile } from '../ui/icon-tile';
-import { ROW_CLASSES } from '../ui/list-row';
 import { Text } from '../ui/text';
 import { openPlaceOnMap } from './open-place';
 import { PLACE_CATEGORY_APPEARANCE } from './place-appearance';
@@ -24,11 +24,7 @@ export interface PlaceStatusRowProps {
 /** A row for a `RowGroup`: the place's name, then its status, note and age. */
 export function PlaceStatusRow({ place, description, onPress = openPlaceOnMap }: PlaceStatusRowProps): ReactElement {
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress(place.id)}
-      className={`${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`}
-    >
+    <Pressable role="button" onPress={() => onPress(place.id)} className={PRESSABLE_ROW_CLASSES}>
       <Decoration>
         <View className="self-start pt-0.5">
           <IconTile size="small" {...PLACE_CATEGORY_APPEARANCE[place.category]} />

@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useContentEntry, useTimeZone } from '@/hooks/use-content';
-import { formatRelativeDateTime } from '@/lib/time-text';
-import { useClockStore } from '@/stores/clock';
-import { formatDateTime } from '@domain/common/date-format';
+import { useTimestampFormatter } from '@/hooks/use-timestamp-formatter';
 
 import { Pill } from '../ui/pill';
 import { Text } from '../ui/text';
@@ -16,14 +14,9 @@ import { Text } from '../ui/text';
 export function OfflineStatus(): ReactElement | null {
   const { t } = useTranslation();
   const entry = useContentEntry('guidance');
-  const { nowMs, isReliable } = useClockStore();
-  const timeZone = useTimeZone();
+  const formatTimestamp = useTimestampFormatter(useTimeZone());
   if (!entry) return null;
 
-  // With a wrong device clock, "today" would be a guess.
-  const time = isReliable
-    ? formatRelativeDateTime(entry.syncedAt, nowMs, timeZone)
-    : formatDateTime(entry.syncedAt, timeZone);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       {entry.isStored ? (
@@ -32,7 +25,7 @@ export function OfflineStatus(): ReactElement | null {
         <Pill icon={CircleAlert} tone="warning" label={t('prepare.notStored')} />
       )}
       <Text variant="secondary" className="shrink">
-        {t('prepare.syncedAt', { time })}
+        {t('prepare.syncedAt', { time: formatTimestamp(entry.syncedAt) })}
       </Text>
     </View>
   );

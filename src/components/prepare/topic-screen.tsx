@@ -1,19 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MissingItemState } from '@/components/common/missing-item-state';
 import { useContent, useSync } from '@/hooks/use-content';
-import { navigateFromRoot } from '@/lib/navigation';
 import { useCurrentFollow } from '@/stores/follows/store';
 import type { GuidanceTopic } from '@domain/guidance/schema';
 import { groupGuidanceSteps } from '@domain/guidance/steps';
 
-import { EmptyState } from '../common/empty-state';
 import { PendingContent } from '../common/pending-content';
 import { Screen } from '../common/screen';
-import { Button } from '../ui/button';
 import { IconTile } from '../ui/icon-tile';
 import { Heading } from '../ui/text';
 import { Checklist } from './checklist';
@@ -56,11 +53,7 @@ function TopicContent({ topicId }: { topicId: string }): ReactElement {
   if (!follow) return <NotFollowingState />;
   if (topic) return <TopicDetail key={topic.id} topic={topic} />;
   if (!topics || (isSyncing && !failure)) return <PendingContent />;
-  return (
-    <EmptyState icon={SearchX} title={t('prepare.missing.title')} message={t('prepare.missing.message')}>
-      <Button label={t('prepare.missing.action')} onPress={() => navigateFromRoot('/prepare')} />
-    </EmptyState>
-  );
+  return <MissingItemState kind="prepare" />;
 }
 
 export function TopicScreen(): ReactElement {

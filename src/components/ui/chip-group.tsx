@@ -17,14 +17,13 @@ export interface ChipOption<Value> {
   icon?: LucideIcon;
 }
 
-interface ChipGroupProps<Value> {
+export interface ChipGroupProps<Value> {
   label: string;
   options: ChipOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   /** `scroll` is for filters and runs to the screen's edges; `wrap` is for forms. */
   layout?: 'scroll' | 'wrap';
-  isDisabled?: boolean;
 }
 
 /** A single choice among chips. */
@@ -34,7 +33,6 @@ export function ChipGroup<Value extends string | number>({
   value,
   onChange,
   layout = 'scroll',
-  isDisabled = false,
 }: ChipGroupProps<Value>): ReactElement {
   const { t } = useTranslation();
   const isWideScreen = useIsWideScreen();
@@ -47,11 +45,10 @@ export function ChipGroup<Value extends string | number>({
         key={option.value}
         role="radio"
         isChecked={isSelected}
-        disabled={isDisabled}
         onPress={() => onChange(option.value)}
         className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full border px-4 py-1 active:opacity-70 ${
           isSelected ? 'border-primary bg-primary' : 'border-divider bg-card web:hover:border-outline'
-        } ${isDisabled ? 'opacity-50' : ''}`}
+        }`}
       >
         {icon ? <Icon as={icon} color={isSelected ? 'on-primary' : 'body'} size={18} /> : null}
         <Text variant="caption" className={`shrink ${isSelected ? 'text-on-primary' : 'text-body'}`}>

@@ -9,11 +9,8 @@ import type { ColorToken } from '@domain/common/palette';
 import { Icon } from './icon';
 
 const iconButtonStyle = tva({
-  base: 'h-12 w-12 items-center justify-center rounded-full active:opacity-60',
-  variants: {
-    variant: { plain: 'web:hover:bg-outline/20', raised: 'border border-divider bg-card web:hover:bg-hover' },
-    isDisabled: { true: 'opacity-40' },
-  },
+  base: 'h-12 w-12 items-center justify-center rounded-full active:opacity-60 web:hover:bg-outline/20',
+  variants: { isDisabled: { true: 'opacity-40' } },
 });
 
 interface IconButtonProps {
@@ -21,7 +18,6 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorToken;
-  variant?: 'plain' | 'raised';
   isDisabled?: boolean;
   isLoading?: boolean;
   className?: string;
@@ -32,7 +28,6 @@ export function IconButton({
   label,
   onPress,
   color = 'title',
-  variant = 'plain',
   isDisabled = false,
   isLoading = false,
   className,
@@ -45,7 +40,7 @@ export function IconButton({
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={isLoading ? undefined : () => onPress()}
-      className={iconButtonStyle({ variant, isDisabled, class: className })}
+      className={iconButtonStyle({ isDisabled, class: className })}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={palette[color]} />

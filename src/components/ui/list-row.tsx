@@ -12,6 +12,7 @@ import { IconTile } from './icon-tile';
 import { Text } from './text';
 
 export const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+export const PRESSABLE_ROW_CLASSES = `${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`;
 
 export interface RowContentProps {
   label: string;
@@ -36,27 +37,20 @@ export function RowContent({ label, description, icon, tone, leading }: RowConte
 
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
-  /** Replaces the chevron. It may hold controls only when the row has no `onPress`. */
-  trailing?: ReactNode;
 }
 
-export function ListRow({ onPress, trailing, ...contentProps }: ListRowProps): ReactElement {
+export function ListRow({ onPress, ...contentProps }: ListRowProps): ReactElement {
   if (!onPress) {
     return (
       <View className={ROW_CLASSES}>
         <RowContent {...contentProps} />
-        {trailing}
       </View>
     );
   }
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      className={`${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`}
-    >
+    <Pressable role="button" onPress={() => onPress()} className={PRESSABLE_ROW_CLASSES}>
       <RowContent {...contentProps} />
-      {trailing ?? <Icon as={ChevronRight} />}
+      <Icon as={ChevronRight} />
     </Pressable>
   );
 }

@@ -1,6 +1,7 @@
-import { getRandomBytes } from 'expo-crypto';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItem, setItem } from 'expo-secure-store';
 import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
+
+import { generateRandomHex } from '../random-hex';
 
 const STORAGE_ID = 'bellcote-private';
 const KEYCHAIN_KEY = 'private-storage-key';
@@ -13,7 +14,7 @@ let privateStorage: MMKV | undefined;
 function createEncryptionKey(): string {
   // A backup restored onto another phone brings the file without its key.
   deleteMMKV(STORAGE_ID);
-  const key = Array.from(getRandomBytes(KEY_BYTE_COUNT), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const key = generateRandomHex(KEY_BYTE_COUNT);
   setItem(KEYCHAIN_KEY, key, KEYCHAIN_OPTIONS);
   return key;
 }

@@ -103,6 +103,10 @@ export function selectCommunity(communityId: string): void {
   useFollowsStore.setState({ selectedId: communityId });
 }
 
+export function useFollow(communityId: string | undefined): FollowedCommunity | undefined {
+  return useFollowsStore(({ follows }) => follows.find((follow) => follow.communityId === communityId));
+}
+
 /** The community that the tabs show, or undefined when the user follows none. */
 export function useCurrentFollow(): FollowedCommunity | undefined {
   return useFollowsStore(

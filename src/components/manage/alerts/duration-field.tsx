@@ -3,9 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/chip-group';
-import { FormField } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/text-field';
 import { type AlertFormValues, DEFAULT_ALERT_DURATION_MINUTES } from '@domain/alerts/input';
+
+import { ChipsField } from '../form/chips-field';
 
 const UNITS = ['minutes', 'hours', 'days'] as const;
 type DurationUnit = (typeof UNITS)[number];
@@ -55,15 +56,13 @@ export function DurationField(): ReactElement {
 
   return (
     <>
-      <FormField label={t('manageAlerts.duration.label')} hint={t('manageAlerts.duration.hint')}>
-        <ChipGroup<number | typeof CUSTOM_OPTION>
-          layout="wrap"
-          label={t('manageAlerts.duration.label')}
-          options={[...presetOptions, { value: CUSTOM_OPTION, label: t('manageAlerts.duration.custom') }]}
-          value={custom ? CUSTOM_OPTION : minutes}
-          onChange={selectOption}
-        />
-      </FormField>
+      <ChipsField<number | typeof CUSTOM_OPTION>
+        label={t('manageAlerts.duration.label')}
+        hint={t('manageAlerts.duration.hint')}
+        options={[...presetOptions, { value: CUSTOM_OPTION, label: t('manageAlerts.duration.custom') }]}
+        value={custom ? CUSTOM_OPTION : minutes}
+        onChange={selectOption}
+      />
       {custom ? (
         <>
           <TextField

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Checkable } from '@/components/ui/checkable';
 import { Icon } from '@/components/ui/icon';
-import { ROW_CLASSES, RowContent, RowGroup } from '@/components/ui/list-row';
+import { PRESSABLE_ROW_CLASSES, RowContent, RowGroup } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import type { ImportColumn, ImportField } from '@domain/import/schema';
 
@@ -35,7 +35,7 @@ export function ColumnSheet({ field, columns, selectedIndex, onSelect, onClose }
               role="radio"
               isChecked={index === selectedIndex}
               onPress={() => onSelect(index)}
-              className={`${ROW_CLASSES} active:opacity-70 web:hover:bg-hover`}
+              className={PRESSABLE_ROW_CLASSES}
             >
               <RowContent label={heading} description={example} />
               {index === selectedIndex ? <Icon as={Check} color="good-ink" /> : null}

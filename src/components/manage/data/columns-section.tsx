@@ -2,12 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/common/section';
-import { ChipGroup } from '@/components/ui/chip-group';
-import { FormField } from '@/components/ui/form-field';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { IMPORT_FIELDS, type ImportField, type ImportResult } from '@domain/import/schema';
 
+import { ChipsField } from '../form/chips-field';
 import { ColumnSheet } from './column-sheet';
 import type { Importer } from './use-import';
 
@@ -44,15 +43,12 @@ export function ColumnsSection({ importer, result }: { importer: Importer; resul
           : t('manageData.columns.description')}
       </Text>
       {result.sheets.length > 1 ? (
-        <FormField label={t('manageData.columns.sheet')}>
-          <ChipGroup
-            layout="wrap"
-            label={t('manageData.columns.sheet')}
-            options={result.sheets.map((value) => ({ value, label: value }))}
-            value={settings.sheet || result.sheet}
-            onChange={(sheet) => changeSettings({ sheet, mapping: {}, confirmDistance: false })}
-          />
-        </FormField>
+        <ChipsField
+          label={t('manageData.columns.sheet')}
+          options={result.sheets.map((value) => ({ value, label: value }))}
+          value={settings.sheet || result.sheet}
+          onChange={(sheet) => changeSettings({ sheet, mapping: {}, confirmDistance: false })}
+        />
       ) : null}
       <RowGroup>
         {IMPORT_FIELDS[kind].map((field) => (

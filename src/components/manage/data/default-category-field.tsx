@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PLACE_CATEGORY_APPEARANCE } from '@/components/places/place-appearance';
-import { ChipGroup } from '@/components/ui/chip-group';
-import { FormField } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/text-field';
 import { CONTACT_LIMITS } from '@domain/contacts/input';
 import type { ImportKind } from '@domain/import/schema';
-import { PLACE_CATEGORIES } from '@domain/places/schema';
+
+import { ChipsField } from '../form/chips-field';
+import { buildPlaceCategoryOptions } from '../places/category-options';
 
 interface DefaultCategoryFieldProps {
   kind: ImportKind;
@@ -30,14 +29,5 @@ export function DefaultCategoryField({ kind, value, onChange }: DefaultCategoryF
     );
   }
 
-  const options = PLACE_CATEGORIES.map((category) => ({
-    value: category,
-    label: t(`labels.placeCategory.${category}`),
-    icon: PLACE_CATEGORY_APPEARANCE[category].icon,
-  }));
-  return (
-    <FormField label={label}>
-      <ChipGroup layout="wrap" label={label} options={options} value={value} onChange={onChange} />
-    </FormField>
-  );
+  return <ChipsField label={label} options={buildPlaceCategoryOptions()} value={value} onChange={onChange} />;
 }

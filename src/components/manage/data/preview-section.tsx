@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/common/section';
 import { Card } from '@/components/ui/card';
-import { ChipGroup } from '@/components/ui/chip-group';
-import { FormField } from '@/components/ui/form-field';
 import { RowGroup } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { CONFLICT_ACTIONS, type ImportResult } from '@domain/import/schema';
 import { PLACE_LIMITS } from '@domain/places/input';
 
+import { ChipsField } from '../form/chips-field';
 import { PreviewRows } from './preview-rows';
 import type { Importer } from './use-import';
 
@@ -33,15 +32,12 @@ export function PreviewSection({ importer, result }: { importer: Importer; resul
       ) : null}
       {result.conflictCount > 0 ? (
         <Card>
-          <FormField label={conflictLabel}>
-            <ChipGroup
-              layout="wrap"
-              label={conflictLabel}
-              options={CONFLICT_ACTIONS.map((value) => ({ value, label: t(`manageData.conflictActions.${value}`) }))}
-              value={settings.onConflict}
-              onChange={(onConflict) => changeSettings({ onConflict })}
-            />
-          </FormField>
+          <ChipsField
+            label={conflictLabel}
+            options={CONFLICT_ACTIONS.map((value) => ({ value, label: t(`manageData.conflictActions.${value}`) }))}
+            value={settings.onConflict}
+            onChange={(onConflict) => changeSettings({ onConflict })}
+          />
         </Card>
       ) : null}
       <PreviewRows result={result} />

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChipGroup, type ChipOption } from '@/components/ui/chip-group';
+import { type ChipOption } from '@/components/ui/chip-group';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { i18n } from '@/lib/i18n';
@@ -19,6 +19,7 @@ import {
 } from '@domain/events/form-values';
 import { getWeekdayPosition } from '@domain/events/recurrence';
 
+import { ChipsField } from '../form/chips-field';
 import { DateTimeInput } from './date-time-input';
 
 const FIXED_RULES = ['never', 'weekly', 'fortnightly'] as const;
@@ -71,15 +72,7 @@ export function RepeatFields({ startDate }: { startDate: string }): ReactElement
   const untilLabel = t('manageContent.events.repeat.until');
   return (
     <>
-      <FormField label={ruleLabel}>
-        <ChipGroup
-          layout="wrap"
-          label={ruleLabel}
-          options={options}
-          value={selectedOption?.value}
-          onChange={changeRule}
-        />
-      </FormField>
+      <ChipsField label={ruleLabel} options={options} value={selectedOption?.value} onChange={changeRule} />
       {rule === 'never' ? null : (
         <FormField
           label={untilLabel}

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { ChipGroup, type ChipOption } from '@/components/ui/chip-group';
-import { FormField, type FormFieldProps } from '@/components/ui/form-field';
-import type { RowContentProps } from '@/components/ui/list-row';
-import { SwitchRow } from '@/components/ui/switch-row';
+import { type ChipOption } from '@/components/ui/chip-group';
+import { type FormFieldProps } from '@/components/ui/form-field';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
+import { ChipsField } from './chips-field';
 import { FocusTarget } from './focus-target';
 
 export interface ControlledProps<Values extends FieldValues> {
@@ -54,23 +52,13 @@ export function ControlledChipsField<Values extends FieldValues, Value extends s
   } = useController({ control, name });
   return (
     <FocusTarget ref={ref}>
-      <FormField {...labelProps} error={fieldState.error?.message}>
-        <ChipGroup<Value> layout="wrap" label={labelProps.label} options={options} value={value} onChange={onChange} />
-      </FormField>
+      <ChipsField<Value>
+        {...labelProps}
+        error={fieldState.error?.message}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </FocusTarget>
-  );
-}
-
-/** Runs to the edges of its `FormCard`. */
-export function ControlledSwitchField<Values extends FieldValues>({
-  control,
-  name,
-  ...rowProps
-}: ControlledProps<Values> & RowContentProps): ReactElement {
-  const { field } = useController({ control, name });
-  return (
-    <View className="-mx-4 -my-2">
-      <SwitchRow {...rowProps} value={Boolean(field.value)} onChange={field.onChange} />
-    </View>
   );
 }

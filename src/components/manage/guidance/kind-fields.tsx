@@ -6,13 +6,14 @@ import { View } from 'react-native';
 
 import { GUIDANCE_ICON_STYLES } from '@/components/prepare/guidance-icons';
 import { Checkable } from '@/components/ui/checkable';
-import { ChipGroup } from '@/components/ui/chip-group';
 import { FormField } from '@/components/ui/form-field';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { TopicValues } from '@domain/guidance/form-values';
 import { DEFAULT_ICON_BY_KIND } from '@domain/guidance/input';
 import { GUIDANCE_ICONS, GUIDANCE_KINDS, type GuidanceKind } from '@domain/guidance/schema';
+
+import { ChipsField } from '../form/chips-field';
 
 /** The topic's kind and icon. The icon follows the kind until a different one is chosen. */
 export function KindFields(): ReactElement {
@@ -30,9 +31,7 @@ export function KindFields(): ReactElement {
   const kindOptions = GUIDANCE_KINDS.map((value) => ({ value, label: t(`labels.guidanceKind.${value}`) }));
   return (
     <>
-      <FormField label={kindLabel}>
-        <ChipGroup layout="wrap" label={kindLabel} options={kindOptions} value={kind} onChange={changeKind} />
-      </FormField>
+      <ChipsField label={kindLabel} options={kindOptions} value={kind} onChange={changeKind} />
       <FormField label={iconLabel}>
         <View role="radiogroup" aria-label={iconLabel} className="flex-row flex-wrap gap-2">
           {GUIDANCE_ICONS.map((option) => (

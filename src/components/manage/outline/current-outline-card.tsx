@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fetchOutline } from '@/api/content';
 import { deleteOutline } from '@/api/manage/outline';
 import { requestConfirmation } from '@/stores/manage/dialog';
 import { refreshAfterWrite } from '@/stores/manage/query-client';
@@ -10,15 +9,15 @@ import { showToast } from '@/stores/toast';
 
 import { ActionButton } from '../common/action-button';
 import { PendingQuery } from '../common/pending-query';
-import { useScreenQuery } from '../common/use-screen-query';
 import { FormCard } from '../form/form-card';
 import { useManagedCommunity } from '../shell/managed-community';
 import { OutlineMap } from './outline-map';
+import { useOutlineQuery } from './use-outline-query';
 
 export function CurrentOutlineCard(): ReactElement {
   const { t } = useTranslation();
   const { community } = useManagedCommunity();
-  const query = useScreenQuery(['outline', community.id], () => fetchOutline(community.id));
+  const query = useOutlineQuery(community.id);
   if (query.data === undefined) return <PendingQuery query={query} rowCount={1} />;
 
   async function confirmAndRemove(): Promise<void> {

@@ -1,11 +1,10 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
-import { Text } from '@/components/ui/text';
+import { NumberedList } from '@/components/ui/numbered-list';
 import { openLink } from '@/stores/device-actions';
 import { getCommunityCentre } from '@domain/places/geometry';
 
@@ -32,18 +31,7 @@ export function SourceSteps({ source, onChange }: SourceStepsProps): ReactElemen
         value={source}
         onChange={onChange}
       />
-      <View role="list" className="gap-3">
-        {STEP_KEYS.map((stepKey, index) => (
-          <View key={stepKey} role="listitem" className="flex-row items-start gap-3">
-            <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-neutral-tint px-1.5">
-              <Text variant="caption" className="text-neutral-ink">
-                {index + 1}
-              </Text>
-            </View>
-            <Text className="flex-1">{t(`manageOutline.source.${source}.${stepKey}`)}</Text>
-          </View>
-        ))}
-      </View>
+      <NumberedList items={STEP_KEYS.map((stepKey) => t(`manageOutline.source.${source}.${stepKey}`))} />
       <Button
         variant="secondary"
         icon={ExternalLink}

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PLACE_CATEGORY_APPEARANCE } from '@/components/places/place-appearance';
 import { confirmAndDeleteItem } from '@/stores/manage/item-deletion';
 import { PLACE_LIMITS, type PlaceFormValues, placeInputSchema } from '@domain/places/input';
-import { type Place, PLACE_CATEGORIES } from '@domain/places/schema';
+import { type Place } from '@domain/places/schema';
 
 import { ControlledChipsField, ControlledTextField } from '../form/fields';
 import { FormCard } from '../form/form-card';
 import { FormScreen } from '../form/form-screen';
 import { ItemLoader } from '../form/item-loader';
 import { useItemEditor } from '../form/use-item-editor';
+import { buildPlaceCategoryOptions } from './category-options';
 import { PositionCard } from './position-card';
 
 /** A new place has no default category or position: a wrong one could misdirect someone in an emergency. */
@@ -29,11 +29,7 @@ function PlaceForm({ item }: { item: Place | undefined }): ReactElement {
   const { t } = useTranslation();
   const editor = useItemEditor({ kind: 'places', item, schema: placeInputSchema, toValues });
   const { control } = editor.form;
-  const categoryOptions = PLACE_CATEGORIES.map((value) => ({
-    value,
-    label: t(`labels.placeCategory.${value}`),
-    icon: PLACE_CATEGORY_APPEARANCE[value].icon,
-  }));
+
   return (
     <FormScreen
       editor={editor}
@@ -52,7 +48,7 @@ function PlaceForm({ item }: { item: Place | undefined }): ReactElement {
           control={control}
           name="category"
           label={t('manageContent.places.category')}
-          options={categoryOptions}
+          options={buildPlaceCategoryOptions()}
         />
       </FormCard>
       <PositionCard placeId={item?.id} />

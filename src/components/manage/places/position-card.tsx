@@ -3,7 +3,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { fetchOutline } from '@/api/content';
 import { LocationPickerMap } from '@/components/map/location-picker-map';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -12,9 +11,9 @@ import type { Coordinates } from '@domain/places/geometry';
 import type { PlaceFormValues } from '@domain/places/input';
 
 import { usePublishedItems } from '../common/use-published-items';
-import { useScreenQuery } from '../common/use-screen-query';
 import { CoordinatesField } from '../form/coordinates-field';
 import { FormCard } from '../form/form-card';
+import { useOutlineQuery } from '../outline/use-outline-query';
 import { useManagedCommunity } from '../shell/managed-community';
 
 /** Sets `lat` and `lng`. The place with `placeId` is omitted from the map's landmarks. */
@@ -23,7 +22,7 @@ export function PositionCard({ placeId }: { placeId: string | undefined }): Reac
   const { community } = useManagedCommunity();
   const { control, setValue } = useFormContext<PlaceFormValues, unknown, unknown>();
   const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
-  const outline = useScreenQuery(['outline', community.id], () => fetchOutline(community.id)).data;
+  const outline = useOutlineQuery(community.id).data;
   const places = usePublishedItems('places').data;
   const otherPlaces = useMemo(() => places?.filter(({ id }) => id !== placeId), [places, placeId]);
   const { position, status, requestPosition } = useUserPosition();

@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { ScreenStack } from '@/components/navigation/screen-stack';
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
-import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { queryClient, startAutoRefetch } from '@/stores/manage/query-client';
 import { useIsSessionExpired, useProfile } from '@/stores/manage/session';
 
@@ -19,7 +19,6 @@ export function ManagerLayout(): ReactElement {
   const isPublicPath = PUBLIC_PATHS.includes(usePathname());
   const needsSignIn = useIsSessionExpired() && !isPublicPath;
   const isWideScreen = useIsWideScreen();
-  const isMotionReduced = useReducedMotion();
   useEffect(() => startAutoRefetch(), []);
 
   return (
@@ -32,7 +31,7 @@ export function ManagerLayout(): ReactElement {
       >
         {isWideScreen && profile && !isPublicPath ? <ManagerSidebar profile={profile} /> : null}
         <View className="flex-1">
-          <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+          <ScreenStack />
         </View>
       </View>
       {needsSignIn ? (
