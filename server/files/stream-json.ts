@@ -14,21 +14,29 @@ export interface JsonStreamOptions {
   /** JSONPath selectors, such as `$.features.*`. */
   paths: string[];
   maxDepth: number;
+  /** Called with each object's running property count. It throws to stop parsing. */
+  assertPropertyCount?: (propertyCount: number) => void;
   createDepthError: () => ApiError;
   createSyntaxError: (reason: string) => ApiError;
 }
 
-function createParser({ paths, maxDepth, createDepthError, createSyntaxError }: JsonStreamOptions): JSONParser {
-  const parser = new JSONParser({ paths, keepStack: false });
-  let depth = 0;
+function createParser(options: JsonStreamOptions): JSONParser {
+  const parser = new JSONParser({ paths: options.paths, keepStack: false });
+  const openContainers: { propertyCount: number }[] = [];
 
   parser.onToken = ({ token }) => {
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
-    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth -= 1;
-    if (depth > maxDepth) throw createDepthError();
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) openContainers.push({ propertyCount: 0 });
+    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) openContainers.pop();
+    if (openContainers.length > options.maxDepth) throw options.createDepthError();
+
+    const container = openContainers.at(-1);
+    if (container && token === TokenType.COLON) {
+      container.propertyCount += 1;
+      options.assertPropertyCount?.(container.propertyCount);
+    }
   };
   parser.onError = (error) => {
-    throw error instanceof ApiError ? error : createSyntaxError(error.message);
+    throw error instanceof ApiError ? error : options.createSyntaxError(error.message);
   };
   return parser;
 }

@@ -99,6 +99,13 @@ describe('GeoJSON', () => {
     await postFile({ name: 'list.geojson', buffer }).expect(413, /more than 5,000 rows/);
   });
 
+  test('stops at the column limit, before a syntax error later in the file', async () => {
+    const properties = Array.from({ length: 501 }, (_, index) => `"column${index}":1`).join();
+    const buffer = Buffer.from(`{"features":[{"properties":{${properties},invalid`);
+
+    await postFile({ name: 'list.geojson', buffer }).expect(413, /more than 500 columns/);
+  });
+
   test('refuses deep nesting', async () => {
     await postFile({ name: 'list.geojson', buffer: Buffer.from('['.repeat(100_000)) }).expect(
       413,

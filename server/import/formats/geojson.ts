@@ -1,5 +1,3 @@
-import { createOversizedFileError } from '../../http/upload';
-import { type JsonStreamOptions, streamJsonEntries } from '../../files/stream-json';
 import polylabel from 'polylabel';
 import { z } from 'zod/v3';
 
@@ -7,6 +5,8 @@ import { roundDegrees } from '@domain/import/coordinates';
 import { IMPORT_LIMITS, type ImportKind } from '@domain/import/schema';
 import type { Cell, Table, TableRow } from '@domain/import/table';
 
+import { type JsonStreamOptions, streamJsonEntries } from '../../files/stream-json';
+import { createOversizedFileError } from '../../http/upload';
 import { decodeText } from './decode-text';
 import { assertColumnCount, assertRowCount, createUnreadableFileError } from './file-errors';
 
@@ -21,6 +21,7 @@ const STREAM_OPTIONS: JsonStreamOptions = {
   // The last two are members of the root when the file is a single Feature.
   paths: ['$.features.*', '$.type', '$.geometry', '$.properties'],
   maxDepth: IMPORT_LIMITS.nestingDepth,
+  assertPropertyCount: assertColumnCount,
   createDepthError: () =>
     createOversizedFileError(
       `This file is nested more than ${IMPORT_LIMITS.nestingDepth} levels deep. Export it again as GeoJSON.`
