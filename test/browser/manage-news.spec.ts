@@ -37,8 +37,9 @@ function pasteHtml(page: Page, html: string) {
   }, html);
 }
 
+// `page.route` misses a chunk request once the service worker controls the page.
 test('the editor downloads only for the form, which can retry a failed download', async ({ page, village }) => {
-  await page.route('**/manager-news-editor-*', (route) => route.abort(), { times: 1 });
+  await page.context().route('**/manager-news-editor-*', (route) => route.abort(), { times: 1 });
   await openAsEditor(page, village, 'news');
   await getButton(page, 'Create news item').click();
   await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
@@ -53,7 +54,9 @@ test('a chunk that downloads but cannot be imported is reported as an error', as
   village,
   browserProblems,
 }) => {
-  await page.route('**/manager-news-editor-*', (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
+  await page
+    .context()
+    .route('**/manager-news-editor-*', (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
 
   await openAsEditor(page, village, 'news/new');
 
