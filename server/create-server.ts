@@ -16,13 +16,13 @@ import { findRevisions } from './sync/revisions';
 
 const MAINTENANCE_INTERVAL_MS = HOUR_MS;
 
-export interface ServerDependencies {
+interface ServerDependencies {
   /** Epoch milliseconds. */
   now?: () => number;
   logger?: Logger;
 }
 
-export interface BellcoteServer {
+interface BellcoteServer {
   app: Express;
   handleUpgrade: UpgradeHandler;
   context: ServerContext;

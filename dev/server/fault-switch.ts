@@ -2,7 +2,7 @@ import { json, type Request, type RequestHandler, Router } from 'express';
 import { z } from 'zod/v3';
 
 import { SERVER_PATH_PATTERN } from '@domain/common/server-paths';
-import { ApiError, createNotFoundError } from '@server/http/api-error';
+import { ApiError, createForbiddenError, createNotFoundError, createRateLimitedError } from '@server/http/api-error';
 import { parseInput } from '@server/http/input';
 
 export const FAULT_ROUTE = '/dev/fault';
@@ -25,10 +25,11 @@ export interface FaultSwitch {
   clearFault: () => void;
 }
 
+const RETRY_AFTER_SECONDS = 60;
 const FAULT_ERRORS = {
-  '403': new ApiError('forbidden', "You don't have permission"),
+  '403': createForbiddenError(),
   '404': createNotFoundError(),
-  '429': new ApiError('rate_limited', 'Too many attempts. Wait a minute, then try again.', { retryAfterSeconds: 60 }),
+  '429': createRateLimitedError(RETRY_AFTER_SECONDS),
 };
 
 function matchesRequest({ pathIncludes = '', method }: Fault, request: Request): boolean {

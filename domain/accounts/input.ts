@@ -20,7 +20,7 @@ const existingPasswordSchema = z
   .min(1, 'Enter your password')
   .max(ACCOUNT_LIMITS.passwordMax, buildMaxLengthMessage(ACCOUNT_LIMITS.passwordMax));
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string({ message: 'Choose a password' })
   .min(ACCOUNT_LIMITS.passwordMin, `Use at least ${ACCOUNT_LIMITS.passwordMin} characters`)
   .max(ACCOUNT_LIMITS.passwordMax, buildMaxLengthMessage(ACCOUNT_LIMITS.passwordMax));

@@ -7,8 +7,7 @@ import { MEMBER_ROLES } from '../members/schema';
 export const accountSchema = z.object({ id: idSchema, email: z.string(), isOperator: z.boolean() });
 export type Account = z.infer<typeof accountSchema>;
 
-export const membershipSchema = z.object({ community: communitySchema, role: z.enum(MEMBER_ROLES) });
-export type Membership = z.infer<typeof membershipSchema>;
+const membershipSchema = z.object({ community: communitySchema, role: z.enum(MEMBER_ROLES) });
 
 export const profileSchema = z.object({ account: accountSchema, memberships: z.array(membershipSchema) });
 export type Profile = z.infer<typeof profileSchema>;

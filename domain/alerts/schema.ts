@@ -7,7 +7,6 @@ export const ALERT_SEVERITIES = ['urgent', 'warning', 'info'] as const;
 export type AlertSeverity = (typeof ALERT_SEVERITIES)[number];
 
 export const ALERT_STATES = ['draft', 'sent', 'expired', 'withdrawn'] as const;
-export type AlertState = (typeof ALERT_STATES)[number];
 
 export const ALERT_TYPES = ['alert', 'update', 'all_clear'] as const;
 export type AlertType = (typeof ALERT_TYPES)[number];

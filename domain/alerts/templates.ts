@@ -5,7 +5,7 @@ import type { AlertSeverity } from './schema';
 export const ALERT_TEMPLATE_IDS = ['power', 'flood', 'storm', 'cold', 'water', 'gas', 'fire', 'heat'] as const;
 export type AlertTemplateId = (typeof ALERT_TEMPLATE_IDS)[number];
 
-export interface AlertTemplate {
+interface AlertTemplate {
   severity: AlertSeverity;
   title: string;
   message: string;

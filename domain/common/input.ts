@@ -5,7 +5,7 @@ import type { Schema } from './schema';
 export const JSON_BODY_MAX_BYTES = 256 * 1024;
 export const SEARCH_QUERY_MAX_LENGTH = 100;
 export const MANAGER_PAGE_SIZE = 50;
-export const REORDER_MAX_IDS = 5000;
+const REORDER_MAX_IDS = 5000;
 
 const MIN_TIMESTAMP_MS = Date.UTC(2000, 0);
 const MAX_TIMESTAMP_MS = Date.UTC(2100, 0);
@@ -110,5 +110,3 @@ export const reorderInputSchema = z.object({
     .max(REORDER_MAX_IDS, `Move ${REORDER_MAX_IDS} items or fewer at a time`)
     .refine((ids) => new Set(ids).size === ids.length, 'List each item once'),
 });
-
-export type ReorderInput = z.output<typeof reorderInputSchema>;

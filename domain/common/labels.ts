@@ -13,5 +13,12 @@ export const labels = {
   },
   placeStatus: { open: 'Open', full: 'Full', closed: 'Closed', out_of_service: 'Out of service' },
   guidanceKind: { power_cut: 'Power cut', severe_weather: 'Severe weather', flooding: 'Flooding', other: 'Other' },
+  stepSection: {
+    danger: 'Danger: read first',
+    general: 'At any time',
+    before: 'Before',
+    during: 'During',
+    after: 'After',
+  },
   nation: { england: 'England', scotland: 'Scotland', wales: 'Wales', northern_ireland: 'Northern Ireland' },
 } as const;

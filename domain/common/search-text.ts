@@ -12,11 +12,16 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** `normalizeSearchText` with the spaces removed, so that `Sand-bags` equals `sandbags`. */
+export function compactSearchText(text: string): string {
+  return normalizeSearchText(text).replaceAll(' ', '');
+}
+
 /** Returns a predicate that accepts text containing every word of `query`. */
 export function createSearchMatcher(query: string): (text: string) => boolean {
   const words = normalizeSearchText(query).split(' ');
   return (text) => {
-    const compactText = normalizeSearchText(text).replaceAll(' ', '');
+    const compactText = compactSearchText(text);
     return words.every((word) => compactText.includes(word));
   };
 }

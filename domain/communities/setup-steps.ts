@@ -1,6 +1,6 @@
 import type { CommunityOverview } from './manager-schema';
 
-export interface SetupStep {
+interface SetupStep {
   /** The manager section in which the step is done. */
   section: 'places' | 'contacts' | 'guidance' | 'news' | 'members' | 'settings';
   isDone: boolean;

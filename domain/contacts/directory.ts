@@ -1,5 +1,5 @@
-import { normalizeSearchText } from '../common/search-text';
-import { normalizePhoneNumber } from './phone-number';
+import { compactSearchText, normalizeSearchText } from '../common/search-text';
+import { toNationalPhoneNumber } from './phone-number';
 import type { Contact } from './schema';
 
 export interface ContactGroup {
@@ -30,9 +30,9 @@ function getSearchText(contact: SearchableContact): string {
   if (cachedText !== undefined) return cachedText;
 
   const { name, category, description, phone } = contact;
-  const nationalPhone = phone && normalizePhoneNumber(phone).replace('+44', '0');
+  const nationalPhone = phone && toNationalPhoneNumber(phone);
   const text = [name, category, description, phone, nationalPhone]
-    .map((field) => normalizeSearchText(field ?? '').replaceAll(' ', ''))
+    .map((field) => compactSearchText(field ?? ''))
     .join(' ');
   searchTextCache.set(contact, text);
   return text;

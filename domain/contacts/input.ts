@@ -28,7 +28,7 @@ const webAddressSchema = z
   .pipe(z.string().refine((address) => /^[^.]+(\.[^.]+)+$/.test(new URL(address).hostname)));
 
 /** Prefixes `https://` unless `address` already has a scheme. A colon before a port number is not a scheme. */
-export function addDefaultScheme(address: string): string {
+function addDefaultScheme(address: string): string {
   return /^[a-z][a-z0-9+.-]*:(?!\d+(\/|$))/i.test(address) ? address : `https://${address}`;
 }
 

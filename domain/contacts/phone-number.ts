@@ -7,6 +7,11 @@ export function normalizePhoneNumber(phone: string): string {
     .replace(/^(\+|00)440/, '+44');
 }
 
+/** `normalizePhoneNumber` with `+44` replaced by `0`, so that both forms of a UK number compare equal. */
+export function toNationalPhoneNumber(phone: string): string {
+  return normalizePhoneNumber(phone).replace(/^\+44/, '0');
+}
+
 export function isValidPhoneNumber(phone: string): boolean {
   return /^\+?\d{7,15}$/.test(normalizePhoneNumber(phone));
 }

@@ -1,8 +1,9 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { z } from 'zod/v3';
 
 import { toWallClockMs } from '../common/date-format';
 import { DAY_MS } from '../common/durations';
+import { decodeFromUtc } from './local-date-time';
+import { buildTimeRange, type TimeRange } from './time-range';
 
 export const RECURRENCE_FREQUENCIES = ['weekly', 'fortnightly', 'monthly'] as const;
 export type RecurrenceFrequency = (typeof RECURRENCE_FREQUENCIES)[number];
@@ -20,32 +21,10 @@ export const recurrenceSchema = z.object({
 
 export type Recurrence = z.output<typeof recurrenceSchema>;
 
-export interface TimeRange {
-  startsAt: string;
-  endsAt: string;
-}
-
 const DAYS_PER_WEEK = 7;
 const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 const FIFTH_WEEKDAY = 5;
 const MONTHS_PER_YEAR = 12;
-
-// "Wall-clock milliseconds" encode a local date and time as if it were UTC, so arithmetic ignores clock changes.
-function fromWallClockMs(wallClockMs: number, timeZone: string): number {
-  return fromZonedTime(new Date(wallClockMs).toISOString().slice(0, -1), timeZone).getTime();
-}
-
-function toDateKey(wallClockMs: number): string {
-  return new Date(wallClockMs).toISOString().slice(0, 10);
-}
-
-function buildTimeRange(wallStartMs: number, wallEndMs: number, timeZone: string): TimeRange {
-  const startMs = fromWallClockMs(wallStartMs, timeZone);
-  const localEndMs = fromWallClockMs(wallEndMs, timeZone);
-  // A range inside a skipped or repeated hour can collapse; it then keeps its length instead of its end time.
-  const endMs = localEndMs > startMs ? localEndMs : startMs + Math.max(wallEndMs - wallStartMs, 1);
-  return { startsAt: new Date(startMs).toISOString(), endsAt: new Date(endMs).toISOString() };
-}
 
 function getWallWeekdayOrdinal(wallClockMs: number): number {
   return Math.ceil(new Date(wallClockMs).getUTCDate() / DAYS_PER_WEEK);
@@ -64,7 +43,7 @@ export function getWeekdayPosition(startsAt: string, timeZone: string): { ordina
 /** The latest valid `until`: one year after the local date of `startsAt`. */
 export function getMaxRecurrenceDate(startsAt: string, timeZone: string): string {
   const date = new Date(toWallClockMs(startsAt, timeZone));
-  return toDateKey(date.setUTCFullYear(date.getUTCFullYear() + 1));
+  return decodeFromUtc(date.setUTCFullYear(date.getUTCFullYear() + 1)).date;
 }
 
 /** Every occurrence, starting with `first`. Each keeps the local start and end time across clock changes. */
@@ -83,7 +62,7 @@ export function expandRecurrence(first: TimeRange, recurrence: Recurrence, timeZ
   }
 
   const occurrences = [{ startsAt: first.startsAt, endsAt: first.endsAt }];
-  for (let weekIndex = 1; toDateKey(wallStartMs + weekIndex * WEEK_MS) <= recurrence.until; weekIndex++) {
+  for (let weekIndex = 1; decodeFromUtc(wallStartMs + weekIndex * WEEK_MS).date <= recurrence.until; weekIndex++) {
     const candidateMs = wallStartMs + weekIndex * WEEK_MS;
     if (isOccurrence(weekIndex, candidateMs)) {
       occurrences.push(buildTimeRange(candidateMs, candidateMs + wallDurationMs, timeZone));
@@ -93,7 +72,7 @@ export function expandRecurrence(first: TimeRange, recurrence: Recurrence, timeZ
 }
 
 /** An edit of one occurrence's times, which the later ones are to follow. */
-export interface SeriesMove {
+interface SeriesMove {
   before: TimeRange;
   after: TimeRange;
   /** Undefined if the series has no stored rule. */
@@ -116,7 +95,7 @@ export function createRescheduler(
 
   const isMonthlyMove = recurrence?.frequency === 'monthly' && getDayIndex(after) !== getDayIndex(before);
   // The weekday falls up to a week later in the same month of the next year.
-  const until = toDateKey(Date.parse(getMaxRecurrenceDate(after.startsAt, timeZone)) + WEEK_MS);
+  const until = decodeFromUtc(Date.parse(getMaxRecurrenceDate(after.startsAt, timeZone)) + WEEK_MS).date;
   const laterMonthlyRanges = isMonthlyMove ? expandRecurrence(after, { ...recurrence, until }, timeZone).slice(1) : [];
 
   return (occurrence) => {
@@ -130,22 +109,4 @@ export function createRescheduler(
       timeZone
     );
   };
-}
-
-/** The range that has, in `targetTimeZone`, the local dates and times that `range` has in `sourceTimeZone`. */
-export function transferLocalTimes(range: TimeRange, sourceTimeZone: string, targetTimeZone: string): TimeRange {
-  return buildTimeRange(
-    toWallClockMs(range.startsAt, sourceTimeZone),
-    toWallClockMs(range.endsAt, sourceTimeZone),
-    targetTimeZone
-  );
-}
-
-/** Widens `range` to local midnights, as an all-day event is stored. */
-export function expandToWholeDays(range: TimeRange, timeZone: string): TimeRange {
-  return buildTimeRange(
-    Math.floor(toWallClockMs(range.startsAt, timeZone) / DAY_MS) * DAY_MS,
-    Math.ceil(toWallClockMs(range.endsAt, timeZone) / DAY_MS) * DAY_MS,
-    timeZone
-  );
 }

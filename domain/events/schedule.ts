@@ -86,7 +86,7 @@ function formatEventTime(timestamp: string, timeZone: string): string {
     .replace(/^12pm$/, '12 noon');
 }
 
-export interface ScheduleText {
+interface ScheduleText {
   /** `Friday 8 January 2027`, or `Friday 8 January to Sunday 10 January 2027`. */
   dates: string;
   /** `7pm to 9:30pm`, `All day`, or `Starts 7pm, ends 4pm`. */

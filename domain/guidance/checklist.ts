@@ -1,6 +1,6 @@
 import { parseGuidanceStep, serializeGuidanceStep } from './steps';
 
-export interface ChecklistProgress {
+interface ChecklistProgress {
   checkedCount: number;
   stepCount: number;
 }

@@ -16,7 +16,7 @@ export const DEFAULT_ICON_BY_KIND: Record<GuidanceKind, GuidanceIcon> = {
 
 const EMPTY_STEP_MESSAGE = 'Write this step or remove it';
 
-export const guidanceStepSchema = createTextSchema(GUIDANCE_LIMITS.step, EMPTY_STEP_MESSAGE).refine(
+const guidanceStepSchema = createTextSchema(GUIDANCE_LIMITS.step, EMPTY_STEP_MESSAGE).refine(
   (step) => parseGuidanceStep(step).text !== '',
   EMPTY_STEP_MESSAGE
 );
@@ -33,4 +33,3 @@ export const guidanceInputSchema = itemInputSchema.extend({
 });
 
 export type GuidanceInput = z.output<typeof guidanceInputSchema>;
-export type GuidanceFormValues = z.input<typeof guidanceInputSchema>;

@@ -11,7 +11,7 @@ import { buildWaterLossTopic } from './starter/water-loss';
 import { buildWildfireTopic } from './starter/wildfire';
 import { serializeGuidanceStep, STEP_SECTIONS } from './steps';
 
-export type StarterTopic = Pick<GuidanceTopic, 'kind' | 'icon' | 'title' | 'steps'>;
+type StarterTopic = Pick<GuidanceTopic, 'kind' | 'icon' | 'title' | 'steps'>;
 
 // In display order.
 const TOPIC_BUILDERS = [

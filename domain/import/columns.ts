@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../common/search-text';
+import { compactSearchText } from '../common/search-text';
 import { parsePositionCell } from './coordinates';
 import type { ColumnMapping, ImportColumn, ImportField, ImportKind } from './schema';
 import { type Cell, isBlankCell, normalizeCellText, type Table, type TableRow, truncateText } from './table';
@@ -49,7 +49,7 @@ const HEADING_RULES: Record<ImportKind, [ImportField, RegExp][]> = {
 /** `Latitude (WGS84)` becomes `latitude`, and `Tel. No` becomes `telno`. */
 export function normalizeHeading(heading: Cell): string {
   const text = String(heading).slice(0, MAX_HEADING_LENGTH);
-  return normalizeSearchText(text.replace(/\(.*\)/, '')).replaceAll(' ', '');
+  return compactSearchText(text.replace(/\(.*\)/, ''));
 }
 
 export function countKnownHeadings(kind: ImportKind, cells: Cell[]): number {

@@ -11,7 +11,7 @@ const UK_NUMBER_PATTERN = /^(44)?[12378]\d{9}$/;
 const RETYPE_ADVICE = 'Format the column as Text and type the whole number again';
 const NAME_ONLY_NOTE = 'This row has only a name. If it is a heading or a footnote, delete it from the file.';
 
-export interface PhoneReading {
+interface PhoneReading {
   phone: string;
   note?: string;
   error?: string;

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../common/search-text';
-import { normalizePhoneNumber } from '../contacts/phone-number';
+import { normalizePhoneNumber, toNationalPhoneNumber } from '../contacts/phone-number';
 import { roundDegrees } from './coordinates';
 import type { ContactValues, PlaceValues } from './schema';
 
@@ -34,7 +34,7 @@ export const contactMatchRules: MatchRules<ContactValues> = {
   getContentKey: ({ name, category, phone, web, description }) =>
     JSON.stringify([name, category, phone && normalizePhoneNumber(phone), web, description]),
   listIdentityKeys: ({ name, category, phone }) => {
-    const phoneKeys = phone ? [`phone|${normalizePhoneNumber(phone).replace(/^\+44/, '0')}`] : [];
+    const phoneKeys = phone ? [`phone|${toNationalPhoneNumber(phone)}`] : [];
     return [...phoneKeys, `category|${normalizeSearchText(category)}`].map(
       (key) => `${normalizeSearchText(name)}|${key}`
     );

@@ -1,5 +1,5 @@
 import { labels } from '../common/labels';
-import { normalizeSearchText } from '../common/search-text';
+import { compactSearchText } from '../common/search-text';
 import { PLACE_CATEGORIES, type PlaceCategory } from '../places/schema';
 import { normalizeHeading } from './columns';
 import { parseCoordinateCells, parsePositionCell } from './coordinates';
@@ -21,7 +21,7 @@ const MIN_GRID_COORDINATE = 1000;
 const GRID_ADVICE = 'Convert them to latitude and longitude (WGS84), or ask for the file in that form';
 
 export function parsePlaceCategory(text: string): PlaceCategory | undefined {
-  const compactText = normalizeSearchText(text).replaceAll(' ', '');
+  const compactText = compactSearchText(text);
   return PLACE_CATEGORIES.find((category) => CATEGORY_PATTERNS[category].test(compactText));
 }
 

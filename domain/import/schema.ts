@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { idSchema, integerSchema } from '../common/schema';
+import { BYTES_PER_MEGABYTE } from '../common/sizes';
 import { contactSchema } from '../contacts/schema';
 import { placeSchema } from '../places/schema';
 
@@ -18,7 +19,7 @@ export const IMPORT_LIMITS = {
   workbookCellCount: 3_000_000,
 } as const;
 
-export const IMPORT_MAX_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
+export const IMPORT_MAX_BYTES = IMPORT_LIMITS.megabytes * BYTES_PER_MEGABYTE;
 
 /** What a column can hold, in display order. */
 export const IMPORT_FIELDS = {

@@ -53,7 +53,7 @@ const EXTRA_CELLS_MESSAGE =
   'This row has more values than there are headings. Give every column a heading, and put quotation marks ' +
   'around any value that contains a comma.';
 
-export function createProblem(row: number | null, message: string, field?: ImportField): ImportProblem {
+function createProblem(row: number | null, message: string, field?: ImportField): ImportProblem {
   return { row, field, code: 'invalid_input', message };
 }
 

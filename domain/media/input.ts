@@ -2,8 +2,9 @@ import { z } from 'zod/v3';
 
 import { createOptionalTextSchema } from '../common/input';
 import { integerSchema } from '../common/schema';
+import { BYTES_PER_MEGABYTE } from '../common/sizes';
 
-export const IMAGE_MAX_BYTES = 20 * 1024 * 1024;
+export const IMAGE_MAX_BYTES = 20 * BYTES_PER_MEGABYTE;
 export const IMAGE_MAX_PIXELS = 70_000_000;
 export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 

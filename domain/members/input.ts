@@ -9,6 +9,5 @@ const roleSchema = z.enum(MEMBER_ROLES, { message: 'Choose editor or admin' });
 
 export const invitationInputSchema = z.object({ invitedEmail: emailSchema, role: roleSchema.default('editor') });
 export type InvitationInput = z.output<typeof invitationInputSchema>;
-export type InvitationFormValues = z.input<typeof invitationInputSchema>;
 
 export const memberRoleInputSchema = z.object({ role: roleSchema });

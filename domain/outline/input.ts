@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { createRequiredTextSchema } from '../common/input';
+import { BYTES_PER_MEGABYTE } from '../common/sizes';
 
 export const OUTLINE_LIMITS = {
   credit: 120,
@@ -15,7 +16,7 @@ export const OUTLINE_LIMITS = {
   featureName: 60,
 } as const;
 
-export const OUTLINE_MAX_FILE_BYTES = OUTLINE_LIMITS.fileMegabytes * 1024 * 1024;
+export const OUTLINE_MAX_FILE_BYTES = OUTLINE_LIMITS.fileMegabytes * BYTES_PER_MEGABYTE;
 
 export const outlineInputSchema = z.object({
   credit: createRequiredTextSchema(OUTLINE_LIMITS.credit, 'Enter the credit line for this map data'),

@@ -9,6 +9,11 @@ export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+/** The default precision is about 10 cm. */
+export function roundCoordinates({ lat, lng }: Coordinates, decimalPlaces = 6): Coordinates {
+  return { lat: Number(lat.toFixed(decimalPlaces)), lng: Number(lng.toFixed(decimalPlaces)) };
+}
+
 /** Great-circle distance by the haversine formula. */
 export function calculateDistanceMetres(origin: Coordinates, destination: Coordinates): number {
   const latitudeTerm = Math.sin(toRadians(destination.lat - origin.lat) / 2) ** 2;

@@ -9,7 +9,7 @@ import {
   longitudeSchema,
 } from '../common/input';
 import type { Community } from '../communities/schema';
-import { calculateDistanceMetres, type Coordinates } from './geometry';
+import { calculateDistanceMetres, type Coordinates, getCommunityCentre } from './geometry';
 import { PLACE_CATEGORIES, PLACE_STATUSES } from './schema';
 
 export const PLACE_LIMITS = {
@@ -50,7 +50,7 @@ export function getDistanceWarning(
   community: Pick<Community, 'name' | 'centreLat' | 'centreLng'>,
   position: Coordinates
 ): string | null {
-  const distanceKm = calculateDistanceMetres({ lat: community.centreLat, lng: community.centreLng }, position) / 1000;
+  const distanceKm = calculateDistanceMetres(getCommunityCentre(community), position) / 1000;
   if (distanceKm <= PLACE_LIMITS.distanceKm) return null;
   return (
     `This place is ${Math.round(distanceKm).toLocaleString('en-GB')} km from the centre of ${community.name}. ` +

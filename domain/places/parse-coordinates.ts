@@ -1,8 +1,7 @@
-import type { Coordinates } from './geometry';
+import { type Coordinates, roundCoordinates } from './geometry';
 
 const MAX_LINK_LENGTH = 2000;
 const MAX_PAIR_LENGTH = 100;
-const DECIMAL_PLACES = 6;
 
 const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
 
@@ -79,6 +78,7 @@ export function parseCoordinates(text: string): Coordinates | null {
 }
 
 /** `57.2041, -3.0712`, to about 10 cm. */
-export function formatCoordinates({ lat, lng }: Coordinates): string {
-  return [lat, lng].map((degrees) => Number(degrees.toFixed(DECIMAL_PLACES))).join(', ');
+export function formatCoordinates(coordinates: Coordinates): string {
+  const { lat, lng } = roundCoordinates(coordinates);
+  return `${lat}, ${lng}`;
 }

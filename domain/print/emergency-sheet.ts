@@ -4,6 +4,7 @@ import type { Community } from '../communities/schema';
 import { getNationalNumbers } from '../contacts/national-numbers';
 import type { Contact } from '../contacts/schema';
 import type { GuidanceTopic } from '../guidance/schema';
+import { getCommunityCentre } from '../places/geometry';
 import type { Place } from '../places/schema';
 import { renderPrintDocument } from './print-document';
 import {
@@ -126,7 +127,7 @@ function renderSourceLines({ community, syncedAt, publicPageUrl }: EmergencyShee
 function renderDirectorySide(content: EmergencySheetContent): TrustedHtml {
   const { community, places = [] } = content;
   const { directoryHeight, maxDefibrillatorHeight } = SHEET_METRICS;
-  const centre = { lat: community.centreLat, lng: community.centreLng };
+  const centre = getCommunityCentre(community);
   const leftGroups = selectPlaces(places, centre, ['defibrillator'], maxDefibrillatorHeight);
   const rightGroups = selectPlaces(places, centre, ['meeting_point', 'warm_space', 'shelter'], directoryHeight);
 

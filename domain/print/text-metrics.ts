@@ -14,7 +14,7 @@ const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
 const FALLBACK_WIDTH_EM = 1.4;
 const BOLD_WIDTH_RATIO = 1.12;
 
-export interface TextStyle {
+interface TextStyle {
   fontSize: number;
   /** The available width, in the same unit as `fontSize`. */
   width: number;

@@ -1,18 +1,17 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { setUpTemporaryDirectories } from '@test/server/temporary-directory';
+
 import { checkSentryExclusion } from '../check-sentry';
 
+const createDirectory = setUpTemporaryDirectories();
 let outputDirectory: string;
 
 beforeEach(() => {
-  outputDirectory = mkdtempSync(path.join(tmpdir(), 'bellcote-bundle-'));
+  outputDirectory = createDirectory();
 });
-
-afterEach(() => rmSync(outputDirectory, { recursive: true }));
 
 function writeBundle(contents: string) {
   const outfile = path.join(outputDirectory, 'js/index.js');

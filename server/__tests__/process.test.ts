@@ -1,9 +1,8 @@
-import { type ChildProcess, execFileSync, spawn, spawnSync } from 'node:child_process';
+import { type ChildProcess, execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { symlinkSync } from 'node:fs';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 
 import supertest from 'supertest';
 
@@ -12,6 +11,7 @@ import { buildCommunityInput, getLinkToken, TEST_PASSWORD } from '@test/server/f
 import { createPlainImage } from '@test/server/images';
 import { VALID_INPUTS } from '@test/server/inputs';
 import { connectLiveClient } from '@test/server/live-client';
+import { spawnServerProcess } from '@test/server/server-process';
 import { setUpTemporaryDirectories } from '@test/server/temporary-directory';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -35,15 +35,12 @@ function runAdminCommand(dataDirectory: string, ...commandArguments: string[]) {
 }
 
 async function startServerProcess(dataDirectory: string) {
-  const child = spawn(process.execPath, [path.join(buildDirectory, 'main.js')], {
-    env: { DATA_DIR: dataDirectory, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  childProcesses.push(child);
-  const exited = once(child, 'exit');
-  const [firstLogLine] = await once(createInterface(child.stdout), 'line');
-  const url = `http://127.0.0.1:${JSON.parse(firstLogLine).port}`;
-  return { child, exited, url, client: supertest.agent(url) };
+  const { child, url } = await spawnServerProcess(
+    [path.join(buildDirectory, 'main.js')],
+    { DATA_DIR: dataDirectory, PORT: '0' },
+    (childProcess) => childProcesses.push(childProcess)
+  );
+  return { child, url, exited: once(child, 'exit'), client: supertest.agent(url) };
 }
 
 /** Goes from an empty data directory to an operator who is the admin of one community. */

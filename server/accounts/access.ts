@@ -3,7 +3,7 @@ import type { Request } from 'express';
 import type { Role } from '@domain/members/schema';
 
 import type { ServerContext } from '../context';
-import { ApiError } from '../http/api-error';
+import { ApiError, createForbiddenError } from '../http/api-error';
 import { findMemberRole } from '../members/store';
 import { type Caller, findCaller } from './sessions';
 
@@ -25,6 +25,6 @@ export function authorizeRequest(
   if (access === 'authenticated' || (caller.account.isOperator && access.includes('operator'))) return caller;
 
   const role = communityId ? findMemberRole(context.database, communityId, caller.account.id) : undefined;
-  if (!role || !access.includes(role)) throw new ApiError('forbidden', "You don't have permission");
+  if (!role || !access.includes(role)) throw createForbiddenError();
   return caller;
 }

@@ -1,11 +1,13 @@
 import { scrypt, type ScryptOptions, timingSafeEqual } from 'node:crypto';
 
+import { BYTES_PER_MEGABYTE } from '@domain/common/sizes';
+
 import { createTaskQueue } from '../lib/task-queue';
 import { generateToken } from '../lib/tokens';
 
 // 32 MiB per hash. glibc returns a block of this size to the system, but keeps a smaller one in each thread's heap.
 const SCRYPT_COST = { N: 2 ** 15, r: 8, p: 3 };
-const MAX_MEMORY_BYTES = 64 * 1024 * 1024;
+const MAX_MEMORY_BYTES = 64 * BYTES_PER_MEGABYTE;
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
 

@@ -3,14 +3,13 @@ import { type ContentItem, createPageSchema, type Schema } from '@domain/common/
 import { MEMBER_ROLES } from '@domain/members/schema';
 import { itemSchemas } from '@domain/sync/content-kinds';
 
-import { createNotFoundError } from '../http/api-error';
 import { defineCachedRoute } from '../http/cached-route';
 import { defineCommunityRoute, getPathParameter, type Route } from '../http/route';
 import type { ContentDefinition, ManagerListQuery } from './definition';
-import { createItem, deleteItem, updateItem } from './service';
+import { createItem, deleteItem, getPublishedItem, updateItem } from './service';
 import { getItem, listItemPage, listItems } from './table';
 
-export interface ContentRoutes {
+interface ContentRoutes {
   publicListRoute: Route;
   itemRoutes: Route[];
 }
@@ -55,8 +54,7 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
       access: 'public',
       response: publicItemSchema,
       handle: ({ context, community, request }) => {
-        const item = getItem(context, table, community.id, getPathParameter(request, 'itemId'));
-        if (definition.isDraft?.(item)) throw createNotFoundError();
+        const item = getPublishedItem(definition, { context, community }, getPathParameter(request, 'itemId'));
         return publicItemSchema.parse(item);
       },
     }),

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ItemInput } from '@domain/common/input';
 import type { ContentItem } from '@domain/common/schema';
 
-import { createIdConflictError, createVersionConflictError } from '../http/api-error';
+import { createIdConflictError, createNotFoundError, createVersionConflictError } from '../http/api-error';
 import { getTimestamp } from '../lib/time';
 import { recordChange } from '../sync/revisions';
 import type { ContentDefinition, SaveRequest, WriteRequest } from './definition';
@@ -14,6 +14,17 @@ const FIRST_VERSION = 1;
 
 function hasSameContent(item: ContentItem, existing: ContentItem): boolean {
   return isDeepStrictEqual({ ...item, version: existing.version, updatedAt: existing.updatedAt }, existing);
+}
+
+/** Throws a 404 for a draft, and for an item of another community. */
+export function getPublishedItem<Item extends ContentItem, Input extends ItemInput>(
+  { table, isDraft }: ContentDefinition<Item, Input>,
+  { context, community }: Pick<WriteRequest, 'context' | 'community'>,
+  itemId: string
+): Item {
+  const item = getItem(context, table, community.id, itemId);
+  if (isDraft?.(item)) throw createNotFoundError();
+  return item;
 }
 
 /** The item that `request` would store. Writes nothing. */

@@ -1,5 +1,5 @@
 import type { Community } from '@domain/communities/schema';
-import { transferLocalTimes } from '@domain/events/recurrence';
+import { transferLocalTimes } from '@domain/events/time-range';
 
 import { listItems, patchItem } from '../content/table';
 import type { ServerContext } from '../context';

@@ -1,8 +1,9 @@
 import type { Page } from '@domain/common/schema';
 import { type EventInput, eventInputSchema, eventListQuerySchema, seriesScopeQuerySchema } from '@domain/events/input';
-import { expandRecurrence, expandToWholeDays } from '@domain/events/recurrence';
+import { expandRecurrence } from '@domain/events/recurrence';
 import { LISTED_AFTER_END_MS } from '@domain/events/schedule';
 import { type CommunityEvent, eventSchema } from '@domain/events/schema';
+import { expandToWholeDays } from '@domain/events/time-range';
 
 import type { ContentDefinition, SaveRequest } from '../content/definition';
 import { findItem, listItems } from '../content/table';

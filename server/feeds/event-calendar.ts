@@ -4,11 +4,11 @@ import { HOUR_MS, SECOND_MS } from '@domain/common/durations';
 import { buildCalendar, type CalendarSource } from '@domain/events/icalendar';
 import type { CommunityEvent } from '@domain/events/schema';
 
+import { getPublishedItem } from '../content/service';
 import { listItems } from '../content/table';
 import { eventsDefinition, loadPublicEvents } from '../events/definition';
 import { placesTable } from '../places/table';
 import type { RenderedBody, RenderScope } from '../public-pages/public-route';
-import { getPublishedItem } from '../public-pages/published-item';
 
 const REFRESH_INTERVAL_SECONDS = HOUR_MS / SECOND_MS;
 
@@ -29,6 +29,6 @@ export function renderEventFeed(scope: RenderScope): RenderedBody {
 }
 
 export function renderEventFile(scope: RenderScope, eventId: string): RenderedBody {
-  const event = getPublishedItem(scope, eventsDefinition, eventId);
+  const event = getPublishedItem(eventsDefinition, scope, eventId);
   return { body: buildCalendar(loadCalendarSource(scope, [event])).toString() };
 }

@@ -21,6 +21,14 @@ export function createFieldError(field: string, message: string, code: ErrorCode
   return new ApiError(code, message, { fields: { [field]: message } });
 }
 
+export function createForbiddenError(): ApiError {
+  return new ApiError('forbidden', "You don't have permission");
+}
+
+export function createRateLimitedError(retryAfterSeconds?: number): ApiError {
+  return new ApiError('rate_limited', 'Too many attempts. Wait a minute, then try again.', { retryAfterSeconds });
+}
+
 export function createNotFoundError(): ApiError {
   return new ApiError('not_found', 'We could not find that. It may have been removed.');
 }

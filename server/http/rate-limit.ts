@@ -3,7 +3,7 @@ import { ipKeyGenerator, type Options, rateLimit } from 'express-rate-limit';
 
 import { MINUTE_MS } from '@domain/common/durations';
 
-import { ApiError } from './api-error';
+import { createRateLimitedError } from './api-error';
 
 /** The client's IPv4 address or IPv6 subnet. It is held in memory only. */
 export function getClientKey(request: Request): string {
@@ -19,8 +19,7 @@ export function createRateLimiter(
     standardHeaders: true,
     legacyHeaders: false,
     keyGenerator: getClientKey,
-    handler: (_request, _response, next) =>
-      next(new ApiError('rate_limited', 'Too many attempts. Wait a minute, then try again.')),
+    handler: (_request, _response, next) => next(createRateLimitedError()),
     ...options,
   });
 }

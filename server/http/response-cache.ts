@@ -4,11 +4,13 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
 
+import { BYTES_PER_MEGABYTE } from '@domain/common/sizes';
+
 import type { Clock } from '../lib/time';
 
 export const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
-const CACHE_MAX_BYTES = 24 * 1024 * 1024;
+const CACHE_MAX_BYTES = 24 * BYTES_PER_MEGABYTE;
 const ENTRY_OVERHEAD_BYTES = 1024;
 const BROTLI_QUALITY = 5;
 const ETAG_LENGTH = 16;

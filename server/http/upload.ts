@@ -1,12 +1,13 @@
 import type { Request, RequestHandler } from 'express';
 import multer from 'multer';
 
+import { BYTES_PER_MEGABYTE } from '@domain/common/sizes';
+
 import { getErrorProperty } from '../lib/errors';
 import { type ApiError, createFieldError } from './api-error';
 
 export const UPLOAD_FIELD = 'file';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const TEXT_FIELD_LIMITS = { fields: 20, fieldSize: 16 * 1024 };
 
 /** Exceeds the text fields and part headers of any valid upload. */

@@ -18,7 +18,7 @@ import { buildStoredItem } from '../content/service';
 import { assertWithinLimit, listItems, upsertItem } from '../content/table';
 import { recordChange } from '../sync/revisions';
 
-export interface ImportDefinition<Values, Item extends Values & ContentItem, Input extends Values & ItemInput> {
+interface ImportDefinition<Values, Item extends Values & ContentItem, Input extends Values & ItemInput> {
   content: ContentDefinition<Item, Input>;
   /** Picks the fields that a file can hold. */
   valuesSchema: Schema<Values>;

@@ -12,11 +12,7 @@ import { assertOwnImage, deleteImageIfUnused } from '../media/store';
 import { sanitizeBody, summarizeBody } from './sanitize-body';
 import { newsTable, PUBLISHED_NEWS_ORDER } from './table';
 
-export function loadPublicNews(
-  context: ServerContext,
-  communityId: string,
-  cursor?: string
-): CacheableData<Page<NewsItem>> {
+function loadPublicNews(context: ServerContext, communityId: string, cursor?: string): CacheableData<Page<NewsItem>> {
   const query = { order: PUBLISHED_NEWS_ORDER, pageSize: NEWS_PAGE_SIZE, cursor };
   return { data: listItemPage(context, newsTable, communityId, query) };
 }

@@ -81,7 +81,7 @@ function convertPastedTags(html: string): string {
 }
 
 /** The text of a body returned by `sanitizeBody`, whose only entities are the four decoded here. */
-export function extractPlainText(sanitizedHtml: string): string {
+function extractPlainText(sanitizedHtml: string): string {
   return sanitizedHtml
     .replace(TEXT_BOUNDARY_PATTERN, ' ')
     .replace(/<[^>]*>/g, '')

@@ -1,8 +1,8 @@
-import { formatCount } from '../lib/format-count';
 import { OUTLINE_LIMITS } from '@domain/outline/input';
 
 import { type ApiError, createFieldError } from '../http/api-error';
 import { UPLOAD_FIELD } from '../http/upload';
+import { formatCount } from '../lib/format-count';
 
 const MESSAGES = {
   invalidJson:

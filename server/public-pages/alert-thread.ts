@@ -3,12 +3,12 @@ import type { Alert } from '@domain/alerts/schema';
 import { alertsDefinition } from '../alerts/definition';
 import { toPublicAlert } from '../alerts/public-alerts';
 import { alertsTable } from '../alerts/table';
+import { getPublishedItem } from '../content/service';
 import { listItems } from '../content/table';
 import type { RenderScope } from './public-route';
-import { getPublishedItem } from './published-item';
 
 export function getPublishedAlert(scope: RenderScope, alertId: string): Alert {
-  return toPublicAlert(getPublishedItem(scope, alertsDefinition, alertId));
+  return toPublicAlert(getPublishedItem(alertsDefinition, scope, alertId));
 }
 
 /** The alerts that `alert` replaced, directly or through earlier updates, oldest first. */

@@ -3,9 +3,10 @@ import { html, type HtmlValue, type TrustedHtml, trustHtml } from '@domain/commo
 import { labels } from '@domain/common/labels';
 import { getDateTileTone } from '@domain/events/appearance';
 import { describeLocation, describeSchedule, getEventState } from '@domain/events/schedule';
-import { groupGuidanceSteps, type StepGroup, type StepSection } from '@domain/guidance/steps';
+import { groupGuidanceSteps, type StepGroup } from '@domain/guidance/steps';
 import { buildNewsBodyCss, NEWS_BODY_CLASS } from '@domain/news/body-style';
 
+import { getPublishedItem } from '../content/service';
 import { eventsDefinition } from '../events/definition';
 import { guidanceDefinition } from '../guidance/definition';
 import { newsDefinition } from '../news/definition';
@@ -15,21 +16,12 @@ import { renderCard, renderText } from './fragments';
 import { type Appearance, renderIcon, renderIconTile } from './icons';
 import type { PageContent } from './layout';
 import { buildPath, type RenderScope } from './public-route';
-import { getPublishedItem } from './published-item';
 import { findEventPlace, renderDirectionsLink, renderEventState, renderEventTitle } from './rows';
 
 const NEWS_BODY_STYLE = trustHtml(`<style>${buildNewsBodyCss((token) => `var(--${token})`)}</style>`);
 
-const STEP_SECTION_TITLES: Record<StepSection, string> = {
-  danger: 'Danger: read first',
-  general: 'At any time',
-  before: 'Before',
-  during: 'During',
-  after: 'After',
-};
-
 function buildNewsContent(scope: RenderScope, itemId: string): PageContent {
-  const item = getPublishedItem(scope, newsDefinition, itemId);
+  const item = getPublishedItem(newsDefinition, scope, itemId);
   return {
     segments: ['news', item.id],
     title: item.title,
@@ -53,7 +45,7 @@ function renderFactRow(appearance: Appearance, label: string, detail: HtmlValue)
 }
 
 function buildEventContent(scope: RenderScope, itemId: string): PageContent {
-  const event = getPublishedItem(scope, eventsDefinition, itemId);
+  const event = getPublishedItem(eventsDefinition, scope, itemId);
   const place = findEventPlace(scope, event);
   const location = describeLocation(event, place);
   const schedule = describeSchedule(event, scope.community.timeZone);
@@ -103,7 +95,7 @@ function buildAlertContent(scope: RenderScope, itemId: string): PageContent {
 
 function renderStepGroup({ section, texts }: StepGroup): TrustedHtml {
   return html`<section>
-    <h2>${STEP_SECTION_TITLES[section]}</h2>
+    <h2>${labels.stepSection[section]}</h2>
     <ol class="card large ${section === 'danger' ? 'urgent' : 'neutral'}">
       ${texts.map((text) => html`<li>${renderText(text)}</li>`)}
     </ol>
@@ -111,7 +103,7 @@ function renderStepGroup({ section, texts }: StepGroup): TrustedHtml {
 }
 
 function buildGuidanceContent(scope: RenderScope, itemId: string): PageContent {
-  const topic = getPublishedItem(scope, guidanceDefinition, itemId);
+  const topic = getPublishedItem(guidanceDefinition, scope, itemId);
   return {
     segments: ['guidance', topic.id],
     title: topic.title,

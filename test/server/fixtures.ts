@@ -14,7 +14,7 @@ import type { ApiClient, TestServer } from './test-server';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
-export interface TestAccount {
+interface TestAccount {
   id: string;
   email: string;
   /** Signed in afresh on each access, so it still works after the clock has advanced. */

@@ -1,8 +1,8 @@
-import { buildGeoJsonFile } from '../builders/geojson';
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import type { ImportKind } from '@domain/import/schema';
 
+import { buildGeoJsonFile } from '../builders/geojson';
 import type { TestCommunity } from './fixtures';
 
 export interface TestFile {

@@ -4,7 +4,7 @@ import { WebSocket } from 'ws';
 
 import { LIVE_PATH, type LiveMessage, liveMessageSchema } from '@domain/live/messages';
 
-export interface LiveClient {
+interface LiveClient {
   socket: WebSocket;
   /** Returns, and forgets, every message that the server has sent so far. */
   takeMessages: () => Promise<LiveMessage[]>;

@@ -1,5 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { normalizePhoneNumber } from '@domain/contacts/phone-number';
@@ -7,6 +6,7 @@ import { EVENT_CATEGORIES } from '@domain/events/schema';
 import { calculateDistanceMetres } from '@domain/places/geometry';
 import { PLACE_CATEGORIES } from '@domain/places/schema';
 import { signIn } from '@test/server/fixtures';
+import { setUpTemporaryDirectories } from '@test/server/temporary-directory';
 import { startTestServer } from '@test/server/test-server';
 
 import logins from '../../logins.json';
@@ -15,22 +15,18 @@ import { seedDatabase, seedDemoContent } from '../seed/seed-demo-content';
 // The weekly series spans the spring clock change from this date.
 const SEED_TIME = '2027-03-20T10:30:00.000Z';
 
-let dataDirectory;
+const dataDirectory = setUpTemporaryDirectories()();
 let seededFileNames;
 let server;
 
 beforeAll(async () => {
-  dataDirectory = mkdtempSync(path.join(tmpdir(), 'bellcote-seed-'));
   await seedDemoContent(dataDirectory, () => Date.parse(SEED_TIME));
   seededFileNames = readdirSync(dataDirectory);
   const databaseFile = path.join(dataDirectory, 'bellcote.sqlite');
   server = await startTestServer({ settings: { databaseFile }, startTime: SEED_TIME });
 });
 
-afterAll(async () => {
-  await server.close();
-  rmSync(dataDirectory, { recursive: true });
-});
+afterAll(() => server.close());
 
 async function listItems(slug, kind) {
   const response = await server.anonymous.get(`/communities/${slug}/${kind}`).expect(200);

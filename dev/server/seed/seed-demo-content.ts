@@ -27,7 +27,11 @@ interface Managers {
   editor: Account;
 }
 
-function acceptInvitationUrl(context: ServerContext, invitationUrl: string, account: Account): void {
+export function acceptInvitationUrl(
+  context: ServerContext,
+  invitationUrl: string,
+  account: Pick<Account, 'id' | 'email'>
+): void {
   acceptInvitation(context, new URL(invitationUrl).hash.slice(1), account);
 }
 

@@ -8,8 +8,8 @@ import {
   toLocalEventValues,
 } from '../form-values';
 import { decodeFromUtc } from '../local-date-time';
-import { expandToWholeDays } from '../recurrence';
 import type { CommunityEvent } from '../schema';
+import { expandToWholeDays } from '../time-range';
 
 const LONDON = 'Europe/London';
 

@@ -1,7 +1,7 @@
-import { buildFeature } from '@test/builders/geojson';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 
+import { buildFeature } from '@test/builders/geojson';
 import { setUpCommunityFixture } from '@test/server/community-fixture';
 import { buildCsvFile, buildGeoJsonUpload, buildXlsxFile, postImport } from '@test/server/import-files';
 

@@ -1,8 +1,9 @@
 import { strFromU8, unzipSync } from 'fflate';
 
+import { BYTES_PER_MEGABYTE } from '@domain/common/sizes';
 import { IMPORT_LIMITS } from '@domain/import/schema';
 
-import { BYTES_PER_MEGABYTE, createOversizedFileError } from '../../http/upload';
+import { createOversizedFileError } from '../../http/upload';
 import { formatCount } from '../../lib/format-count';
 
 const SHEET_PATH_PATTERN = /worksheets\/[^/]+\.xml$/;

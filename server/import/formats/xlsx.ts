@@ -1,4 +1,3 @@
-import { assertInflatedSize, assertUsedRanges } from './xlsx-limits';
 import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 
 import { buildTable } from '@domain/import/columns';
@@ -7,6 +6,7 @@ import type { Cell, Table } from '@domain/import/table';
 
 import { ApiError } from '../../http/api-error';
 import { createUnreadableFileError } from './file-errors';
+import { assertInflatedSize, assertUsedRanges } from './xlsx-limits';
 
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {

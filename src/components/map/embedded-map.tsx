@@ -7,7 +7,13 @@ import type { Size } from '@domain/map/bounds';
 import { createOverviewCamera, focusCamera, isPointVisible } from '@domain/map/camera';
 import { clusterPins } from '@domain/map/clusters';
 import type { MapOutline } from '@domain/outline/schema';
-import { type Coordinates, type Point, projectCoordinates, unprojectPoint } from '@domain/places/geometry';
+import {
+  type Coordinates,
+  type Point,
+  projectCoordinates,
+  roundCoordinates,
+  unprojectPoint,
+} from '@domain/places/geometry';
 import type { Place } from '@domain/places/schema';
 
 import { GridMap } from './grid/grid-map';
@@ -53,8 +59,7 @@ function MeasuredEmbeddedMap({
   }
 
   function choosePoint(chosenPoint: Point): void {
-    const { lat, lng } = unprojectPoint(origin, chosenPoint);
-    onChange?.({ lat: Number(lat.toFixed(COORDINATE_DECIMALS)), lng: Number(lng.toFixed(COORDINATE_DECIMALS)) });
+    onChange?.(roundCoordinates(unprojectPoint(origin, chosenPoint), COORDINATE_DECIMALS));
   }
 
   const actions: MapAction[] = [

@@ -55,7 +55,7 @@ function ChecklistSection({ topic, section, texts }: ChecklistSectionProps): Rea
     <View className="gap-3">
       <View className="flex-row flex-wrap items-baseline gap-x-3">
         <Heading level={3} className="shrink">
-          {t(`prepare.sections.${section}`)}
+          {t(`labels.stepSection.${section}`)}
         </Heading>
         <Text className="shrink text-meta">{t(`prepare.sectionHints.${section}`)}</Text>
       </View>
@@ -87,7 +87,7 @@ export function Checklist({ topic }: { topic: GuidanceTopic }): ReactElement {
           label={t('prepare.stageFilter')}
           options={[
             { value: 'all', label: t('prepare.allSteps') },
-            ...stages.map((stage) => ({ value: stage, label: t(`prepare.sections.${stage}`) })),
+            ...stages.map((stage) => ({ value: stage, label: t(`labels.stepSection.${stage}`) })),
           ]}
           value={activeStage}
           onChange={setSelectedStage}

@@ -15,7 +15,7 @@ export function WarningCard({ warnings }: { warnings: string[] }): ReactElement 
       <View className="flex-row items-center gap-2 bg-urgent px-4 py-2.5">
         <Icon as={TriangleAlert} color="on-fill" size={22} />
         <Heading level={3} variant="cardTitle" className="flex-1 text-on-fill">
-          {t('prepare.sections.danger')}
+          {t('labels.stepSection.danger')}
         </Heading>
       </View>
       {warnings.map((warning, index) => (
