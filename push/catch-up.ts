@@ -54,7 +54,7 @@ export function listFailedCommunityIds(): string[] {
     .filter((communityId) => getSyncStatus(communityId).failure !== null);
 }
 
-/** Syncs after a random delay, so that one edit does not bring every device's request at once. */
+/** Syncs after a random delay, so that devices do not all send their requests at once after an edit. */
 export function scheduleSync(communityId: string): void {
   if (scheduledCommunityIds.has(communityId)) return;
   scheduledCommunityIds.add(communityId);
@@ -66,7 +66,7 @@ export function scheduleSync(communityId: string): void {
 
 /**
  * The fallback while the socket cannot connect. If only WebSockets are blocked, the sync delivers alerts. Otherwise its
- * failure raises the offline banner, and `startAutoSync` takes over the retries.
+ * failure displays the offline banner, and `startAutoSync` retries it.
  */
 export function pollCommunities(): void {
   for (const { communityId } of getFollows()) {

@@ -15,7 +15,7 @@ import { sendRequest } from './common/client';
  */
 export const SIGNED_IN_FLAG_KEY = 'manager-signed-in';
 
-export interface SessionState {
+interface SessionState {
   /** Outlives `accessToken` when the server ends the session, so that open forms stay mounted. */
   profile: Profile | null;
   accessToken: { value: string; expiresAtMs: number } | null;

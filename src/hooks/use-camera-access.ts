@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { hasCamera } from '@/services/camera';
 
 /** After `refused` the system may prompt again. After `blocked` only its settings can grant access. */
-export type CameraAccess = 'checking' | 'unasked' | 'granted' | 'refused' | 'blocked' | 'unavailable';
+type CameraAccess = 'checking' | 'unasked' | 'granted' | 'refused' | 'blocked' | 'unavailable';
 
 async function resolveAccess(readPermission: () => Promise<PermissionResponse>): Promise<CameraAccess> {
   try {

@@ -11,8 +11,8 @@ type DetailKind = 'news' | 'events';
 
 export type UnavailableStatus = 'loading' | 'missing' | FailureKind;
 
-export type ItemLookup<Item> =
-  { status: 'found'; item: Item; community: Community } | { status: UnavailableStatus; retry: () => void };
+type ItemLookup<Item> =
+  { status: 'found'; item: Item; community: Community } | { status: UnavailableStatus; retryLookup: () => void };
 
 interface FetchResult<Item> {
   key: string;
@@ -63,6 +63,6 @@ export function useContentItem<Kind extends DetailKind>(kind: Kind, itemId: stri
   if (item && follow) return { status: 'found', item, community: follow.community };
   return {
     status: follow ? (currentResult?.status ?? 'loading') : 'missing',
-    retry: () => setAttemptCount(attemptCount + 1),
+    retryLookup: () => setAttemptCount(attemptCount + 1),
   };
 }

@@ -6,7 +6,7 @@ import type { Alert } from '@domain/alerts/schema';
 
 import { useAlertExpiryTimer } from './use-alert-expiry-timer';
 
-export interface CommunityAlerts {
+interface CommunityAlerts {
   follow: FollowedCommunity;
   alerts: Alert[];
 }

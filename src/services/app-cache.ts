@@ -1,4 +1,4 @@
-// A phone app is installed whole and its storage is never purged, so these have work to do only in a browser.
+// A phone app is installed whole and its storage is never purged, so these are no-ops outside a browser.
 
 export function registerAppCache(): void {}
 

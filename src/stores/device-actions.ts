@@ -5,7 +5,7 @@ import { buildTelUrl } from '@domain/contacts/phone-number';
 
 import { showToast } from './toast';
 
-// Each action hands over to another app and reports a failure as a toast.
+// Each action opens another app and reports a failure as a toast.
 
 export function openLink(url: string): void {
   openExternalUrl(url).catch(() => showToast(i18n.t('common.linkFailed'), 'urgent'));

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { createPersistedStore } from './common/persisted-store';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export const useThemeStore = createPersistedStore('theme', z.object({ preference: z.enum(THEME_PREFERENCES) }), {
   preference: 'system',

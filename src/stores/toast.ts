@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'good' | 'urgent';
 }

@@ -5,11 +5,8 @@ import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import { formatAge } from '@/lib/time-text';
-import { getAppServices } from '@/services/app-services';
 import { useClockStore } from '@/stores/clock';
-import { shareText } from '@/stores/device-actions';
 import type { Alert } from '@domain/alerts/schema';
-import { buildAlertShareText } from '@domain/alerts/share-text';
 import { getAlertState, getDisplaySeverity } from '@domain/alerts/state';
 import { isAlertReplaced, selectAlertThread } from '@domain/alerts/thread';
 import { formatDateTime } from '@domain/common/date-format';
@@ -25,6 +22,7 @@ import { Heading, Text } from '../ui/text';
 import { ALERT_APPEARANCES } from './alert-appearance';
 import { AlertStateNotice } from './alert-state-notice';
 import { AlertThread } from './alert-thread';
+import { shareAlert } from './share-alert';
 
 function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -53,10 +51,6 @@ export function AlertDetail({ alert, community, communityAlerts }: AlertDetailPr
   const { icon, tone } = ALERT_APPEARANCES[severity];
   const thread = selectAlertThread(alert, communityAlerts);
   const isReplaced = isAlertReplaced(alert, thread);
-
-  function shareAlert(): void {
-    shareText(buildAlertShareText(alert, { community, serverUrl: getAppServices().serverUrl, nowMs, isReplaced }));
-  }
 
   return (
     <>
@@ -96,7 +90,7 @@ export function AlertDetail({ alert, community, communityAlerts }: AlertDetailPr
           variant={isActive ? 'primary' : 'secondary'}
           icon={Share2}
           label={t('alerts.detail.share')}
-          onPress={shareAlert}
+          onPress={() => shareAlert(alert, { community, nowMs, isReplaced })}
         />
         {isActive ? (
           <Text variant="secondary" className="text-center">

@@ -56,7 +56,7 @@ function acceptInstantAlerts(): void {
   openNotificationSheet();
 }
 
-/** Home's card: the once-only offer of alerts, or a notice that a green bell does not cover this community. */
+/** Home's card: the once-only offer of alerts, or a notice that alerts are on only for other communities. */
 export function AlertsPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const follow = useCurrentFollow();

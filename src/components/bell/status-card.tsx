@@ -26,7 +26,7 @@ function getStatusKey(bellState: BellState, permission: PermissionState | undefi
   return permission === 'on' ? 'muted' : 'unasked';
 }
 
-/** The bell's state in words, with the one action that improves it. */
+/** Describes the bell state, with the action that enables or unblocks alerts. */
 export function StatusCard(): ReactElement {
   const { t } = useTranslation();
   const currentFollow = useCurrentFollow();

@@ -18,7 +18,7 @@ const STICKY_FOOTER_MIN_WINDOW_HEIGHT = 600;
 
 export type ScreenScrollView = ComponentRef<typeof KeyboardAwareScrollView>;
 
-export interface ScreenProps extends ScreenFrameProps {
+interface ScreenProps extends ScreenFrameProps {
   /** The cached kinds on screen. The offline banner shows the oldest of their sync times. */
   contentKinds?: readonly CacheKind[];
   /** The community that `contentKinds` belong to. Defaults to the current one. */

@@ -10,13 +10,13 @@ import { SkeletonList } from './skeleton-list';
 interface UnavailableItemProps {
   kind: 'news' | 'events';
   status: UnavailableStatus;
-  retry: () => void;
+  retryLookup: () => void;
 }
 
 /** What a detail screen shows while `useContentItem` has no item. */
-export function UnavailableItem({ kind, status, retry }: UnavailableItemProps): ReactElement {
+export function UnavailableItem({ kind, status, retryLookup }: UnavailableItemProps): ReactElement {
   const { t } = useTranslation();
   if (status === 'loading') return <SkeletonList rowCount={2} />;
-  if (status !== 'missing') return <ErrorState failure={status} onRetry={retry} />;
+  if (status !== 'missing') return <ErrorState failure={status} onRetry={retryLookup} />;
   return <MissingItemState kind={kind} />;
 }

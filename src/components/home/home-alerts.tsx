@@ -28,7 +28,7 @@ function NoAlertsRow({ community, syncedAt }: { community: Community; syncedAt: 
   const { t } = useTranslation();
   const { failure, isSyncing } = useSync();
   const { nowMs, isReliable } = useClockStore();
-  // On a weak signal a sync runs until its timeout before it fails, and proves nothing meanwhile.
+  // On a slow connection a sync fails only at its timeout, so a pending sync does not confirm stale data.
   const isStale = !isReliable || nowMs - Date.parse(syncedAt) > CONFIRMATION_MAX_AGE_MS;
   const isConfirmed = failure === null && !(isSyncing && isStale);
   return (

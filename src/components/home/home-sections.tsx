@@ -22,7 +22,7 @@ const NEWS_ITEM_COUNT = 3;
 const COLLAPSED_PLACE_COUNT = 3;
 const EMPTY_ICONS = { news: Newspaper, events: CalendarDays };
 
-/** Stands in for a section with no items. The offline banner or the alerts section already offers Retry. */
+/** Has no Retry button, because the offline banner or the alerts section already has one. */
 function SectionPlaceholder({ kind }: { kind: 'news' | 'events' }): ReactElement {
   const { t } = useTranslation();
   const isLoaded = useContent(kind) !== undefined;

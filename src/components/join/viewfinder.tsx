@@ -43,7 +43,7 @@ function TargetOverlay(): ReactElement {
   );
 }
 
-export interface ViewfinderProps {
+interface ViewfinderProps {
   /** Called at most once for each mount. */
   onSlugScanned: (slug: string) => void;
   onCameraError: () => void;

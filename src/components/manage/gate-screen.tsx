@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../common/screen';
 
-/** Stands in for a manager screen that is still loading, has failed to load or is not permitted. */
+/** The placeholder for a manager screen that is still loading, has failed to load or is not permitted. */
 export function GateScreen({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -15,14 +15,14 @@ export const bodyMessageSchema = z.union([
  * restrict. Links are intercepted here because Android allows a navigation if the app is slow to refuse it.
  */
 export const BODY_BRIDGE_SCRIPT = `(() => {
-  const post = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
-  new ResizeObserver(() => post({ height: Math.ceil(document.body.getBoundingClientRect().height) }))
+  const sendMessage = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
+  new ResizeObserver(() => sendMessage({ height: Math.ceil(document.body.getBoundingClientRect().height) }))
     .observe(document.body);
   document.addEventListener('click', (event) => {
     const link = event.target.closest('a');
     if (!link) return;
     event.preventDefault();
-    post({ url: link.href });
+    sendMessage({ url: link.href });
   });
 })(); true;`;
 

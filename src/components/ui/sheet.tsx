@@ -17,7 +17,7 @@ import { ToastHost } from './toast-host';
 
 const DISMISS_DRAG_DISTANCE = 40;
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;

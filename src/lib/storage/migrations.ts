@@ -1,8 +1,8 @@
 /** Converts the value stored under `key` from one format version to the next. */
-export type StorageMigration = (key: string, value: unknown) => unknown;
+type StorageMigration = (key: string, value: unknown) => unknown;
 
 /** The migration at index N converts version N + 1 to N + 2. Append only. */
-export const STORAGE_MIGRATIONS: StorageMigration[] = [];
+const STORAGE_MIGRATIONS: StorageMigration[] = [];
 
 export const STORAGE_VERSION = STORAGE_MIGRATIONS.length + 1;
 

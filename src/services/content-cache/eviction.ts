@@ -77,7 +77,7 @@ export function writeEssentialValue(key: string, value: unknown): boolean {
       return true;
     }
   }
-  // `value` cannot fit, so the evictions gained nothing.
+  // `value` cannot fit, so the evicted records are restored.
   evictions.forEach(revertEviction);
   return false;
 }

@@ -10,15 +10,15 @@ import { showToast } from '../toast';
 
 const reloadCallbacks: (() => void)[] = [];
 
-/** Runs `reload` when another tab changes a key under `keyPrefix`, and with no key on `reloadPersistedStores`. */
-export function registerStoreReload(keyPrefix: string, reload: (changedKey?: string) => void): void {
-  reloadCallbacks.push(reload);
-  subscribeToExternalChanges(keyPrefix, reload);
+/** Runs `reloadStore` when another tab changes a key under `keyPrefix`, and with no key on `reloadPersistedStores`. */
+export function registerStoreReload(keyPrefix: string, reloadStore: (changedKey?: string) => void): void {
+  reloadCallbacks.push(reloadStore);
+  subscribeToExternalChanges(keyPrefix, reloadStore);
 }
 
 /** Replaces the state of every persisted store with what storage now holds. */
 export function reloadPersistedStores(): void {
-  reloadCallbacks.forEach((reload) => reload());
+  reloadCallbacks.forEach((reloadStore) => reloadStore());
 }
 
 /** Stores a change that the user made. If it cannot be stored, tells them and returns false. */

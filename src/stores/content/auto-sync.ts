@@ -31,11 +31,11 @@ function handleResume(): void {
 function applyConnectivity(isOnline: boolean): void {
   if (isOnline === useConnectivityStore.getState().isOnline) return;
   useConnectivityStore.setState({ isOnline });
-  // Going offline syncs too: the failure is what raises the banner.
+  // Also syncs on going offline, because the offline banner requires a failed sync.
   void syncAllCommunities();
 }
 
-/** A mast that comes back reaches every phone at once, so background apps delay their socket and sync. */
+/** After a network outage every device reconnects at once, so background apps delay their socket and sync. */
 function watchConnectivity(): () => void {
   let isOnline = true;
   return subscribeToConnectivity((isNowOnline) => {

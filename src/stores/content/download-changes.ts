@@ -11,7 +11,7 @@ import { getFollow, getFollows, retryFollowSave, updateFollow } from '../follows
 import { confirmContent, getContentEntry, saveContent } from './store';
 import { updateSyncStatus } from './sync-status';
 
-/** Each stage waits for the one before, so on a weak signal a long news list cannot starve what matters more. */
+/** Stages run in sequence, so on a slow connection a long news list cannot delay alerts or guidance. */
 const SYNC_STAGES: SyncKind[][] = [
   ['alerts', 'guidance'],
   ['community', 'contacts', 'places'],
@@ -83,7 +83,7 @@ export async function downloadChanges(communityId: string, signal: AbortSignal):
   const context = { communityId, manifest, signal };
   let rejection: PromiseRejectedResult | undefined;
   for (const kinds of SYNC_STAGES) {
-    // Raises the banner now, since each later stage could take a whole timeout.
+    // Reports the failure now, since each later stage could take a whole timeout.
     if (rejection) updateSyncStatus(communityId, { failure: getFailureKind(rejection.reason) });
     const results = await Promise.allSettled(
       kinds.map((kind) => (kind === 'community' ? syncCommunityDetails(context) : syncKind(kind, context)))

@@ -15,14 +15,14 @@ interface ChoiceButton {
 
 interface OpenDialog extends DialogText {
   choices: ChoiceButton[];
-  resolve: (choiceIndex: number | undefined) => void;
+  resolveChoice: (choiceIndex: number | undefined) => void;
 }
 
 export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({ dialog: null }));
 
 /** Omit `choiceIndex` to cancel. */
 export function closeDialog(choiceIndex?: number): void {
-  useDialogStore.getState().dialog?.resolve(choiceIndex);
+  useDialogStore.getState().dialog?.resolveChoice(choiceIndex);
   useDialogStore.setState({ dialog: null });
 }
 
@@ -37,9 +37,9 @@ export function requestChoice<const Value>(
   // The previous action's toast would cover the dialog's buttons.
   dismissToast();
   return new Promise((resolveValue) => {
-    const resolve = (choiceIndex: number | undefined): void =>
+    const resolveChoice = (choiceIndex: number | undefined): void =>
       resolveValue(choiceIndex === undefined ? undefined : request.choices[choiceIndex]?.value);
-    useDialogStore.setState({ dialog: { ...request, resolve } });
+    useDialogStore.setState({ dialog: { ...request, resolveChoice } });
   });
 }
 

@@ -24,7 +24,7 @@ export function startAutoRefetch(): () => void {
   };
 }
 
-/** Call after every write. Resolves when the visible queries are current; the resident copy syncs behind it. */
+/** Call after every write. Resolves when the visible queries are current; the resident sync is not awaited. */
 export function refreshAfterWrite(communityId: string): Promise<void> {
   void syncCommunity(communityId);
   return queryClient.invalidateQueries();

@@ -14,7 +14,7 @@ import { getFollow } from '../follows/store';
 import type { Announcement } from './announcements';
 import { buildAlertNotification, buildAnnouncementNotification } from './notification-content';
 
-// The notify-once rule. Every route saves its alerts to the content store, and this module reads them from there.
+// Deduplicates notifications. Syncs and the live channel both save alerts to the content store, which this module reads.
 
 /** Exceeds the 70 alerts that one community can have active. */
 const MAX_HISTORY_LENGTH = 100;

@@ -22,7 +22,7 @@ function handleContentChange(follow: FollowedCommunity, current: CommunityConten
   }
 }
 
-/** Passes saved content to the notifier, whichever route brought it. */
+/** Passes saved content to the notifier, whether it came from a sync or the live channel. */
 export function watchContent(): Unsubscribe {
   // The last run may have ended between saving an alert and notifying.
   getFollows().forEach(({ communityId }) => updateAlertNotifications(communityId));

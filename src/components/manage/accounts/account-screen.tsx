@@ -12,8 +12,8 @@ import { signOut, useProfile } from '@/stores/manage/session';
 import { showToast } from '@/stores/toast';
 import { changePasswordInputSchema } from '@domain/accounts/input';
 
-import { useAsyncAction } from '../common/action-button';
 import { ConnectionNotice } from '../common/connection-notice';
+import { useAsyncAction } from '../common/use-async-action';
 import { FormCard } from '../form/form-card';
 import { useServerForm } from '../form/use-server-form';
 import { AccountRow } from './account-row';
@@ -27,7 +27,7 @@ async function signOutAndExit(): Promise<void> {
 function ChangePasswordCard({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { form, submit, ...submitState } = useServerForm(changePasswordInputSchema, {
+  const { form, submitForm, ...submitState } = useServerForm(changePasswordInputSchema, {
     currentPassword: '',
     newPassword: '',
   });
@@ -35,7 +35,7 @@ function ChangePasswordCard({ email }: { email: string }): ReactElement {
   async function handleSubmit(): Promise<void> {
     // The Enter key submits even while the button is disabled.
     if (!isOnline) return;
-    await submit(async (input) => {
+    await submitForm(async (input) => {
       await changePassword(input);
       form.reset();
       showToast(t('manage.account.passwordChanged'));

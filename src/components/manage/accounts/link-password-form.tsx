@@ -34,8 +34,8 @@ export function LinkPasswordForm({
 }: LinkPasswordFormProps): ReactElement {
   const { t } = useTranslation();
   const schema = isNewPassword ? newPasswordFormSchema : existingPasswordFormSchema;
-  const { form, submit, ...submitState } = useServerForm(schema, { password: '' });
-  const handleSubmit = (): Promise<void> => submit(({ password }) => redeemLink(password).then(openDashboard));
+  const { form, submitForm, ...submitState } = useServerForm(schema, { password: '' });
+  const handleSubmit = (): Promise<void> => submitForm(({ password }) => redeemLink(password).then(openDashboard));
 
   return (
     <FormCard>

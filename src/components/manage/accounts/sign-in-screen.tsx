@@ -14,8 +14,11 @@ import { CredentialForm, EMAIL_INPUT_PROPS, PasswordField } from './credential-f
 /** `expiredEmail` is the account whose session ended while it was in use. */
 export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, ...submitState } = useServerForm(loginInputSchema, { email: expiredEmail ?? '', password: '' });
-  const handleSubmit = (): Promise<void> => submit(signIn);
+  const { form, submitForm, ...submitState } = useServerForm(loginInputSchema, {
+    email: expiredEmail ?? '',
+    password: '',
+  });
+  const handleSubmit = (): Promise<void> => submitForm(signIn);
 
   return (
     <AuthScreen

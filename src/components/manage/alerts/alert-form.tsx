@@ -43,7 +43,7 @@ export function AlertForm({ initialValues, draft }: AlertFormProps): ReactElemen
   const [confirmingAlertId, setConfirmingAlertId] = useState<string>();
 
   function openConfirmation(): Promise<void> {
-    return editor.submit(async () => {
+    return editor.submitForm(async () => {
       void queryClient.invalidateQueries({ queryKey: ['overview'] });
       // The previous alert's "Alert sent" would otherwise cover the button that sends this one.
       dismissToast();

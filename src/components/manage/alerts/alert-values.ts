@@ -16,7 +16,7 @@ export const EMPTY_ALERT_VALUES: AlertFormValues = {
   replacesId: null,
 };
 
-export function toAlertValues({
+export function buildAlertValues({
   severity,
   title,
   message,
@@ -29,7 +29,8 @@ export function toAlertValues({
 
 /** The starting values of a new alert based on `source`. The type `alert` makes an independent copy. */
 export function deriveAlertValues(source: ManagerAlert, type: AlertType): AlertFormValues {
-  if (type !== 'all_clear') return { ...toAlertValues(source), type, replacesId: type === 'update' ? source.id : null };
+  if (type !== 'all_clear')
+    return { ...buildAlertValues(source), type, replacesId: type === 'update' ? source.id : null };
   return {
     severity: 'info',
     // The source's title may be an instruction such as "Leave now", which must not head an all-clear.

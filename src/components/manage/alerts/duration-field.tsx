@@ -26,7 +26,7 @@ interface CustomDuration {
   unit: DurationUnit;
 }
 
-function toCustomDuration(minutes: number): CustomDuration {
+function buildCustomDuration(minutes: number): CustomDuration {
   const unit = UNITS.filter((candidate) => minutes % MINUTES_PER_UNIT[candidate] === 0).at(-1) ?? 'minutes';
   return { amountText: String(minutes / MINUTES_PER_UNIT[unit]), unit };
 }
@@ -40,7 +40,7 @@ export function DurationField(): ReactElement {
     label: t(`manageAlerts.duration.${unit}`, { count }),
   }));
   const [custom, setCustom] = useState(
-    presetOptions.some(({ value }) => value === minutes) ? null : toCustomDuration(minutes)
+    presetOptions.some(({ value }) => value === minutes) ? null : buildCustomDuration(minutes)
   );
 
   function updateCustom(duration: CustomDuration): void {
@@ -49,7 +49,7 @@ export function DurationField(): ReactElement {
   }
 
   function selectOption(option: number | typeof CUSTOM_OPTION): void {
-    if (option === CUSTOM_OPTION) return setCustom(custom ?? toCustomDuration(minutes));
+    if (option === CUSTOM_OPTION) return setCustom(custom ?? buildCustomDuration(minutes));
     setCustom(null);
     onChange(option);
   }

@@ -14,7 +14,7 @@ import { buildManagePath, NEW_ITEM_ID } from '../shell/sections';
 import { findActiveAlert } from './active-alerts';
 import { AlertForm } from './alert-form';
 import { AlertPreview } from './alert-preview';
-import { deriveAlertValues, EMPTY_ALERT_VALUES, toAlertValues } from './alert-values';
+import { buildAlertValues, deriveAlertValues, EMPTY_ALERT_VALUES } from './alert-values';
 import { SentAlertDetail } from './sent-alert-detail';
 
 /** An empty form, or with `?sourceId=&type=` a copy, update or all-clear of a sent alert. */
@@ -33,7 +33,7 @@ function ExistingAlert({ alert }: { alert: ManagerAlert }): ReactElement {
   const { community, role } = useManagedCommunity();
   // Fixed at mount, so that a refetch cannot replace an open form and lose its values.
   const [isEditable] = useState(alert.state === 'draft' && role === 'admin');
-  if (isEditable) return <AlertForm initialValues={toAlertValues(alert)} draft={alert} />;
+  if (isEditable) return <AlertForm initialValues={buildAlertValues(alert)} draft={alert} />;
 
   return (
     <Screen title={t('manageAlerts.detail.title')} backHref={buildManagePath(community.id, 'alerts')}>
@@ -41,7 +41,7 @@ function ExistingAlert({ alert }: { alert: ManagerAlert }): ReactElement {
         {alert.state === 'draft' ? (
           <>
             <Notice message={t('manageAlerts.detail.readOnlyDraft')} />
-            <AlertPreview values={toAlertValues(alert)} />
+            <AlertPreview values={buildAlertValues(alert)} />
           </>
         ) : (
           <SentAlertDetail alert={alert} />

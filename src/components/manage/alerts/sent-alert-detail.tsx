@@ -12,18 +12,16 @@ import { withdrawAlert } from '@/api/manage/alerts';
 import { fetchManagedPage } from '@/api/manage/content';
 import { AlertCard } from '@/components/alerts/alert-card';
 import { AlertThread } from '@/components/alerts/alert-thread';
+import { shareAlert } from '@/components/alerts/share-alert';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { getAppServices } from '@/services/app-services';
 import { useNow } from '@/stores/clock';
-import { shareText } from '@/stores/device-actions';
 import { requestConfirmation } from '@/stores/manage/dialog';
 import { refreshAfterWrite } from '@/stores/manage/query-client';
 import { showToast } from '@/stores/toast';
 import type { ManagerAlert } from '@domain/alerts/manager-schema';
 import { alertSchema, type AlertType } from '@domain/alerts/schema';
-import { buildAlertShareText } from '@domain/alerts/share-text';
 import { isAlertActive } from '@domain/alerts/state';
 import { isAlertReplaced, selectAlertThread } from '@domain/alerts/thread';
 
@@ -53,12 +51,6 @@ export function SentAlertDetail({ alert }: { alert: ManagerAlert }): ReactElemen
 
   function openDerivedAlert(type: AlertType): void {
     router.push(buildDerivedAlertPath(alert, type));
-  }
-
-  function shareAlert(): void {
-    shareText(
-      buildAlertShareText(publicAlert, { community, serverUrl: getAppServices().serverUrl, nowMs, isReplaced })
-    );
   }
 
   async function confirmAndWithdraw(): Promise<void> {
@@ -123,7 +115,7 @@ export function SentAlertDetail({ alert }: { alert: ManagerAlert }): ReactElemen
           icon={Share2}
           label={t('manageAlerts.detail.share')}
           description={t('manageAlerts.detail.shareHint')}
-          onPress={shareAlert}
+          onPress={() => shareAlert(publicAlert, { community, nowMs, isReplaced })}
         />
         {role === 'admin' && alert.type !== 'all_clear' ? (
           <ListRow

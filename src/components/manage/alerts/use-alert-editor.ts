@@ -14,7 +14,7 @@ import { type AlertFormValues, type AlertInput, alertInputSchema } from '@domain
 import type { ManagerAlert } from '@domain/alerts/manager-schema';
 import { SECOND_MS } from '@domain/common/durations';
 
-import { type GuardedForm, useGuardedForm } from '../form/use-editor';
+import { type GuardedForm, useGuardedForm } from '../form/use-guarded-form';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath } from '../shell/sections';
 import { recordSentAlert } from './active-alerts';
@@ -66,14 +66,14 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
   function openSentAlert(alert: ManagerAlert, requestedState: RequestedState): void {
     if (requestedState === 'sent') showToast(t('manageAlerts.send.done'));
     else showToast(t('manageAlerts.send.alreadySent'), 'urgent');
-    guardedForm.exit(() => router.replace(buildManagePath(community.id, 'alerts', alert.id)));
+    guardedForm.exitForm(() => router.replace(buildManagePath(community.id, 'alerts', alert.id)));
   }
 
   function handleStoredAlert(alert: ManagerAlert, requestedState: RequestedState): void {
     setUnconfirmedSend(undefined);
     if (alert.state === 'draft') {
       showToast(t('manageAlerts.form.draftSaved'));
-      guardedForm.exit();
+      guardedForm.exitForm();
     } else {
       recordSentAlert(alert);
       if (matchesFormValues(alert)) openSentAlert(alert, requestedState);
@@ -131,7 +131,7 @@ export function useAlertEditor(initialValues: AlertFormValues, draft: ManagerAle
     ...guardedForm,
     alertId,
     saveAlert: (state) =>
-      guardedForm.submit((input) =>
+      guardedForm.submitForm((input) =>
         writeAlert({ ...input, id: alertId, version: isFollowUp ? undefined : draftVersion, state })
       ),
     deliveryStatus: unconfirmedSend?.status ?? (isFollowUp ? 'earlierVersionSent' : undefined),

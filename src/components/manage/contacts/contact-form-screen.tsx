@@ -12,7 +12,7 @@ import { ItemLoader } from '../form/item-loader';
 import { useItemEditor } from '../form/use-item-editor';
 import { CategoryField } from './category-field';
 
-function toValues(contact: Contact | undefined): ContactFormValues {
+function buildFormValues(contact: Contact | undefined): ContactFormValues {
   return {
     name: contact?.name ?? '',
     category: contact?.category ?? '',
@@ -24,13 +24,13 @@ function toValues(contact: Contact | undefined): ContactFormValues {
 
 function ContactForm({ item }: { item: Contact | undefined }): ReactElement {
   const { t } = useTranslation();
-  const editor = useItemEditor({ kind: 'contacts', item, schema: contactInputSchema, toValues });
+  const editor = useItemEditor({ kind: 'contacts', item, schema: contactInputSchema, buildFormValues });
   const { control } = editor.form;
   return (
     <FormScreen
       editor={editor}
       title={t(item ? 'manageContent.contacts.editTitle' : 'manageContent.contacts.newTitle')}
-      primaryAction={{ label: t('manage.form.save'), onPress: editor.save }}
+      primaryAction={{ label: t('manage.form.save'), onPress: editor.saveItem }}
       onDelete={item && (() => confirmAndDeleteItem('contacts', item, item.name))}
     >
       <FormCard>

@@ -16,7 +16,6 @@ export function PreviewSection({ importer, result }: { importer: Importer; resul
   const { t } = useTranslation();
   const { settings, changeSettings } = importer;
   const hasDistantPlaces = settings.confirmDistance || result.problems.some(({ code }) => code === 'place_too_far');
-  const conflictLabel = t('manageData.preview.conflicts', { count: result.conflictCount });
 
   return (
     <Section title={t('manageData.preview.title')}>
@@ -33,7 +32,7 @@ export function PreviewSection({ importer, result }: { importer: Importer; resul
       {result.conflictCount > 0 ? (
         <Card>
           <ChipsField
-            label={conflictLabel}
+            label={t('manageData.preview.conflicts', { count: result.conflictCount })}
             options={CONFLICT_ACTIONS.map((value) => ({ value, label: t(`manageData.conflictActions.${value}`) }))}
             value={settings.onConflict}
             onChange={(onConflict) => changeSettings({ onConflict })}

@@ -28,7 +28,7 @@ function EventForm({ item }: { item: CommunityEvent | undefined }): ReactElement
     kind: 'events',
     item,
     schema: useMemo(() => createLocalEventSchema(timeZone), [timeZone]),
-    toValues: (event) => toLocalEventValues(event, timeZone, readServerClock().nowMs),
+    buildFormValues: (event) => toLocalEventValues(event, timeZone, readServerClock().nowMs),
   });
   const { control } = editor.form;
   const status = useWatch({ control, name: 'status' }) ?? 'draft';
@@ -36,7 +36,7 @@ function EventForm({ item }: { item: CommunityEvent | undefined }): ReactElement
   function saveWithStatus(newStatus: CommunityEvent['status'], successMessage?: string): Promise<void> {
     const isCancellation = newStatus === 'cancelled' && status !== 'cancelled';
     const requestParams = isCancellation ? requestCancellationParams : requestUpdateParams;
-    return editor.save({
+    return editor.saveItem({
       overrides: { status: newStatus },
       resolveParams: item && (() => requestParams(item)),
       successMessage,

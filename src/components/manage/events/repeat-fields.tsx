@@ -68,11 +68,15 @@ export function RepeatFields({ startDate }: { startDate: string }): ReactElement
     setRule(newRule);
   }
 
-  const ruleLabel = t('manageContent.events.repeat.label');
   const untilLabel = t('manageContent.events.repeat.until');
   return (
     <>
-      <ChipsField label={ruleLabel} options={options} value={selectedOption?.value} onChange={changeRule} />
+      <ChipsField
+        label={t('manageContent.events.repeat.label')}
+        options={options}
+        value={selectedOption?.value}
+        onChange={changeRule}
+      />
       {rule === 'never' ? null : (
         <FormField
           label={untilLabel}

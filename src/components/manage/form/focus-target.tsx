@@ -15,12 +15,12 @@ export function FocusTarget({
   const viewRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
 
-  function focus(): void {
+  function focusView(): void {
     Keyboard.dismiss();
     viewRef.current?.focus();
     scrollToView(viewRef.current, LABEL_CLEARANCE);
   }
 
-  useImperativeHandle(ref, () => ({ focus }));
+  useImperativeHandle(ref, () => ({ focus: focusView }));
   return <View ref={viewRef} collapsable={false} tabIndex={-1} {...viewProps} />;
 }

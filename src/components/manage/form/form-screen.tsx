@@ -16,12 +16,13 @@ import { TONE_CLASSES } from '@/lib/theme/tones';
 import { useIsOnline } from '@/stores/connectivity';
 import type { Tone } from '@domain/common/palette';
 
-import { ActionButton, useAsyncAction } from '../common/action-button';
+import { ActionButton } from '../common/action-button';
 import { describeError } from '../common/describe-error';
+import { useAsyncAction } from '../common/use-async-action';
 import { ScrollToViewContext } from './focus-target';
 import { UPLOAD_MUTATION_KEY } from './image-field';
 import { getSubmitShortcutProps, HAS_SUBMIT_SHORTCUT } from './submit-shortcut';
-import type { GuardedForm } from './use-editor';
+import type { GuardedForm } from './use-guarded-form';
 
 export interface FormAction extends Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'isDisabled'> {
   onPress: () => Promise<unknown>;
@@ -96,7 +97,7 @@ export function FormScreen<Values extends FieldValues, Input>({
   }
 
   async function deleteAndExit(): Promise<void> {
-    if (await onDelete?.()) editor.exit();
+    if (await onDelete?.()) editor.exitForm();
   }
 
   const displayedStatus = status ?? getDefaultStatus();

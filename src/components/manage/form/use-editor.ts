@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,32 +10,7 @@ import { showToast } from '@/stores/toast';
 import type { Schema } from '@domain/common/schema';
 
 import { useManagedCommunity } from '../shell/managed-community';
-import { type ExitWarning, useDiscardGuard } from './use-discard-guard';
-import { type ServerForm, useServerForm } from './use-server-form';
-
-export interface GuardedForm<Values extends FieldValues, Input> extends ServerForm<Values, Input> {
-  /** The screen that the form returns to. */
-  exitHref: string;
-  /** Leaves without the discard warning, to `exitHref` unless `navigate` is given. */
-  exit: (navigate?: () => void) => void;
-}
-
-/** A full-screen form that warns before its changes are discarded. `exitWarning` applies even with no changes. */
-export function useGuardedForm<Values extends FieldValues, Input>(
-  schema: Schema<Input, Values>,
-  defaultValues: NoInfer<DefaultValues<Values>>,
-  exitHref: string,
-  exitWarning?: ExitWarning
-): GuardedForm<Values, Input> {
-  const serverForm = useServerForm(schema, defaultValues);
-  const { isDirty } = serverForm.form.formState;
-  const navigateUnguarded = useDiscardGuard(exitWarning ?? (isDirty ? 'unsaved' : undefined));
-  return {
-    ...serverForm,
-    exitHref,
-    exit: (navigate = () => router.dismissTo(exitHref)) => navigateUnguarded(navigate),
-  };
-}
+import { type GuardedForm, useGuardedForm } from './use-guarded-form';
 
 export interface SaveOptions<Input> {
   /** Merged into the validated input, such as the `status` that a button stands for. */
@@ -48,14 +22,14 @@ export interface SaveOptions<Input> {
 
 export interface Editor<Values extends FieldValues, Input> extends GuardedForm<Values, Input> {
   /** Validates, saves, shows a toast and exits. Never rejects. */
-  save: (options?: SaveOptions<Input>) => Promise<void>;
+  saveItem: (options?: SaveOptions<Input>) => Promise<void>;
 }
 
 interface EditorOptions<Item, Values extends FieldValues, Input> {
   schema: Schema<Input, Values>;
   /** Undefined for a new item. */
   item: Item | undefined;
-  toValues: (item: Item | undefined) => NoInfer<DefaultValues<Values>>;
+  buildFormValues: (item: Item | undefined) => NoInfer<DefaultValues<Values>>;
   exitHref: string;
   /** Resolves with false if the user declined a confirmation. */
   writeItem: (input: Input & { version: number | undefined }, params: QueryParams) => Promise<boolean>;
@@ -66,14 +40,14 @@ interface EditorOptions<Item, Values extends FieldValues, Input> {
 export function useEditor<Item extends { version: number }, Values extends FieldValues, Input>({
   schema,
   item,
-  toValues,
+  buildFormValues,
   exitHref,
   writeItem,
   fetchLatestItem,
 }: EditorOptions<Item, Values, Input>): Editor<Values, Input> {
   const { t } = useTranslation();
   const { community } = useManagedCommunity();
-  const guardedForm = useGuardedForm(schema, toValues(item), exitHref);
+  const guardedForm = useGuardedForm(schema, buildFormValues(item), exitHref);
   // The version that the form's values came from. A background refetch of `item` must not advance it.
   const versionRef = useRef(item?.version);
 
@@ -98,20 +72,20 @@ export function useEditor<Item extends { version: number }, Values extends Field
     const latestItem = await fetchLatestItem();
     if (resolution === 'overwrite') return writeVersion(input, params, latestItem.version);
     versionRef.current = latestItem.version;
-    guardedForm.form.reset(toValues(latestItem));
+    guardedForm.form.reset(buildFormValues(latestItem));
     return false;
   }
 
-  function save({ overrides, resolveParams, successMessage }: SaveOptions<Input> = {}): Promise<void> {
-    return guardedForm.submit(async (validatedInput) => {
+  function saveItem({ overrides, resolveParams, successMessage }: SaveOptions<Input> = {}): Promise<void> {
+    return guardedForm.submitForm(async (validatedInput) => {
       const input = { ...validatedInput, ...overrides };
       const params = resolveParams ? await resolveParams(input) : {};
       if (!params || !(await writeVersion(input, params, versionRef.current))) return;
       showToast(successMessage ?? t('manage.form.saved'));
       void refreshAfterWrite(community.id);
-      guardedForm.exit();
+      guardedForm.exitForm();
     });
   }
 
-  return { ...guardedForm, save };
+  return { ...guardedForm, saveItem };
 }

@@ -25,7 +25,7 @@ interface ItemEditorOptions<Kind extends ContentKind, Values extends FieldValues
   item: ManagedItemByKind[Kind] | undefined;
   /** Its output is the request body, to which the editor adds `id` and `version`. */
   schema: Schema<Input, Values>;
-  toValues: (item: ManagedItemByKind[Kind] | undefined) => NoInfer<DefaultValues<Values>>;
+  buildFormValues: (item: ManagedItemByKind[Kind] | undefined) => NoInfer<DefaultValues<Values>>;
 }
 
 /** `useEditor` for a content item. Pass the result to `FormScreen`. */
@@ -33,7 +33,7 @@ export function useItemEditor<Kind extends ContentKind, Values extends FieldValu
   kind,
   item,
   schema,
-  toValues,
+  buildFormValues,
 }: ItemEditorOptions<Kind, Values, Input>): Editor<Values, Input> {
   const { t } = useTranslation();
   const { community } = useManagedCommunity();
@@ -70,7 +70,7 @@ export function useItemEditor<Kind extends ContentKind, Values extends FieldValu
   return useEditor<ManagedItemByKind[Kind], Values, Input>({
     schema,
     item,
-    toValues,
+    buildFormValues,
     exitHref: buildManagePath(community.id, kind),
     writeItem: (input, params) => writeItem(input, params, item === undefined),
     fetchLatestItem: () => fetchManagedItem(community.id, kind, id),

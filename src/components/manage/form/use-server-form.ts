@@ -8,7 +8,7 @@ import type { Schema } from '@domain/common/schema';
 export interface ServerForm<Values extends FieldValues, Input> {
   form: UseFormReturn<Values, unknown, Input>;
   /** Validates, then runs `action`. Never rejects, and ignores calls while one is running. */
-  submit: (action: (input: Input) => Promise<void>) => Promise<void>;
+  submitForm: (action: (input: Input) => Promise<void>) => Promise<void>;
   isSubmitting: boolean;
   /** The last failure, unless it is displayed under the fields. */
   submitError: unknown;
@@ -23,7 +23,7 @@ export function useServerForm<Values extends FieldValues, Input>(
   const [submitError, setSubmitError] = useState<unknown>();
   const isRunningRef = useRef(false);
 
-  function reportError(error: unknown): void {
+  function displayServerError(error: unknown): void {
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
       ([name]) => get(form.getValues(), name) !== undefined
     );
@@ -33,15 +33,15 @@ export function useServerForm<Values extends FieldValues, Input>(
     if (fieldErrors.length === 0) setSubmitError(error);
   }
 
-  async function submit(action: (input: Input) => Promise<void>): Promise<void> {
+  async function submitForm(action: (input: Input) => Promise<void>): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setSubmitError(undefined);
     await form
       .handleSubmit((input) => action(input))()
-      .catch(reportError);
+      .catch(displayServerError);
     isRunningRef.current = false;
   }
 
-  return { form, submit, isSubmitting: form.formState.isSubmitting, submitError };
+  return { form, submitForm, isSubmitting: form.formState.isSubmitting, submitError };
 }

@@ -16,12 +16,12 @@ import { StepsField } from './steps-field';
 
 function GuidanceForm({ item }: { item: GuidanceTopic | undefined }): ReactElement {
   const { t } = useTranslation();
-  const editor = useItemEditor({ kind: 'guidance', item, schema: topicValuesSchema, toValues: toTopicValues });
+  const editor = useItemEditor({ kind: 'guidance', item, schema: topicValuesSchema, buildFormValues: toTopicValues });
   return (
     <FormScreen
       editor={editor}
       title={t(item ? 'manageContent.guidance.editTitle' : 'manageContent.guidance.newTitle')}
-      primaryAction={{ label: t('manage.form.save'), onPress: editor.save }}
+      primaryAction={{ label: t('manage.form.save'), onPress: editor.saveItem }}
       onDelete={item && (() => confirmAndDeleteItem('guidance', item, item.title))}
     >
       <FormCard>

@@ -26,12 +26,11 @@ export function KindFields(): ReactElement {
     setKind(newKind);
   }
 
-  const kindLabel = t('manageContent.guidance.kind');
   const iconLabel = t('manageContent.guidance.icon');
   const kindOptions = GUIDANCE_KINDS.map((value) => ({ value, label: t(`labels.guidanceKind.${value}`) }));
   return (
     <>
-      <ChipsField label={kindLabel} options={kindOptions} value={kind} onChange={changeKind} />
+      <ChipsField label={t('manageContent.guidance.kind')} options={kindOptions} value={kind} onChange={changeKind} />
       <FormField label={iconLabel}>
         <View role="radiogroup" aria-label={iconLabel} className="flex-row flex-wrap gap-2">
           {GUIDANCE_ICONS.map((option) => (

@@ -15,7 +15,7 @@ import type { TopicValues } from '@domain/guidance/form-values';
 import { GUIDANCE_LIMITS } from '@domain/guidance/input';
 import { serializeGuidanceStep, type StepSection } from '@domain/guidance/steps';
 
-/** Thirty counters would be noise, so one appears only as its step nears the limit. */
+/** A topic has many steps, so a character count appears only for a step that is near the limit. */
 const COUNTER_MIN_LENGTH = GUIDANCE_LIMITS.step * 0.8;
 
 interface StepRowProps {

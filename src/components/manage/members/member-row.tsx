@@ -20,10 +20,10 @@ import { ItemRow } from '../list/item-row';
 import { useManagedCommunity } from '../shell/managed-community';
 
 const MEMBER_ACTIONS = {
-  promote: { isDestructive: false, apply: (member: Member) => setMemberRole(member, 'admin') },
-  demote: { isDestructive: false, apply: (member: Member) => setMemberRole(member, 'editor') },
-  remove: { isDestructive: true, apply: removeMember },
-  revoke: { isDestructive: true, apply: removeMember },
+  promote: { isDestructive: false, applyAction: (member: Member) => setMemberRole(member, 'admin') },
+  demote: { isDestructive: false, applyAction: (member: Member) => setMemberRole(member, 'editor') },
+  remove: { isDestructive: true, applyAction: removeMember },
+  revoke: { isDestructive: true, applyAction: removeMember },
 };
 
 type MemberAction = keyof typeof MEMBER_ACTIONS;
@@ -41,7 +41,7 @@ export function MemberRow({ member, onRenewInvitation }: MemberRowProps): ReactE
   const { invitedEmail: email, invitationExpiresAt, role } = member;
 
   async function confirmAndApply(action: MemberAction): Promise<void> {
-    const { isDestructive, apply } = MEMBER_ACTIONS[action];
+    const { isDestructive, applyAction } = MEMBER_ACTIONS[action];
     const isConfirmed = await requestConfirmation({
       title: t(`manage.members.${action}.title`),
       message: t(`manage.members.${action}.message`, { email }),
@@ -49,7 +49,7 @@ export function MemberRow({ member, onRenewInvitation }: MemberRowProps): ReactE
       isDestructive,
     });
     if (!isConfirmed) return;
-    await apply(member);
+    await applyAction(member);
     showToast(t(`manage.members.${action}.done`));
     // An admin who leaves or becomes an editor can no longer open this screen.
     if (isSelf) router.dismissTo('/manage');

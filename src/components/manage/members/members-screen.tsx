@@ -31,14 +31,14 @@ function InvitationCard({ onInvite }: { onInvite: (input: InvitationInput) => Pr
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const defaultRole = useManagedCommunity().role === 'admin' ? 'editor' : 'admin';
-  const { form, submit, isSubmitting, submitError } = useServerForm(invitationInputSchema, {
+  const { form, submitForm, isSubmitting, submitError } = useServerForm(invitationInputSchema, {
     invitedEmail: '',
     role: defaultRole,
   });
   const role = useWatch({ control: form.control, name: 'role' }) ?? defaultRole;
   const invitedEmail = useWatch({ control: form.control, name: 'invitedEmail' });
   useDiscardGuard(invitedEmail.trim() ? 'unsaved' : undefined);
-  const handleSubmit = (): Promise<void> => submit((input) => onInvite(input).then(() => form.reset()));
+  const handleSubmit = (): Promise<void> => submitForm((input) => onInvite(input).then(() => form.reset()));
 
   return (
     <FormCard title={t('manage.members.inviteTitle')} description={t('manage.members.inviteHint')}>

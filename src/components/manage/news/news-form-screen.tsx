@@ -17,7 +17,7 @@ import { useItemEditor } from '../form/use-item-editor';
 import type { EditorHostHandle } from './editor/editor-host';
 import { StoryCard } from './story-card';
 
-function toValues(item: NewsItem | undefined): NewsFormValues {
+function buildFormValues(item: NewsItem | undefined): NewsFormValues {
   return {
     title: item?.title ?? '',
     bodyHtml: item?.bodyHtml ?? '',
@@ -35,14 +35,14 @@ const newsFormSchema = z
 
 function NewsForm({ item }: { item: NewsItem | undefined }): ReactElement {
   const { t } = useTranslation();
-  const editor = useItemEditor({ kind: 'news', item, schema: newsFormSchema, toValues });
+  const editor = useItemEditor({ kind: 'news', item, schema: newsFormSchema, buildFormValues });
   const { control } = editor.form;
   const [status, imageUrl] = useWatch({ control, name: ['status', 'imageUrl'] });
   const hostRef = useRef<EditorHostHandle>(null);
 
   async function saveWithStatus(newStatus: NewsItem['status'], successMessage?: string): Promise<void> {
     await hostRef.current?.flushInput();
-    await editor.save({ overrides: { status: newStatus }, successMessage });
+    await editor.saveItem({ overrides: { status: newStatus }, successMessage });
   }
 
   const draftActions = useDraftActions(saveWithStatus);

@@ -10,7 +10,7 @@ import { showToast } from '@/stores/toast';
 import { COMMUNITY_NOT_FOUND } from '@domain/common/api-error';
 import type { Community } from '@domain/communities/schema';
 
-import { useAsyncAction } from '../common/action-button';
+import { useAsyncAction } from '../common/use-async-action';
 
 /** Asks for the slug to be typed, because several communities can share a name and deletion is permanent. */
 export function DeleteCommunityDialog({

@@ -19,7 +19,7 @@ import { describeInvitationLink, LinkSheet, type OneTimeLink } from '../common/l
 import { ControlledTextField } from '../form/fields';
 import { FormCard } from '../form/form-card';
 import { FormScreen } from '../form/form-screen';
-import { useGuardedForm } from '../form/use-editor';
+import { useGuardedForm } from '../form/use-guarded-form';
 import { CommunityLocationCard } from '../settings/community-location-card';
 
 const DETAIL_FIELDS = ['name', 'area', 'centreLat', 'centreLng', 'nation', 'timeZone'] as const;
@@ -63,14 +63,17 @@ export function NewCommunityScreen(): ReactElement {
   function closeLinkAndExit(): void {
     setLink(undefined);
     showToast(t('manage.operator.communities.created'));
-    editor.exit();
+    editor.exitForm();
   }
 
   return (
     <FormScreen
       editor={editor}
       title={t('manage.operator.communities.newTitle')}
-      primaryAction={{ label: t('manage.operator.communities.create'), onPress: () => editor.submit(saveCommunity) }}
+      primaryAction={{
+        label: t('manage.operator.communities.create'),
+        onPress: () => editor.submitForm(saveCommunity),
+      }}
     >
       <FormCard>
         <ControlledTextField

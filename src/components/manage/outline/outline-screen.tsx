@@ -23,7 +23,7 @@ import { FocusTarget } from '../form/focus-target';
 import { FormCard } from '../form/form-card';
 import { FormScreen } from '../form/form-screen';
 import { UPLOAD_MUTATION_KEY } from '../form/image-field';
-import { useGuardedForm } from '../form/use-editor';
+import { useGuardedForm } from '../form/use-guarded-form';
 import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath } from '../shell/sections';
 import { CurrentOutlineCard } from './current-outline-card';
@@ -80,11 +80,11 @@ export function OutlineScreen(): ReactElement {
   }
 
   function saveOutline(): Promise<void> {
-    return editor.submit(async (input) => {
+    return editor.submitForm(async (input) => {
       await uploadOutline(community.id, input);
       showToast(t('manageOutline.saved'));
       void refreshAfterWrite(community.id);
-      editor.exit();
+      editor.exitForm();
     });
   }
 

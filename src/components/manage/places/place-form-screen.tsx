@@ -14,7 +14,7 @@ import { buildPlaceCategoryOptions } from './category-options';
 import { PositionCard } from './position-card';
 
 /** A new place has no default category or position: a wrong one could misdirect someone in an emergency. */
-function toValues(place: Place | undefined): Partial<PlaceFormValues> {
+function buildFormValues(place: Place | undefined): Partial<PlaceFormValues> {
   return {
     name: place?.name ?? '',
     category: place?.category,
@@ -27,14 +27,14 @@ function toValues(place: Place | undefined): Partial<PlaceFormValues> {
 
 function PlaceForm({ item }: { item: Place | undefined }): ReactElement {
   const { t } = useTranslation();
-  const editor = useItemEditor({ kind: 'places', item, schema: placeInputSchema, toValues });
+  const editor = useItemEditor({ kind: 'places', item, schema: placeInputSchema, buildFormValues });
   const { control } = editor.form;
 
   return (
     <FormScreen
       editor={editor}
       title={t(item ? 'manageContent.places.editTitle' : 'manageContent.places.newTitle')}
-      primaryAction={{ label: t('manage.form.save'), onPress: editor.save }}
+      primaryAction={{ label: t('manage.form.save'), onPress: editor.saveItem }}
       onDelete={item && (() => confirmAndDeleteItem('places', item, item.name))}
     >
       <FormCard>

@@ -14,7 +14,7 @@ import { useManagedCommunity } from '../shell/managed-community';
 import { buildManagePath } from '../shell/sections';
 import { CommunityLocationCard } from './community-location-card';
 
-function toCommunityValues({
+function buildCommunityValues({
   name,
   area,
   centreLat,
@@ -32,7 +32,7 @@ export function CommunityDetailsScreen(): ReactElement {
   const editor = useEditor({
     schema: communityUpdateSchema,
     item: community,
-    toValues: (item = community) => toCommunityValues(item),
+    buildFormValues: (item = community) => buildCommunityValues(item),
     exitHref: buildManagePath(community.id, 'settings'),
     writeItem: (input) => updateCommunity(community.id, input).then(() => true),
     fetchLatestItem: async () => (await fetchOverview(community.id)).community,
@@ -43,7 +43,7 @@ export function CommunityDetailsScreen(): ReactElement {
     <FormScreen
       editor={editor}
       title={t('manage.details.title')}
-      primaryAction={{ label: t('manage.form.save'), onPress: editor.save }}
+      primaryAction={{ label: t('manage.form.save'), onPress: editor.saveItem }}
     >
       <FormCard>
         <ControlledTextField

@@ -15,7 +15,7 @@ import { shareQrCard } from '@/services/qr-sharing';
 import { buildJoinCode } from '@domain/communities/join-code';
 import type { Community } from '@domain/communities/schema';
 
-import { useAsyncAction } from '../common/action-button';
+import { useAsyncAction } from '../common/use-async-action';
 import { buildJoinPoster } from './join-poster';
 
 const QR_CODE_SIZE = 184;

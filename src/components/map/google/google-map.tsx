@@ -9,11 +9,11 @@ import type { GoogleMapProps, GoogleMarker } from './google-map-props';
 /** Long enough for a marker's SVG to draw. Tracking for longer would take a snapshot on every frame. */
 const MARKER_TRACKING_MS = 600;
 
-function toLatLng({ lat, lng }: Coordinates): LatLng {
+function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
+function convertToCoordinates({ latitude, longitude }: LatLng): Coordinates {
   return { lat: latitude, lng: longitude };
 }
 
@@ -27,7 +27,7 @@ function SnapshotMarker({ marker }: { marker: GoogleMarker }): ReactElement {
   return (
     <Marker
       accessibilityLabel={marker.label}
-      coordinate={toLatLng(marker.coordinates)}
+      coordinate={convertToLatLng(marker.coordinates)}
       anchor={{ x: 0.5, y: marker.anchorY }}
       zIndex={marker.zIndex}
       tracksViewChanges={isTracking}
@@ -52,12 +52,12 @@ export function GoogleMap({
   const { lat, lng } = camera.centre;
 
   useEffect(() => {
-    if (isReady) mapRef.current?.setCamera({ center: toLatLng({ lat, lng }), zoom });
+    if (isReady) mapRef.current?.setCamera({ center: convertToLatLng({ lat, lng }), zoom });
   }, [isReady, lat, lng, zoom]);
 
   async function reportCamera(): Promise<void> {
     const current = await mapRef.current?.getCamera();
-    if (current) onCameraChange({ centre: toCoordinates(current.center), zoom: current.zoom ?? zoom });
+    if (current) onCameraChange({ centre: convertToCoordinates(current.center), zoom: current.zoom ?? zoom });
   }
 
   return (
@@ -65,7 +65,7 @@ export function GoogleMap({
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      initialCamera={{ center: toLatLng(camera.centre), zoom, heading: 0, pitch: 0 }}
+      initialCamera={{ center: convertToLatLng(camera.centre), zoom, heading: 0, pitch: 0 }}
       userInterfaceStyle={colorScheme}
       rotateEnabled={false}
       pitchEnabled={false}
@@ -77,7 +77,7 @@ export function GoogleMap({
         if (isGesture) void reportCamera();
       }}
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') onPress(toCoordinates(nativeEvent.coordinate));
+        if (nativeEvent.action !== 'marker-press') onPress(convertToCoordinates(nativeEvent.coordinate));
       }}
     >
       {markers.map((marker) => (

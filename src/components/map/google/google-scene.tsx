@@ -83,7 +83,7 @@ export function GoogleScene({ scene, apiKey, onLoaded }: GoogleSceneProps): Reac
 
   function handleCameraChange({ centre, zoom }: GoogleCamera): void {
     const reportedCamera = { ...projectCoordinates(origin, centre), scale: clampScale(baseScale * 2 ** zoom) };
-    // The map also reports the moves that it was told to make.
+    // The map also reports programmatic camera changes.
     if (!isSameView(camera, reportedCamera)) scene.onCameraChange(reportedCamera);
   }
 

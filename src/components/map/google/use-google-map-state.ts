@@ -13,7 +13,7 @@ const useMapPreferenceStore = createPersistedStore('map', z.object({ prefersGrid
   prefersGrid: false,
 });
 
-export interface GoogleMapState {
+interface GoogleMapState {
   /** Undefined when the build has no key or the device is offline. Android crashes if Google mounts with no key. */
   apiKey: string | undefined;
   /** The grid stays on screen unless this is `loaded`. */
@@ -24,7 +24,7 @@ export interface GoogleMapState {
 
 export function useGoogleMapState(): GoogleMapState {
   const isOnline = useIsOnline();
-  // In a power cut, a phone can have a network that reaches nothing.
+  // In a power cut, a device can be connected to a network that has no internet access.
   const { failure } = useSync();
   const apiKey = isOnline && failure !== 'offline' ? getBuildSettings().googleMapsApiKey : undefined;
   const prefersGrid = useMapPreferenceStore((state) => state.prefersGrid);

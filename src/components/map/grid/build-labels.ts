@@ -29,7 +29,7 @@ export const LINE_HEIGHT_RATIO = 1.2;
 const PLACE_FONT_SIZE = 13;
 const FEATURE_FONT_SIZE = 12;
 const USER_DOT_SIZE = 22;
-/** One name says little about a larger cluster. */
+/** A cluster with more pins than this has no label. */
 const MAX_LABELLED_PIN_COUNT = 6;
 
 interface LabelLine {

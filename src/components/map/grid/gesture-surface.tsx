@@ -9,7 +9,7 @@ import { type Camera, panCamera, toScreenPoint, zoomCamera } from '@domain/map/c
 
 import { CAMERA_ANIMATION_MS, DRAG_THRESHOLD, type GestureSurfaceProps } from './surface-props';
 
-/** The map is drawn this far past each edge, so that a pan reveals map and not blank ground. */
+/** The map is drawn this far past each edge, so that a pan exposes no unrendered area. */
 const OVERSCAN = 220;
 /** A pan lays the map out again each time it has travelled this far. The gesture continues on the UI thread. */
 const LAYOUT_PAN_DISTANCE = OVERSCAN / 2;

@@ -8,7 +8,7 @@ export const AREA_COLORS: Record<AreaKind, ColorToken> = {
   building: 'map-building',
 };
 
-export interface LineStyle {
+interface LineStyle {
   color: ColorToken;
   edgeColor?: ColorToken;
   /** In pixels, at one pixel per metre. */

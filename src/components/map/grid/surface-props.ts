@@ -19,7 +19,7 @@ export interface GestureSurfaceProps {
   /** Leaves the mouse wheel to the scrolling page. */
   isEmbedded: boolean;
   onCameraChange: (camera: Camera) => void;
-  /** A press that no marker took. */
+  /** A press that no marker handled. */
   onPress: (screenPoint: Point) => void;
   children: ReactNode;
 }

@@ -27,7 +27,7 @@ function measurePointers(pointers: Map<number, Point>): { centre: Point; spread:
   return { centre: getBoundsCentre(bounds), spread: Math.max(1, Math.hypot(width, height)) };
 }
 
-/** Drag, pinch, wheel and click from DOM events, which spares the browser Gesture Handler and Reanimated. */
+/** Drag, pinch, wheel and click from DOM events, so the web bundle needs no Gesture Handler or Reanimated. */
 export function useBrowserGestures({
   surfaceRef,
   isEmbedded,
@@ -83,7 +83,7 @@ export function useBrowserGestures({
     if (!isDraggingRef.current && measureDistance(previousPoint, point) < DRAG_THRESHOLD) return;
 
     isDraggingRef.current = true;
-    // Capturing any earlier would take a click away from its marker.
+    // Capturing before the drag starts would retarget a marker's click event.
     event.currentTarget.setPointerCapture(event.pointerId);
     const before = measurePointers(pointers);
     const after = measurePointers(pointers.set(event.pointerId, point));

@@ -16,15 +16,15 @@ interface Format {
   /** Both the Tiptap node or mark, and the key of its label. */
   name: keyof EditorLabels;
   icon: LucideIcon;
-  toggle: (chain: ChainedCommands) => ChainedCommands;
+  appendCommand: (chain: ChainedCommands) => ChainedCommands;
 }
 
 const FORMATS: Format[] = [
-  { name: 'bold', icon: Bold, toggle: (chain) => chain.toggleBold() },
-  { name: 'italic', icon: Italic, toggle: (chain) => chain.toggleItalic() },
-  { name: 'heading', icon: Heading, toggle: (chain) => chain.toggleHeading({ level: 2 }) },
-  { name: 'bulletList', icon: List, toggle: (chain) => chain.toggleBulletList() },
-  { name: 'orderedList', icon: ListOrdered, toggle: (chain) => chain.toggleOrderedList() },
+  { name: 'bold', icon: Bold, appendCommand: (chain) => chain.toggleBold() },
+  { name: 'italic', icon: Italic, appendCommand: (chain) => chain.toggleItalic() },
+  { name: 'heading', icon: Heading, appendCommand: (chain) => chain.toggleHeading({ level: 2 }) },
+  { name: 'bulletList', icon: List, appendCommand: (chain) => chain.toggleBulletList() },
+  { name: 'orderedList', icon: ListOrdered, appendCommand: (chain) => chain.toggleOrderedList() },
 ];
 
 function ToolbarButton({
@@ -55,7 +55,7 @@ export function EditorToolbar({ editor, labels, parseLinkAddress }: Omit<LinkFor
 
   function toggleFormat(format: Format): void {
     editor.view.focus();
-    format.toggle(editor.chain()).run();
+    format.appendCommand(editor.chain()).run();
   }
 
   function closeLinkForm(): void {
