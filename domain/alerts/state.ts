@@ -1,6 +1,6 @@
 import { type Alert, ALERT_SEVERITIES, type AlertSeverity } from './schema';
 
-/** The state at `nowMs`. A cached `sent` alert expires without word from the server. */
+/** The state at `nowMs`. A cached `sent` alert expires by `expiresAt`, with no message from the server. */
 export function getAlertState(alert: Pick<Alert, 'state' | 'expiresAt'>, nowMs: number): Alert['state'] {
   return alert.state === 'sent' && nowMs > Date.parse(alert.expiresAt) ? 'expired' : alert.state;
 }

@@ -3,13 +3,13 @@ import type { Alert } from './schema';
 /** `alert` with the alerts that it replaced and those that replaced it, oldest first. Gaps in `alerts` end the thread. */
 export function selectAlertThread(alert: Alert, alerts: Alert[]): Alert[] {
   const thread = [alert];
-  const findOutsideThread = (isMatch: (candidate: Alert) => boolean): Alert | undefined =>
+  const findUnvisitedAlert = (isMatch: (candidate: Alert) => boolean): Alert | undefined =>
     alerts.find((candidate) => isMatch(candidate) && !thread.includes(candidate));
 
   for (;;) {
-    const previous = findOutsideThread(({ id }) => id === thread[0]?.replacesId);
+    const previous = findUnvisitedAlert(({ id }) => id === thread[0]?.replacesId);
     if (previous) thread.unshift(previous);
-    const next = findOutsideThread(({ replacesId }) => replacesId === thread.at(-1)?.id);
+    const next = findUnvisitedAlert(({ replacesId }) => replacesId === thread.at(-1)?.id);
     if (next) thread.push(next);
     if (!previous && !next) return thread;
   }

@@ -9,11 +9,11 @@ const HELPLINE_NUMBER = '116 ?123|0800 ?1111';
 const SHORT_CODE = '999|112|111|105|101|18000';
 const CANDIDATE_PATTERN = new RegExp(`(?:${FULL_NUMBER}|${HELPLINE_NUMBER}|(${SHORT_CODE}))(?!\\d)`, 'g');
 
-// A candidate that touches one of these is part of a price, a measurement, a road name or a longer number.
+// A candidate adjacent to one of these is part of a price, a measurement, a road name or a longer number.
 const ATTACHED_PREFIX_PATTERN = /([\w£$€#+]|\d[.,:/-]|[a-z][/=-])$/i;
 const ATTACHED_SUFFIX_PATTERN = /^([\w%°]|[.,:-]\d)/;
 
-// A short code could also be a quantity or a house number, so the words around it decide.
+// A short code could also be a quantity or a house number, so it is classified by the surrounding words.
 const CALL_VERB = String.raw`call(?:ing)?|ring(?:ing)?|dial(?:ling)?|(?:tele)?phon(?:e|ing)|tel|text|NHS`;
 const CALL_VERB_PREFIX_PATTERN = new RegExp(String.raw`\b(?:${CALL_VERB}):?\s+$`, 'i');
 const CALL_CONTEXT_PATTERN = new RegExp(

@@ -21,7 +21,7 @@ export interface LocalTimeRange {
   endsAt: LocalDateTime;
 }
 
-/** An event as its form holds it. The paths match `eventInputSchema`, so each error finds its field. */
+/** An event as its form holds it. The paths match `eventInputSchema`, so each error maps to its field. */
 export interface LocalEventValues extends Omit<EventFormValues, 'startsAt' | 'endsAt' | 'recurrence'>, LocalTimeRange {
   recurrence: { rule: RepeatRule; until: string };
 }

@@ -16,7 +16,7 @@ export interface CalendarSource {
   serverUrl: string;
 }
 
-function mapEvent(
+function toCalendarEvent(
   event: CommunityEvent,
   place: Place | undefined,
   { community, serverUrl }: CalendarSource
@@ -50,6 +50,6 @@ export function buildCalendar(source: CalendarSource): ICalCalendar {
   const placesById = new Map(source.places.map((place) => [place.id, place]));
   return new ICalCalendar({
     prodId: { company: 'Bellcote', product: 'Events', language: 'EN' },
-    events: source.events.map((event) => mapEvent(event, placesById.get(event.placeId ?? ''), source)),
+    events: source.events.map((event) => toCalendarEvent(event, placesById.get(event.placeId ?? ''), source)),
   });
 }

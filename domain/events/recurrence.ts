@@ -26,18 +26,18 @@ const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 const FIFTH_WEEKDAY = 5;
 const MONTHS_PER_YEAR = 12;
 
-function getWallWeekdayOrdinal(wallClockMs: number): number {
+function getWeekdayOrdinal(wallClockMs: number): number {
   return Math.ceil(new Date(wallClockMs).getUTCDate() / DAYS_PER_WEEK);
 }
 
-function isLastWallWeekday(wallClockMs: number): boolean {
-  return getWallWeekdayOrdinal(wallClockMs + WEEK_MS) === 1;
+function isLastWeekdayOfMonth(wallClockMs: number): boolean {
+  return getWeekdayOrdinal(wallClockMs + WEEK_MS) === 1;
 }
 
 /** Where the local date falls in its month: `ordinal` is 1 for the first Tuesday, up to 5. */
 export function getWeekdayPosition(startsAt: string, timeZone: string): { ordinal: number; isLast: boolean } {
   const wallClockMs = toWallClockMs(startsAt, timeZone);
-  return { ordinal: getWallWeekdayOrdinal(wallClockMs), isLast: isLastWallWeekday(wallClockMs) };
+  return { ordinal: getWeekdayOrdinal(wallClockMs), isLast: isLastWeekdayOfMonth(wallClockMs) };
 }
 
 /** The latest valid `until`: one year after the local date of `startsAt`. */
@@ -50,15 +50,15 @@ export function getMaxRecurrenceDate(startsAt: string, timeZone: string): string
 export function expandRecurrence(first: TimeRange, recurrence: Recurrence, timeZone: string): TimeRange[] {
   const wallStartMs = toWallClockMs(first.startsAt, timeZone);
   const wallDurationMs = toWallClockMs(first.endsAt, timeZone) - wallStartMs;
-  const ordinal = getWallWeekdayOrdinal(wallStartMs);
+  const ordinal = getWeekdayOrdinal(wallStartMs);
   const useLastWeekday = recurrence.useLastWeekday || ordinal === FIFTH_WEEKDAY;
 
   function isOccurrence(weekIndex: number, candidateMs: number): boolean {
     if (recurrence.frequency === 'weekly') return true;
     if (recurrence.frequency === 'fortnightly') return weekIndex % 2 === 0;
-    return useLastWeekday && isLastWallWeekday(wallStartMs)
-      ? isLastWallWeekday(candidateMs)
-      : getWallWeekdayOrdinal(candidateMs) === ordinal;
+    return useLastWeekday && isLastWeekdayOfMonth(wallStartMs)
+      ? isLastWeekdayOfMonth(candidateMs)
+      : getWeekdayOrdinal(candidateMs) === ordinal;
   }
 
   const occurrences = [{ startsAt: first.startsAt, endsAt: first.endsAt }];

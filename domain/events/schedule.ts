@@ -6,7 +6,7 @@ import type { CommunityEvent } from './schema';
 export const LISTED_AFTER_END_MS = DAY_MS;
 
 const NEXT_EVENT_COUNT = 3;
-/** An event this short counts as one day even if it passes midnight, like a dance that ends at 1am. */
+/** An event of at most this duration counts as one day, even if it crosses midnight. */
 const OVERNIGHT_MAX_DURATION_MS = 12 * HOUR_MS;
 
 type EventTimes = Pick<CommunityEvent, 'startsAt' | 'endsAt' | 'allDay'>;
@@ -25,21 +25,21 @@ export function getEventState(event: CommunityEvent, nowMs: number): EventState 
   return nowMs >= Date.parse(event.startsAt) ? 'in_progress' : 'upcoming';
 }
 
-/** Events until 24 hours after they end, soonest first. A cached list ages without word from the server. */
+/** Events until 24 hours after they end, soonest first. A cached list is filtered by `nowMs`, so it needs no sync. */
 export function selectListedEvents(events: CommunityEvent[], nowMs: number): CommunityEvent[] {
   return events
     .filter((event) => nowMs <= Date.parse(event.endsAt) + LISTED_AFTER_END_MS)
     .sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
 }
 
-/** The soonest events that have not ended. Cancelled ones stay, so that nobody turns up. */
+/** The soonest events that have not ended. Cancelled events are included, so that residents see the cancellation. */
 export function selectNextEvents(events: CommunityEvent[], nowMs: number, count = NEXT_EVENT_COUNT): CommunityEvent[] {
   return selectListedEvents(events, nowMs)
     .filter((event) => nowMs < Date.parse(event.endsAt))
     .slice(0, count);
 }
 
-/** `endsAt` is exclusive, so an event that ends at midnight does not reach into the next day. */
+/** `endsAt` is exclusive, so an event that ends at midnight does not include the next day. */
 export function getLastInstant(event: EventTimes): number {
   return Date.parse(event.endsAt) - 1;
 }

@@ -16,7 +16,7 @@ export function listStepKeys(steps: string[]): string[] {
     .map(serializeGuidanceStep);
 }
 
-export function calculateProgress(steps: string[], checkedKeys: readonly string[]): ChecklistProgress {
+export function calculateChecklistProgress(steps: string[], checkedKeys: readonly string[]): ChecklistProgress {
   const stepKeys = listStepKeys(steps);
   return { checkedCount: stepKeys.filter((key) => checkedKeys.includes(key)).length, stepCount: stepKeys.length };
 }

@@ -5,7 +5,7 @@ import { contentItemSchema, integerSchema } from '../common/schema';
 export const GUIDANCE_KINDS = ['power_cut', 'severe_weather', 'flooding', 'other'] as const;
 export type GuidanceKind = (typeof GUIDANCE_KINDS)[number];
 
-/** Finer than `kind`, so that topics of one kind can still be told apart at a glance. */
+/** Finer than `kind`, so that topics of one kind can have distinct icons. */
 export const GUIDANCE_ICONS = [
   'power',
   'flood',

@@ -3,13 +3,13 @@ import { parsePositionCell } from './coordinates';
 import type { ColumnMapping, ImportColumn, ImportField, ImportKind } from './schema';
 import { type Cell, isBlankCell, normalizeCellText, type Table, type TableRow, truncateText } from './table';
 
-/** How far down a file its header row may be. */
+/** The number of leading rows that are searched for the header. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 // A title or a data row can match one heading by chance.
 const MIN_KNOWN_HEADING_COUNT = 2;
 const MAX_HEADING_LENGTH = 80;
 
-/** Tested against `normalizeHeading`. Earlier rules claim their column first, and each field takes one column. */
+/** Tested against `normalizeHeading`. Earlier rules take precedence, and each field maps to one column. */
 const HEADING_RULES: Record<ImportKind, [ImportField, RegExp][]> = {
   places: [
     ['lat', /^(gps|wgs84)?lat(t?itude)?(dd|wgs84)?$/],
@@ -94,7 +94,7 @@ export function describeColumns(table: Table): ImportColumn[] {
   }));
 }
 
-/** Matches columns by heading to the fields that `corrections` does not settle. */
+/** Matches columns by heading to the fields that `corrections` does not specify. */
 export function matchColumns(kind: ImportKind, table: Table, corrections: ColumnMapping = {}): ColumnMapping {
   const headings = table.headings.map(normalizeHeading);
   const mapping = { ...corrections };
@@ -103,7 +103,7 @@ export function matchColumns(kind: ImportKind, table: Table, corrections: Column
     if (mapping[field] !== undefined) continue;
     const columnIndex = headings.findIndex((heading, index) => {
       if (!pattern.test(heading) || Object.values(mapping).includes(index)) return false;
-      // Only its values tell whether "Location" holds coordinates or words.
+      // A "Location" column can hold coordinates or text, so its first value is checked.
       const isAmbiguous = field === 'coordinates' && heading === 'location';
       return !isAmbiguous || parsePositionCell(findFirstValue(table, index)) !== null;
     });

@@ -11,14 +11,14 @@ const UK_NUMBER_PATTERN = /^(44)?[12378]\d{9}$/;
 const RETYPE_ADVICE = 'Format the column as Text and type the whole number again';
 const NAME_ONLY_NOTE = 'This row has only a name. If it is a heading or a footnote, delete it from the file.';
 
-interface PhoneReading {
+interface PhoneRepairResult {
   phone: string;
   note?: string;
   error?: string;
 }
 
 /** Restores the `0` or `+` that a spreadsheet dropped from a complete UK number, and rejects other numeric values. */
-export function repairPhoneNumber(text: string): PhoneReading {
+export function repairPhoneNumber(text: string): PhoneRepairResult {
   if (SCIENTIFIC_PATTERN.test(text)) {
     return { phone: text, error: `The spreadsheet has shortened this number and lost digits. ${RETYPE_ADVICE}` };
   }
@@ -32,10 +32,10 @@ export function repairPhoneNumber(text: string): PhoneReading {
   return { phone: prefix + digits, note: `The file has ${digits}, so the leading ${prefix} has been put back.` };
 }
 
-export function draftContact({ getText, isVerbatim }: MappedRow, defaultCategory: string | null): RowDraft {
+export function buildContactDraft({ getText, isVerbatim }: MappedRow, defaultCategory: string | null): RowDraft {
   const phoneField = !getText('phone') && getText('alternativePhone') ? 'alternativePhone' : 'phone';
   const phoneText = getText(phoneField);
-  const { phone, note, error }: PhoneReading = isVerbatim(phoneField)
+  const { phone, note, error }: PhoneRepairResult = isVerbatim(phoneField)
     ? { phone: phoneText }
     : repairPhoneNumber(phoneText);
   const hasDetails = [phoneText, getText('category'), getText('web'), getText('description')].some(Boolean);

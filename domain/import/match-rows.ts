@@ -42,7 +42,7 @@ export const contactMatchRules: MatchRules<ContactValues> = {
 };
 
 /** Pairs unmatched rows with unmatched stored items that share a key, and adds the pairs to `storedByRow`. */
-function pairByKeys<Values, Stored extends Values>(
+function pairRowsByKeys<Values, Stored extends Values>(
   rows: Values[],
   storedItems: Stored[],
   storedByRow: Map<Values, Stored>,
@@ -95,8 +95,8 @@ export function matchRows<Values extends object, Stored extends Values>(
   const distinctRows = new Set(firstRowsByContent.values());
 
   const storedByRow = new Map<Values, Stored>();
-  pairByKeys([...distinctRows], storedItems, storedByRow, (values) => [rules.getContentKey(values)]);
-  pairByKeys([...distinctRows], storedItems, storedByRow, rules.listIdentityKeys);
+  pairRowsByKeys([...distinctRows], storedItems, storedByRow, (values) => [rules.getContentKey(values)]);
+  pairRowsByKeys([...distinctRows], storedItems, storedByRow, rules.listIdentityKeys);
 
   return (row) => {
     const stored = storedByRow.get(row);

@@ -53,7 +53,7 @@ function readPosition({ getText }: MappedRow): Pick<RowDraft, 'values' | 'errors
   return { values: { ...position }, errors: {} };
 }
 
-export function draftPlace(row: MappedRow, defaultCategory: string | null): RowDraft {
+export function buildPlaceDraft(row: MappedRow, defaultCategory: string | null): RowDraft {
   const { getText } = row;
   const { values: position, errors } = readPosition(row);
   const categoryText = getText('category');

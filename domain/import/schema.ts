@@ -52,7 +52,7 @@ const importedRowSchema = z.object({
   /** As a spreadsheet numbers it. For GeoJSON, the feature's position counting from 1. */
   row: integerSchema,
   outcome: z.enum(ROW_OUTCOMES),
-  /** Explains a correction or a doubt that does not prevent saving. */
+  /** Explains a correction or a warning that does not prevent saving. */
   note: z.string().optional(),
 });
 

@@ -6,7 +6,7 @@ export type Cell = string | number | Date;
 export interface TableRow {
   rowNumber: number;
   cells: Cell[];
-  /** Set when the file's format already rules the row out. */
+  /** Set when the format's reader has already found the row invalid. */
   error?: string;
 }
 

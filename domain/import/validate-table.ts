@@ -1,8 +1,8 @@
 import type { Schema } from '../common/schema';
 import { type ContactInput, contactInputSchema } from '../contacts/input';
 import { type PlaceInput, placeInputSchema } from '../places/input';
-import { draftContact } from './contact-row';
-import { describeMissingPositions, draftPlace } from './place-row';
+import { buildContactDraft } from './contact-row';
+import { buildPlaceDraft, describeMissingPositions } from './place-row';
 import type { MappedRow, RowDraft } from './row-draft';
 import { type ColumnMapping, IMPORT_FIELDS, type ImportField, type ImportKind, type ImportProblem } from './schema';
 import {
@@ -39,13 +39,13 @@ interface MappedTable<Kind extends ImportKind = ImportKind> {
 }
 
 interface RowConverter<Input> {
-  draftRow: (row: MappedRow, defaultCategory: string | null) => RowDraft;
+  buildDraft: (row: MappedRow, defaultCategory: string | null) => RowDraft;
   inputSchema: Schema<Input>;
 }
 
 const ROW_CONVERTERS: { [Kind in ImportKind]: RowConverter<InputByKind[Kind]> } = {
-  places: { draftRow: draftPlace, inputSchema: placeInputSchema },
-  contacts: { draftRow: draftContact, inputSchema: contactInputSchema },
+  places: { buildDraft: buildPlaceDraft, inputSchema: placeInputSchema },
+  contacts: { buildDraft: buildContactDraft, inputSchema: contactInputSchema },
 };
 
 const DATE_MESSAGE = 'The spreadsheet has turned this into a date. Format the column as Text and type it again';
@@ -100,8 +100,8 @@ function validateRow<Kind extends ImportKind>(
   const getText = (field: ImportField): string =>
     isVerbatim(field) ? String(getFieldCell(field)) : normalizeCellText(getFieldCell(field));
 
-  const { draftRow, inputSchema } = ROW_CONVERTERS[kind];
-  const { values, errors, note } = draftRow({ getText, isVerbatim }, defaultCategory);
+  const { buildDraft, inputSchema } = ROW_CONVERTERS[kind];
+  const { values, errors, note } = buildDraft({ getText, isVerbatim }, defaultCategory);
   const result = inputSchema.safeParse(values);
 
   function findMessage(field: ImportField): string | undefined {

@@ -30,7 +30,7 @@ export const liveMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('withdrawal'), communityId: idSchema, alertId: idSchema }),
   z.object({ type: z.literal('changed'), communityId: idSchema, kinds: z.array(z.enum(SYNC_KINDS)) }),
   announcementMessageSchema,
-  // Keyed by community ID, omitting deleted ones, so a device with nothing to catch up on makes no request.
+  // Keyed by community ID, omitting deleted ones, so a device whose revisions match makes no request.
   z.object({ type: z.literal('identified'), revisions: z.record(idSchema, syncManifestSchema.shape.revisions) }),
   z.object({ type: z.literal('test'), id: idSchema }),
 ]);

@@ -19,7 +19,7 @@ export interface Cluster extends Pin {
   pins: Pin[];
 }
 
-/** Lower ranks name a cluster and are labelled first. */
+/** The place with the lowest rank supplies a cluster's name, and is labelled first. */
 function rankPlace(place: Place): number {
   if (isPlaceUnavailable(place)) return PLACE_CATEGORIES.length;
   if (place.status === 'open' && place.category !== 'other') return -1;

@@ -13,7 +13,7 @@ export interface NearbyPlace {
   direction: CompassDirection;
 }
 
-export function measurePlace(place: Place, origin: Coordinates): NearbyPlace {
+export function toNearbyPlace(place: Place, origin: Coordinates): NearbyPlace {
   return {
     place,
     distanceMetres: calculateDistanceMetres(origin, place),
@@ -22,9 +22,9 @@ export function measurePlace(place: Place, origin: Coordinates): NearbyPlace {
 }
 
 /** Nearest first. */
-export function sortByDistance(places: readonly Place[], origin: Coordinates): NearbyPlace[] {
+export function sortPlacesByDistance(places: readonly Place[], origin: Coordinates): NearbyPlace[] {
   return places
-    .map((place) => measurePlace(place, origin))
+    .map((place) => toNearbyPlace(place, origin))
     .sort((first, second) => first.distanceMetres - second.distanceMetres);
 }
 
@@ -35,5 +35,5 @@ export function isPlaceUnavailable({ status }: Pick<Place, 'status'>): boolean {
 /** At most `limit` defibrillators, nearest first, excluding any that are closed or out of service. */
 export function findNearestDefibrillators(places: readonly Place[], origin: Coordinates, limit = 3): NearbyPlace[] {
   const defibrillators = places.filter((place) => place.category === 'defibrillator' && !isPlaceUnavailable(place));
-  return sortByDistance(defibrillators, origin).slice(0, limit);
+  return sortPlacesByDistance(defibrillators, origin).slice(0, limit);
 }

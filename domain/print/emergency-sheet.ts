@@ -8,8 +8,8 @@ import { getCommunityCentre } from '../places/geometry';
 import type { Place } from '../places/schema';
 import { renderPrintDocument } from './print-document';
 import {
-  measureNumberRow,
-  measurePlaceGroups,
+  measureNumberRowHeight,
+  measurePlaceGroupsHeight,
   selectContacts,
   selectPlaces,
   selectTopics,
@@ -78,7 +78,7 @@ function renderNumber({ name, phone }: Pick<Contact, 'name' | 'phone'>): Trusted
 function renderNumbers({ community, contacts }: EmergencySheetContent, availableHeight: number): TrustedHtml {
   const nationalNumbers = getNationalNumbers(community.nation);
   const contactsHeight = nationalNumbers.reduce(
-    (height, { name }) => height - measureNumberRow(name),
+    (height, { name }) => height - measureNumberRowHeight(name),
     availableHeight - 2 * SHEET_METRICS.headingHeight
   );
   const selection = selectContacts(contacts ?? [], contactsHeight);
@@ -135,7 +135,8 @@ function renderDirectorySide(content: EmergencySheetContent): TrustedHtml {
     ${renderHeader('Emergency sheet', content.community)}
     <div class="columns">
       <div class="column">
-        ${renderNumbers(content, directoryHeight - measurePlaceGroups(leftGroups))} ${renderPlaceGroups(leftGroups)}
+        ${renderNumbers(content, directoryHeight - measurePlaceGroupsHeight(leftGroups))}
+        ${renderPlaceGroups(leftGroups)}
       </div>
       <div class="column">
         ${renderPlaceGroups(rightGroups)}
@@ -167,7 +168,7 @@ function renderGuidanceSide(content: EmergencySheetContent): TrustedHtml {
   </div>`;
 }
 
-/** Exactly two sides of A4, whatever the amount of `content`. Each list states how much was left off. */
+/** Exactly two sides of A4, whatever the amount of `content`. Each list states its omitted count. */
 export function renderEmergencySheet(content: EmergencySheetContent): TrustedHtml {
   return renderPrintDocument(`${content.community.name} emergency sheet`, SHEET_STYLES, [
     renderDirectorySide(content),

@@ -2,7 +2,7 @@ import type { Contact } from '../contacts/schema';
 import type { GuidanceTopic } from '../guidance/schema';
 import { groupGuidanceSteps, type StepSection } from '../guidance/steps';
 import type { Coordinates } from '../places/geometry';
-import { isPlaceUnavailable, sortByDistance } from '../places/nearest';
+import { isPlaceUnavailable, sortPlacesByDistance } from '../places/nearest';
 import type { Place, PlaceCategory } from '../places/schema';
 import { SHEET_METRICS } from './sheet-styles';
 import { estimateLineCount } from './text-metrics';
@@ -34,12 +34,12 @@ const MAX_DETAIL_LINES = 4;
 /** More than a column can hold. It bounds the work for a community with thousands of entries. */
 const MAX_ENTRY_COUNT = 40;
 
-function measureHeight(text: string, width = columnWidth, isBold = false): number {
+function measureTextHeight(text: string, width = columnWidth, isBold = false): number {
   return estimateLineCount(text, { fontSize, width, isBold }) * lineHeight;
 }
 
-export function measureNumberRow(name: string): number {
-  return measureHeight(name, columnWidth - SHEET_METRICS.phoneWidth) + entryGap;
+export function measureNumberRowHeight(name: string): number {
+  return measureTextHeight(name, columnWidth - SHEET_METRICS.phoneWidth) + entryGap;
 }
 
 /** The leading `contacts` with a phone number that fit in `availableHeight`. */
@@ -50,8 +50,8 @@ export function selectContacts(
   const candidates = contacts.filter((contact) => contact.phone);
   let usedHeight = 0;
   const selected = candidates.slice(0, MAX_ENTRY_COUNT).filter(({ name, phone }) => {
-    const phoneHeight = measureHeight(phone ?? '', SHEET_METRICS.phoneWidth, true) + entryGap;
-    usedHeight += Math.max(measureNumberRow(name), phoneHeight);
+    const phoneHeight = measureTextHeight(phone ?? '', SHEET_METRICS.phoneWidth, true) + entryGap;
+    usedHeight += Math.max(measureNumberRowHeight(name), phoneHeight);
     return usedHeight <= availableHeight;
   });
   return { contacts: selected, omittedCount: candidates.length - selected.length };
@@ -59,26 +59,28 @@ export function selectContacts(
 
 function toSheetPlace({ name, accessNotes, openingHours }: Place): SheetPlace {
   const details = [accessNotes, openingHours].flatMap((text) => text?.replace(/([^.!?])$/, '$1.') ?? []).join(' ');
-  return { name, details: measureHeight(details) <= MAX_DETAIL_LINES * lineHeight ? details : null };
+  return { name, details: measureTextHeight(details) <= MAX_DETAIL_LINES * lineHeight ? details : null };
 }
 
 function measurePlaceHeight({ name, details }: SheetPlace): number {
-  return measureHeight(name, columnWidth, true) + (details === null ? lineHeight : measureHeight(details)) + entryGap;
+  return (
+    measureTextHeight(name, columnWidth, true) + (details === null ? lineHeight : measureTextHeight(details)) + entryGap
+  );
 }
 
-export function measurePlaceGroups(groups: SheetPlaceGroup[]): number {
+export function measurePlaceGroupsHeight(groups: SheetPlaceGroup[]): number {
   const places = groups.flatMap((group) => group.places);
   return places.reduce((total, place) => total + measurePlaceHeight(place), groups.length * headingHeight);
 }
 
-/** Takes the places nearest `centre`, one of each category in turn, so that no category crowds out another. */
+/** Selects the places nearest `centre`, round-robin across `categories`, so that each category gets space. */
 export function selectPlaces(
   places: Place[],
   centre: Coordinates,
   categories: SheetPlaceCategory[],
   availableHeight: number
 ): SheetPlaceGroup[] {
-  const sortedPlaces = sortByDistance(places, centre).map(({ place }) => place);
+  const sortedPlaces = sortPlacesByDistance(places, centre).map(({ place }) => place);
   const groups = categories
     .map((category) => {
       const members = sortedPlaces.filter((place) => place.category === category);
@@ -109,8 +111,8 @@ function listSectionTexts(topic: GuidanceTopic, sections: StepSection[]): string
 }
 
 function measureTopicHeight({ topic, warnings, steps }: SheetTopic): number {
-  const titleHeight = measureHeight(topic.title, columnWidth - SHEET_METRICS.stepCountWidth, true);
-  const textHeights = [...warnings, ...steps].map((text) => measureHeight(text, columnWidth - bulletIndent));
+  const titleHeight = measureTextHeight(topic.title, columnWidth - SHEET_METRICS.stepCountWidth, true);
+  const textHeights = [...warnings, ...steps].map((text) => measureTextHeight(text, columnWidth - bulletIndent));
   return textHeights.reduce((total, height) => total + height, titleHeight + SHEET_METRICS.topicSpacing);
 }
 

@@ -1,4 +1,4 @@
-// A phone's print renderer runs no script of ours, so text is measured by estimate. Each width is in em, and is an
+// A phone's print renderer runs no JavaScript, so text is measured by estimate. Each width is in em, and is an
 // upper bound for its characters in Arial.
 const CHARACTER_WIDTHS: [pattern: RegExp, widthEm: number][] = [
   [/[ijl‘’']/, 0.24],
@@ -29,7 +29,7 @@ function estimateWidthEm(text: string): number {
   );
 }
 
-/** The number of lines that `text` wraps to. It errs on the high side. */
+/** An upper estimate of the number of lines that `text` wraps to. */
 export function estimateLineCount(text: string, { fontSize, width, isBold }: TextStyle): number {
   const lineWidthEm = width / fontSize / (isBold ? BOLD_WIDTH_RATIO : 1);
   const spaceWidthEm = estimateWidthEm(' ');

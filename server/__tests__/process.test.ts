@@ -94,7 +94,7 @@ test.each(['news', 'alerts'] as const)(
         .auth(accessToken, { type: 'bearer' })
         .send(input)
         .expect(wasStored ? 200 : 201);
-      expect((await live.takeMessages()).length === 0).toBe(wasStored);
+      expect((await live.drainMessages()).length === 0).toBe(wasStored);
     }
   }
 );

@@ -42,7 +42,7 @@ export const authRoutes: Route[] = [
     body: loginInputSchema,
     response: sessionSchema,
     createMiddleware: createSignInLimiters,
-    handle: async ({ context, response, body }) =>
+    handleRequest: async ({ context, response, body }) =>
       attachSessionCookie(context.settings, response, await signIn(context, body)),
   }),
   defineRoute({
@@ -53,7 +53,7 @@ export const authRoutes: Route[] = [
     body: refreshInputSchema,
     response: sessionSchema,
     createMiddleware: () => [cookieParser()],
-    handle: ({ context, request, response, body }) => {
+    handleRequest: ({ context, request, response, body }) => {
       const session = refreshSession(context, body.refreshToken ?? readSessionCookie(request));
       return attachSessionCookie(context.settings, response, session);
     },
@@ -65,7 +65,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     body: refreshInputSchema,
     createMiddleware: () => [cookieParser()],
-    handle: ({ context, request, response, body }) => {
+    handleRequest: ({ context, request, response, body }) => {
       deleteSession(context, body.refreshToken ?? readSessionCookie(request));
       clearSessionCookie(context.settings, response);
     },
@@ -76,7 +76,7 @@ export const authRoutes: Route[] = [
     summary: 'Get the signed-in account and its communities',
     access: 'authenticated',
     response: profileSchema,
-    handle: ({ context, caller }) => getProfile(context.database, caller.account.id),
+    handleRequest: ({ context, caller }) => getProfile(context.database, caller.account.id),
   }),
   defineRoute({
     method: 'post',
@@ -85,7 +85,7 @@ export const authRoutes: Route[] = [
     access: 'authenticated',
     body: changePasswordInputSchema,
     createMiddleware: () => [createFailureLimiter({ limit: FAILURES_PER_MINUTE_PER_EMAIL })],
-    handle: ({ context, caller, body }) => changePassword(context, caller, body),
+    handleRequest: ({ context, caller, body }) => changePassword(context, caller, body),
   }),
   defineRoute({
     method: 'post',
@@ -94,7 +94,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     body: linkTokenInputSchema,
     response: resetPreviewSchema,
-    handle: ({ context, body }) => {
+    handleRequest: ({ context, body }) => {
       const { email, expiresAt } = getPasswordReset(context, body.token);
       return { email, expiresAt };
     },
@@ -106,7 +106,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     body: setPasswordInputSchema,
     response: sessionSchema,
-    handle: async ({ context, response, body }) =>
+    handleRequest: async ({ context, response, body }) =>
       attachSessionCookie(context.settings, response, await resetPassword(context, body)),
   }),
 ];

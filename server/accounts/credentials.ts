@@ -9,7 +9,7 @@ import { type Caller, createSession } from './sessions';
 import { findCredentials } from './store';
 
 /** Returns the account's ID if `password` is correct, and was not changed while it was being verified. */
-async function verifyCredentials(database: Database, email: string, password: string): Promise<string | undefined> {
+async function findVerifiedAccountId(database: Database, email: string, password: string): Promise<string | undefined> {
   const passwordHash = findCredentials(database, email)?.passwordHash;
   const isCorrect = await verifyPassword(password, passwordHash);
   const current = findCredentials(database, email);
@@ -17,7 +17,7 @@ async function verifyCredentials(database: Database, email: string, password: st
 }
 
 export async function signIn(context: ServerContext, { email, password }: LoginInput): Promise<Session> {
-  const accountId = await verifyCredentials(context.database, email, password);
+  const accountId = await findVerifiedAccountId(context.database, email, password);
   if (!accountId) throw new ApiError('invalid_credentials', 'That email address or password is not right.');
   return createSession(context, accountId);
 }
@@ -33,7 +33,7 @@ export function replacePassword(
   database.runTransaction(() => {
     database.execute('UPDATE accounts SET password_hash = @passwordHash WHERE id = @accountId', parameters);
     database.execute('DELETE FROM sessions WHERE account_id = @accountId AND id IS NOT @retainedSessionId', parameters);
-    // An operator link is kept: whoever holds the address must not be able to cancel the operator's recovery.
+    // An operator link is kept: the current account holder must not be able to cancel the operator's recovery.
     database.execute(
       `DELETE FROM password_resets
        WHERE email = (SELECT email FROM accounts WHERE id = @accountId) AND NOT grants_operator`,
@@ -48,7 +48,7 @@ export async function changePassword(
   { currentPassword, newPassword }: ChangePasswordInput
 ): Promise<void> {
   const passwordHash = await hashPassword(newPassword);
-  if ((await verifyCredentials(database, account.email, currentPassword)) !== account.id) {
+  if ((await findVerifiedAccountId(database, account.email, currentPassword)) !== account.id) {
     throw createFieldError('currentPassword', 'That is not your current password');
   }
   replacePassword(database, account.id, passwordHash, sessionId);

@@ -34,7 +34,7 @@ export const operatorRoutes: Route[] = [
     access: ['operator'],
     query: listQuerySchema,
     response: createPageSchema(profileSchema),
-    handle: ({ context, query }) => listProfiles(context.database, query),
+    handleRequest: ({ context, query }) => listProfiles(context.database, query),
   }),
   defineRoute({
     method: 'post',
@@ -43,7 +43,7 @@ export const operatorRoutes: Route[] = [
     access: ['operator'],
     response: resetLinkSchema,
     status: 201,
-    handle: ({ context, request }) => {
+    handleRequest: ({ context, request }) => {
       const { email } = getAccount(context.database, getPathParameter(request, 'accountId'));
       return createResetLink(context, email, { grantsOperator: false });
     },
@@ -53,7 +53,7 @@ export const operatorRoutes: Route[] = [
     path: '/accounts/:accountId',
     summary: 'Delete an account and free its email address',
     access: ['operator'],
-    handle: ({ context, request, caller }) => {
+    handleRequest: ({ context, request, caller }) => {
       const accountId = getPathParameter(request, 'accountId');
       if (accountId === caller.account.id) throw new ApiError('own_account', 'You cannot delete your own account.');
       deleteAccount(context, accountId);

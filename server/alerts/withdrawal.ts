@@ -25,7 +25,7 @@ export const alertWithdrawalRoute = defineCommunityRoute({
   summary: 'Withdraw an active alert. A repeat changes nothing',
   access: ['admin'],
   response: managerAlertSchema,
-  handle: ({ context, community, request }) =>
+  handleRequest: ({ context, community, request }) =>
     context.database.runTransaction(() => {
       const alert = getItem(context, alertsTable, community.id, getPathParameter(request, 'itemId'));
       return alert.state === 'withdrawn' ? alert : withdrawAlert(context, alert);

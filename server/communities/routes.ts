@@ -28,7 +28,7 @@ export const communityRoutes: Route[] = [
     access: 'public',
     query: listQuerySchema,
     response: createPageSchema(communitySchema),
-    handle: ({ context, query }) => searchCommunities(context.database, query),
+    handleRequest: ({ context, query }) => searchCommunities(context.database, query),
   }),
   defineRoute({
     method: 'post',
@@ -38,7 +38,7 @@ export const communityRoutes: Route[] = [
     body: communityCreateSchema,
     response: createdCommunitySchema,
     status: 201,
-    handle: ({ context, response, body }) => {
+    handleRequest: ({ context, response, body }) => {
       if (body.id && findCommunity(context.database, body.id)) response.status(200);
       return createCommunity(context, body);
     },
@@ -51,14 +51,14 @@ export const communityRoutes: Route[] = [
     body: communityUpdateSchema,
     response: communitySchema,
     getBodyDefaults: ({ community: { logoUrl, timeZone, nation } }) => ({ logoUrl, timeZone, nation }),
-    handle: ({ context, community, body }) => updateCommunity(context, community.id, body),
+    handleRequest: ({ context, community, body }) => updateCommunity(context, community.id, body),
   }),
   defineCommunityRoute({
     method: 'delete',
     path: '',
     summary: 'Delete a community and all of its content',
     access: ['operator'],
-    handle: ({ context, community }) => deleteCommunity(context, community.id),
+    handleRequest: ({ context, community }) => deleteCommunity(context, community.id),
   }),
   defineCommunityRoute({
     method: 'get',
@@ -66,6 +66,6 @@ export const communityRoutes: Route[] = [
     summary: 'Get the figures for a manager’s dashboard',
     access: ROLES,
     response: communityOverviewSchema,
-    handle: ({ context, community, caller }) => getCommunityOverview(context, community, caller.account.id),
+    handleRequest: ({ context, community, caller }) => getCommunityOverview(context, community, caller.account.id),
   }),
 ];

@@ -41,7 +41,7 @@ function buildHasTermSql(term: string): string {
 const SEPARATE_WORDS_MATCH_SQL = buildMatchSql(`${buildHasTermSql('@secondWord')} AND NOT ${buildHasTermSql('@phrase')}
   AND NOT EXISTS (SELECT 1 FROM json_each(@otherWords) WHERE NOT ${buildHasTermSql('value')})`);
 
-function sortByFrequency(database: Database, words: string[]): string[] {
+function sortWordsByFrequency(database: Database, words: string[]): string[] {
   const frequencySql = `
     SELECT count(*) FROM (SELECT 1 FROM community_search_terms WHERE term = @word LIMIT ${FREQUENCY_SAMPLE_SIZE})`;
   return words
@@ -57,7 +57,7 @@ function selectMatches(database: Database, words: string[], [rank, sortName, id]
   const phraseMatches = database.selectRows<Match>(PHRASE_MATCH_SQL, { ...position, term: phrase, rankOffset: 0 });
   if (words.length < 2 || phraseMatches.length > COMMUNITY_PAGE_SIZE) return phraseMatches;
 
-  const [rarestWord, secondWord, ...otherWords] = sortByFrequency(database, words);
+  const [rarestWord, secondWord, ...otherWords] = sortWordsByFrequency(database, words);
   const wordMatches = database.selectRows<Match>(SEPARATE_WORDS_MATCH_SQL, {
     ...position,
     term: rarestWord,

@@ -84,7 +84,7 @@ export function updateCommunity(context: ServerContext, communityId: string, inp
   });
 }
 
-/** Foreign keys delete its content, pictures, members and tags. The slug stays reserved. */
+/** Foreign keys delete its content, images, members and tags. The slug stays reserved. */
 export function deleteCommunity(context: ServerContext, communityId: string): void {
   context.database.execute('DELETE FROM communities WHERE id = @communityId', { communityId });
   publishMessage(context, { type: 'changed', communityId, kinds: ['community'] });

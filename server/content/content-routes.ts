@@ -53,7 +53,7 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
       summary: `Get one published item of ${kind}`,
       access: 'public',
       response: publicItemSchema,
-      handle: ({ context, community, request }) => {
+      handleRequest: ({ context, community, request }) => {
         const item = getPublishedItem(definition, { context, community }, getPathParameter(request, 'itemId'));
         return publicItemSchema.parse(item);
       },
@@ -65,7 +65,7 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
       access: MEMBER_ROLES,
       query: managerQuerySchema,
       response: createPageSchema(itemSchema),
-      handle: ({ context, community, query }) => {
+      handleRequest: ({ context, community, query }) => {
         const order = definition.getManagerOrder?.(query) ?? table.defaultOrder;
         return listItemPage(context, table, community.id, { ...query, order, pageSize: MANAGER_PAGE_SIZE });
       },
@@ -76,7 +76,7 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
       summary: `Get one item of ${kind}, draft or not`,
       access: MEMBER_ROLES,
       response: itemSchema,
-      handle: ({ context, community, request }) =>
+      handleRequest: ({ context, community, request }) =>
         getItem(context, table, community.id, getPathParameter(request, 'itemId')),
     }),
     defineCommunityRoute({
@@ -87,7 +87,7 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
       body: inputSchema,
       response: itemSchema,
       status: 201,
-      handle: ({ context, community, caller, response, body }) => {
+      handleRequest: ({ context, community, caller, response, body }) => {
         const { item, isNew } = createItem(definition, { context, community, accountId: caller.account.id }, body);
         if (!isNew) response.status(200);
         return item;
@@ -105,7 +105,7 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
         const item = getItem(context, table, community.id, getPathParameter(request, 'itemId'));
         return Object.fromEntries(retainedFields.map((field) => [field, item[field]]));
       },
-      handle: ({ context, community, caller, request, query, body }) =>
+      handleRequest: ({ context, community, caller, request, query, body }) =>
         updateItem(
           definition,
           { context, community, accountId: caller.account.id, options: query },
@@ -118,7 +118,7 @@ export function defineContentRoutes<Item extends ContentItem, Input extends Item
       summary: `Delete an item of ${kind}`,
       access: writeRoles,
       query: querySchemas.delete,
-      handle: ({ context, community, caller, request, query }) =>
+      handleRequest: ({ context, community, caller, request, query }) =>
         deleteItem(
           definition,
           { context, community, accountId: caller.account.id, options: query },

@@ -16,7 +16,7 @@ export function getNextSortOrder(database: Database, kind: OrderedKind, communit
   return Math.min(database.selectNumber(sql, { communityId }), MAX_SORT_ORDER);
 }
 
-/** Leaves `version` alone, so that reordering does not conflict with a form that someone has open. */
+/** Does not increment `version`, so that reordering causes no version conflict in an open form. */
 function reorderItems(context: ServerContext, kind: OrderedKind, communityId: string, orderedIds: string[]): void {
   const { database } = context;
   database.runTransaction(() => {
@@ -45,6 +45,6 @@ export function defineReorderRoute(kind: OrderedKind): Route {
     summary: `Reorder ${kind}`,
     access: MEMBER_ROLES,
     body: reorderInputSchema,
-    handle: ({ context, community, body }) => reorderItems(context, kind, community.id, body.ids),
+    handleRequest: ({ context, community, body }) => reorderItems(context, kind, community.id, body.ids),
   });
 }

@@ -8,7 +8,7 @@ import { createIdConflictError, createNotFoundError, createVersionConflictError 
 import { getTimestamp } from '../lib/time';
 import { recordChange } from '../sync/revisions';
 import type { ContentDefinition, SaveRequest, WriteRequest } from './definition';
-import { assertWithinLimit, findItem, getItem, upsertItem } from './table';
+import { assertWithinItemLimit, findItem, getItem, upsertItem } from './table';
 
 const FIRST_VERSION = 1;
 
@@ -66,7 +66,7 @@ function saveItem<Item extends ContentItem, Input extends ItemInput>(
   upsertItem(context, table, item);
   if (!isDraft?.(item) || (existing && !isDraft(existing))) recordChange(context, community.id, table.kind);
   definition.afterSave?.(request, item);
-  assertWithinLimit(context, table, community.id);
+  assertWithinItemLimit(context, table, community.id);
   return item;
 }
 

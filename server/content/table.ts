@@ -120,7 +120,7 @@ export function countItems(context: ServerContext, kind: ContentKind, communityI
 }
 
 /** Call before the commit, so that exceeding `table.limit` rolls back. `pendingCount` is the rows not yet written. */
-export function assertWithinLimit<Item extends ContentItem>(
+export function assertWithinItemLimit<Item extends ContentItem>(
   context: ServerContext,
   { kind, limit }: ContentTable<Item>,
   communityId: string,

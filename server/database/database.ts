@@ -83,7 +83,7 @@ export function openDatabase(databaseFile: string): Database {
   const connection = new Sqlite(databaseFile);
   try {
     connection.pragma('journal_mode = WAL');
-    // An acknowledged write must survive a power cut.
+    // An acknowledged write must survive power loss.
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
     connection.function('matches_search', { deterministic: true }, (text, query) =>

@@ -28,11 +28,11 @@ export function getSupportedSchemaVersion(connection: Sqlite.Database, latestVer
 
 /** Applies each pending migration in its own transaction. */
 export function applyMigrations(connection: Sqlite.Database, migrations: string[]): void {
-  const applyIfPending = connection.transaction((sql: string, version: number) => {
+  const applyPendingMigration = connection.transaction((sql: string, version: number) => {
     // Read under the write lock, because another process may be migrating too.
     if (getSupportedSchemaVersion(connection, migrations.length) >= version) return;
     connection.exec(sql);
     connection.pragma(`user_version = ${version}`);
   });
-  migrations.forEach((sql, index) => applyIfPending.immediate(sql, index + 1));
+  migrations.forEach((sql, index) => applyPendingMigration.immediate(sql, index + 1));
 }

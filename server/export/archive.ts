@@ -17,8 +17,8 @@ import { findOutline } from '../outline/store';
 import { placesTable } from '../places/table';
 import { buildWorkbooks, CONTACT_COLUMNS, PLACE_COLUMNS } from './workbooks';
 
-/** Reads the picture only when the download reaches it, so that a large archive is never held in memory. */
-function addPicture({ database }: ServerContext, zipFile: ZipFile, url: string): void {
+/** Reads the image only when the download reaches it, so that a large archive is never held in memory. */
+function addImage({ database }: ServerContext, zipFile: ZipFile, url: string): void {
   zipFile.addReadStreamLazy(url.slice(1), { compress: false }, (provideStream) => {
     try {
       const data = findImageData(database, url);
@@ -46,7 +46,7 @@ export async function createArchive(context: ServerContext, community: Community
     ...(await buildWorkbooks('places', PLACE_COLUMNS, content.places)),
     ...(await buildWorkbooks('contacts', CONTACT_COLUMNS, content.contacts)),
   };
-  const pictureUrls = new Set([community.logoUrl, ...content.news.map(({ imageUrl }) => imageUrl)]);
+  const imageUrls = new Set([community.logoUrl, ...content.news.map(({ imageUrl }) => imageUrl)]);
 
   const zipFile = new ZipFile();
   const archive = zipFile.outputStream.pipe(new PassThrough());
@@ -56,7 +56,7 @@ export async function createArchive(context: ServerContext, community: Community
   for (const [kind, data] of Object.entries(content)) {
     zipFile.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), `data/${kind}.json`);
   }
-  for (const url of pictureUrls) if (url) addPicture(context, zipFile, url);
+  for (const url of imageUrls) if (url) addImage(context, zipFile, url);
   zipFile.end();
   return archive;
 }

@@ -12,7 +12,7 @@ export const exportRoute = defineCommunityRoute({
   summary: 'Download all of the community’s content, pictures included',
   access: ['admin'],
   responseContentType: EXPORT_MIME_TYPE,
-  handle: async ({ context, community, response }) => {
+  handleRequest: async ({ context, community, response }) => {
     const archive = await createArchive(context, community);
     response.attachment(buildExportFileName(community, context.now()));
     await pipeline(archive, response).catch((error: unknown) => {

@@ -7,7 +7,7 @@ import { alertsTable } from '../alerts/table';
 import { listItems } from '../content/table';
 import { getTimestamp } from '../lib/time';
 import { buildAlertHeadline } from '../public-pages/alert-card';
-import { buildUrl, type RenderedBody, type RenderScope } from '../public-pages/public-route';
+import { buildPublicUrl, type RenderedBody, type RenderScope } from '../public-pages/public-route';
 import { CAP_MEDIA_TYPE } from './cap-message';
 import { buildXmlDocument } from './xml';
 
@@ -28,7 +28,7 @@ function getNextChangeMs(alert: Alert): number {
 }
 
 function buildEntry(scope: RenderScope, alert: Alert): object {
-  const messageUrl = buildUrl(scope, 'alerts', alert.id, alert.state === 'withdrawn' ? 'cancel.xml' : 'cap.xml');
+  const messageUrl = buildPublicUrl(scope, 'alerts', alert.id, alert.state === 'withdrawn' ? 'cancel.xml' : 'cap.xml');
   return {
     id: messageUrl,
     title: buildAlertHeadline(scope, alert),
@@ -36,7 +36,7 @@ function buildEntry(scope: RenderScope, alert: Alert): object {
     summary: alert.message,
     link: [
       { '@rel': 'alternate', '@type': CAP_MEDIA_TYPE, '@href': messageUrl },
-      { '@rel': 'alternate', '@type': 'text/html', '@href': buildUrl(scope, 'alerts', alert.id) },
+      { '@rel': 'alternate', '@type': 'text/html', '@href': buildPublicUrl(scope, 'alerts', alert.id) },
     ],
   };
 }
@@ -49,7 +49,7 @@ export function renderAlertIndex(scope: RenderScope): RenderedBody {
     sortKey: 'updated_at',
     parameters: { cutoff: getTimestamp(context, -RETENTION_MS) },
   }).map(toPublicAlert);
-  const feedUrl = buildUrl(scope, 'alerts.atom');
+  const feedUrl = buildPublicUrl(scope, 'alerts.atom');
 
   const feed = {
     '@xmlns': 'http://www.w3.org/2005/Atom',
@@ -59,7 +59,7 @@ export function renderAlertIndex(scope: RenderScope): RenderedBody {
     author: { name: community.name },
     link: [
       { '@rel': 'self', '@type': ATOM_MEDIA_TYPE, '@href': feedUrl },
-      { '@rel': 'alternate', '@type': 'text/html', '@href': buildUrl(scope) },
+      { '@rel': 'alternate', '@type': 'text/html', '@href': buildPublicUrl(scope) },
     ],
     entry: alerts.map((alert) => buildEntry(scope, alert)),
   };

@@ -2,7 +2,7 @@ import type { Alert } from '@domain/alerts/schema';
 import { type DisplaySeverity, getDisplaySeverity } from '@domain/alerts/state';
 
 import { listEarlierAlerts } from '../public-pages/alert-thread';
-import { buildUrl, type RenderScope } from '../public-pages/public-route';
+import { buildPublicUrl, type RenderScope } from '../public-pages/public-route';
 import { buildXmlDocument } from './xml';
 
 // The CAP schema fixes the order of elements, so the order of keys in this file matters.
@@ -68,7 +68,7 @@ export function buildCapAlert(scope: RenderScope, alert: Alert): string {
       senderName: name,
       headline: alert.title,
       description: alert.message,
-      web: buildUrl(scope, 'alerts', alert.id),
+      web: buildPublicUrl(scope, 'alerts', alert.id),
       // A community has a centre but no boundary. A radius of 0 denotes a point.
       area: { areaDesc: `${name}, ${area}`, circle: `${centreLat.toFixed(5)},${centreLng.toFixed(5)} 0` },
     },

@@ -11,31 +11,31 @@ export const feedRoutes: Route[] = [
     path: '/events.ics',
     summary: 'List events as iCalendar',
     mediaType: 'text/calendar',
-    render: renderEventFeed,
+    renderBody: renderEventFeed,
   }),
   definePublicRoute({
     path: '/events/:itemId/event.ics',
     summary: 'Get one event as iCalendar',
     mediaType: 'text/calendar',
-    render: (scope, { itemId }) => renderEventFile(scope, itemId),
+    renderBody: (scope, { itemId }) => renderEventFile(scope, itemId),
   }),
   definePublicRoute({
     path: '/alerts.atom',
     summary: 'List recent CAP messages as Atom',
     mediaType: ATOM_MEDIA_TYPE,
-    render: renderAlertIndex,
+    renderBody: renderAlertIndex,
   }),
   definePublicRoute({
     path: '/alerts/:itemId/cap.xml',
     summary: 'Get an alert as a CAP 1.2 message',
     mediaType: CAP_MEDIA_TYPE,
-    render: (scope, { itemId }) => ({ body: buildCapAlert(scope, getPublishedAlert(scope, itemId)) }),
+    renderBody: (scope, { itemId }) => ({ body: buildCapAlert(scope, getPublishedAlert(scope, itemId)) }),
   }),
   definePublicRoute({
     path: '/alerts/:itemId/cancel.xml',
     summary: 'Get the CAP 1.2 cancellation of an alert that was withdrawn without a replacement',
     mediaType: CAP_MEDIA_TYPE,
-    render(scope, { itemId }) {
+    renderBody(scope, { itemId }) {
       const alert = getPublishedAlert(scope, itemId);
       if (alert.state !== 'withdrawn' || findLatestReplacement(scope, alert)) throw createNotFoundError();
       return { body: buildCapCancellation(scope, alert) };

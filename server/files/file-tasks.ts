@@ -41,16 +41,16 @@ async function createPool(): Promise<Piscina> {
   return newPool.on('error', (error: Error) => process.emitWarning(error));
 }
 
-async function runInWorker({ name, task }: NamedTask): Promise<unknown> {
+async function runTaskInWorker({ name, task }: NamedTask): Promise<unknown> {
   pool ??= createPool();
   const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
   const result: fileWorker.TaskResult<unknown> = await (await pool).run(task, { filename: WORKER_FILE, name, signal });
-  if ('refusal' in result) throw new ApiError(result.refusal.code, result.refusal.message, result.refusal.details);
+  if ('apiError' in result) throw new ApiError(result.apiError.code, result.apiError.message, result.apiError.details);
   return result.value;
 }
 
 /** File conversion is synchronous. On its own thread, it cannot delay an alert. */
-const enqueueTask = createTaskQueue(runInWorker, { concurrency: 1, maxPendingCount: 8 });
+const enqueueTask = createTaskQueue(runTaskInWorker, { concurrency: 1, maxPendingCount: 8 });
 
 /** Answers 413 with `oversizeAdvice` if the uploaded file exhausts the worker's time or memory. */
 async function runUploadTask(namedTask: NamedTask, oversizeAdvice: string): Promise<unknown> {

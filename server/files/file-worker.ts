@@ -4,18 +4,18 @@ import { ApiError } from '../http/api-error';
 import { parseFile } from '../import/parse-file';
 import { buildOutline } from '../outline/build-outline';
 
-/** An error loses its class and properties between threads, so a refusal is returned as data. */
-export type TaskResult<Value> = { value: Value } | { refusal: Pick<ApiError, 'code' | 'message' | 'details'> };
+/** An error loses its class and properties between threads, so an `ApiError` is returned as data. */
+export type TaskResult<Value> = { value: Value } | { apiError: Pick<ApiError, 'code' | 'message' | 'details'> };
 
 function defineTask<Task, Value>(
-  run: (task: Task) => Value | Promise<Value>
+  runTask: (task: Task) => Value | Promise<Value>
 ): (task: Task) => Promise<TaskResult<Value>> {
   return async (task) => {
     try {
-      return { value: await run(task) };
+      return { value: await runTask(task) };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      return { refusal: { code: error.code, message: error.message, details: error.details } };
+      return { apiError: { code: error.code, message: error.message, details: error.details } };
     }
   };
 }

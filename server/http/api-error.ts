@@ -5,7 +5,7 @@ interface ApiErrorDetails {
   retryAfterSeconds?: number;
 }
 
-/** A refusal whose `message` is shown to the user. Throwing one inside a transaction rolls it back. */
+/** An error whose `message` is shown to the user. Throwing one inside a transaction rolls it back. */
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly details: ApiErrorDetails;

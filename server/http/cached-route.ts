@@ -37,10 +37,10 @@ export function defineCachedRoute<Query, Data>(definition: CachedRouteDefinition
     createHandler: (context) => (request, response) => {
       const idOrSlug = getPathParameter(request, 'communityId');
       const query = contract.query && parseInput(contract.query, request.query);
-      context.responseCache.send(request, response, {
+      context.responseCache.sendResponse(request, response, {
         key: query ? `${request.path}?${JSON.stringify(query)}` : request.path,
         revision: getRevision(context.database, idOrSlug, kind),
-        render: () => {
+        renderBody: () => {
           const { data, validUntilMs } = loadData(context, getCommunity(context.database, idOrSlug), query);
           return { body: JSON.stringify(data), contentType: JSON_CONTENT_TYPE, validUntilMs };
         },

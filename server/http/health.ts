@@ -8,7 +8,7 @@ export const healthRoute = defineRoute({
   summary: 'Check that the server can read its database',
   access: 'public',
   response: z.object({ status: z.string() }),
-  handle: ({ context }) => {
+  handleRequest: ({ context }) => {
     context.database.hasRow('SELECT 1 FROM communities LIMIT 1');
     return { status: 'ok' };
   },

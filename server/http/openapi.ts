@@ -81,11 +81,11 @@ export function defineOpenApiRoute(listRoutes: () => RouteContract[]): Route {
     summary: 'Describe this API',
     access: 'public',
     responseContentType: 'application/json',
-    handle: ({ context, request, response }) =>
-      context.responseCache.send(request, response, {
+    handleRequest: ({ context, request, response }) =>
+      context.responseCache.sendResponse(request, response, {
         key: 'openapi',
         revision: API_VERSION,
-        render: () => ({
+        renderBody: () => ({
           body: JSON.stringify(buildOpenApiDocument(listRoutes(), context.settings.publicUrl)),
           contentType: JSON_CONTENT_TYPE,
         }),

@@ -24,7 +24,7 @@ export function createRateLimiter(
   });
 }
 
-/** Counts only invalid attempts, so that retries after a 429 or a server failure use up nobody's allowance. */
+/** Counts only 400 and 401 responses, so that retries after a 429 or a server error do not count towards `limit`. */
 export function createFailureLimiter(options: Partial<Pick<Options, 'limit' | 'keyGenerator'>>): RequestHandler {
   return createRateLimiter({
     ...options,

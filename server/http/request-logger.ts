@@ -2,7 +2,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
-// The route pattern stands in for the URL, which can hold search text. Headers and addresses are never logged.
+// The route pattern replaces the URL, which can hold search text. Headers and addresses are never logged.
 function describeRequest(request: Request, response: Response, { responseTime }: { responseTime: number }): object {
   const route: { path: string } | undefined = request.route;
   return { method: request.method, route: route?.path, status: response.statusCode, durationMs: responseTime };

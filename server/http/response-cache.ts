@@ -33,14 +33,14 @@ export interface RenderedResponse {
 export interface CacheableResponse {
   /** Identifies the resource, such as `<communityId>/news`. */
   key: string;
-  /** The revision tokens of everything that `render` reads. */
+  /** The revision tokens of everything that `renderBody` reads. */
   revision: string;
-  render: () => RenderedResponse;
+  renderBody: () => RenderedResponse;
 }
 
 export interface ResponseCache {
-  /** Sends a public response from a compressed buffer with an ETag, calling `render` only on a miss. */
-  send: (request: Request, response: Response, cacheable: CacheableResponse) => void;
+  /** Sends a public response from a compressed buffer with an ETag, calling `renderBody` only on a miss. */
+  sendResponse: (request: Request, response: Response, cacheable: CacheableResponse) => void;
 }
 
 interface CacheEntry {
@@ -52,8 +52,8 @@ interface CacheEntry {
   headers: Record<string, string>;
 }
 
-function createEntry({ revision, render }: CacheableResponse, encoding: string): CacheEntry {
-  const rendered = render();
+function createEntry({ revision, renderBody }: CacheableResponse, encoding: string): CacheEntry {
+  const rendered = renderBody();
   // Copied, because zlib returns a view that would keep its whole 16 KB chunk alive.
   const body = new Uint8Array(compressBody(rendered.body, encoding));
   const entityTag = `"${createHash('sha256').update(rendered.body).digest('base64url').slice(0, ETAG_LENGTH)}"`;
@@ -75,7 +75,7 @@ export function createResponseCache(clock: Clock): ResponseCache {
   });
 
   return {
-    send(request, response, cacheable) {
+    sendResponse(request, response, cacheable) {
       const encoding = ['br', 'gzip'].find((candidate) => request.acceptsEncodings(candidate)) ?? 'identity';
       const key = `${encoding} ${cacheable.key}`;
       let entry = entries.get(key);

@@ -57,7 +57,7 @@ interface RouteDefinition<RouteAccess, Query, Body, Result, Scope> extends Route
   createMiddleware?: (context: ServerContext) => RequestHandler[];
   /** Values for the fields that the body omits. They are validated with it, and override the schema's defaults. */
   getBodyDefaults?: (call: { context: ServerContext; request: Request } & Scope) => object;
-  handle: (call: RouteCall<RouteAccess, Query, Body> & Scope) => NoInfer<Result> | Promise<NoInfer<Result>>;
+  handleRequest: (call: RouteCall<RouteAccess, Query, Body> & Scope) => NoInfer<Result> | Promise<NoInfer<Result>>;
 }
 
 export function getPathParameter(request: Request, name: string): string {
@@ -83,13 +83,13 @@ function buildRoute<RouteAccess extends Access, Query, Body, Result, Scope exten
   definition: RouteDefinition<RouteAccess, Query, Body, Result, Scope>,
   loadScope: (context: ServerContext, request: Request) => Scope
 ): Route {
-  const { handle, createMiddleware, getBodyDefaults, ...contract } = definition;
+  const { handleRequest, createMiddleware, getBodyDefaults, ...contract } = definition;
 
   function createHandler(context: ServerContext): RequestHandler {
     const middlewares = [...createBodyParsers(contract), ...(createMiddleware?.(context) ?? [])];
 
     return async (request, response) => {
-      // Access is checked before the body is read, and again afterwards, because a slow upload can outlast a role.
+      // Access is checked before the body is read, and again afterwards, because a role can be revoked meanwhile.
       if (middlewares.length > 0) {
         authorizeRequest(context, request, contract.access, loadScope(context, request).community?.id);
         for (const middleware of middlewares) await runMiddleware(middleware, request, response);
@@ -103,7 +103,7 @@ function buildRoute<RouteAccess extends Access, Query, Body, Result, Scope exten
       const call = { context, request, response, caller, query, body } as RouteCall<RouteAccess, Query, Body>;
 
       response.status(getSuccessStatus(contract));
-      const result = await handle({ ...call, ...scope });
+      const result = await handleRequest({ ...call, ...scope });
       if (contract.response) response.json(result);
       else if (!contract.responseContentType) response.end();
     };

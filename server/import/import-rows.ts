@@ -15,7 +15,7 @@ import type { ValidatedRows } from '@domain/import/validate-table';
 
 import type { ContentDefinition, WriteRequest } from '../content/definition';
 import { buildStoredItem } from '../content/service';
-import { assertWithinLimit, listItems, upsertItem } from '../content/table';
+import { assertWithinItemLimit, listItems, upsertItem } from '../content/table';
 import { recordChange } from '../sync/revisions';
 
 interface ImportDefinition<Values, Item extends Values & ContentItem, Input extends Values & ItemInput> {
@@ -94,7 +94,7 @@ export function importRows<
       ...planRow(matchRules, options, input, getMatch(input)),
     }));
     const newPlans = plans.filter(({ outcome }) => outcome === 'new');
-    assertWithinLimit(context, table, community.id, newPlans.length);
+    assertWithinItemLimit(context, table, community.id, newPlans.length);
 
     const distanceProblems = newPlans.flatMap(({ row, input }): ImportProblem[] => {
       const message = options.confirmDistance ? null : getDistanceWarning?.(community, input);

@@ -52,11 +52,19 @@ function defineImportRoute<Kind extends ImportKind>(kind: Kind): Route {
     body: importOptionsSchema,
     maxUploadBytes: IMPORT_MAX_BYTES,
     response: importResultSchema.extend(errorResponseSchema.partial().shape),
-    handle: async ({ context, community: { id: communityId }, caller, request, response, query, body: options }) => {
+    handleRequest: async ({
+      context,
+      community: { id: communityId },
+      caller,
+      request,
+      response,
+      query,
+      body: options,
+    }) => {
       const { originalname: fileName, buffer: bytes } = getUploadedFile(request);
       const file = await parseFileInWorker({ kind, fileName, bytes, options });
 
-      // The community or the caller's role may have gone while the file was parsed.
+      // The community or the caller's role may have been deleted while the file was parsed.
       const community = getCommunity(context.database, communityId);
       authorizeRequest(context, request, MEMBER_ROLES, communityId);
 

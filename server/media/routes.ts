@@ -19,8 +19,8 @@ export const mediaRoutes: Route[] = [
     maxUploadBytes: IMAGE_MAX_BYTES,
     response: uploadedImageSchema,
     status: 201,
-    handle: async ({ context, community, request, query }) => {
-      // Also checked on insert. This check spares the resize.
+    handleRequest: async ({ context, community, request, query }) => {
+      // Also checked on insert. Checking first avoids a wasted resize.
       assertUploadAllowed(context, community.id);
       const image = await resizeImage({ source: getUploadedFile(request).buffer, purpose: query.purpose });
       return insertImage(context, community.id, image);
@@ -32,7 +32,7 @@ export const mediaRoutes: Route[] = [
     summary: 'Get a picture',
     access: 'public',
     responseContentType: 'image/webp',
-    handle: ({ context, request, response }) => {
+    handleRequest: ({ context, request, response }) => {
       const data = findImageData(context.database, `/media/${getPathParameter(request, 'fileName')}`);
       if (!data) throw createNotFoundError();
       response.type('image/webp').set('Cache-Control', IMMUTABLE_CACHE_CONTROL).send(data);

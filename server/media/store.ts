@@ -11,7 +11,7 @@ import { getTimestamp } from '../lib/time';
 import type { ResizedImage } from './resize-image';
 
 const UPLOADS_PER_DAY = 200;
-// Leaves time to finish the form that a picture was uploaded for.
+// Leaves time to finish the form that an image was uploaded for.
 const UNUSED_IMAGE_LIFETIME_MS = 7 * DAY_MS;
 
 const UNUSED_IMAGE_CONDITION = `NOT EXISTS (SELECT 1 FROM news WHERE image_url = media.url)
@@ -59,7 +59,7 @@ export function assertOwnImage(database: Database, communityId: string, url: str
   }
 }
 
-/** Call after removing a reference to `url`, so that a picture that was taken down is no longer served. */
+/** Call after removing a reference to `url`, so that an unreferenced image is no longer served. */
 export function deleteImageIfUnused(database: Database, url: string | null): void {
   database.execute(`DELETE FROM media WHERE url = @url AND ${UNUSED_IMAGE_CONDITION}`, { url });
 }

@@ -17,7 +17,7 @@ export const memberRoutes: Route[] = [
     summary: 'List active and invited members',
     access: ['admin', 'operator'],
     response: createPageSchema(memberSchema),
-    handle: ({ context, community }) => ({ items: listMembers(context.database, community.id) }),
+    handleRequest: ({ context, community }) => ({ items: listMembers(context.database, community.id) }),
   }),
   defineCommunityRoute({
     method: 'post',
@@ -27,7 +27,8 @@ export const memberRoutes: Route[] = [
     body: invitationInputSchema,
     response: invitedMemberSchema,
     status: 201,
-    handle: ({ context, community, caller, body }) => inviteMember(context, community.id, body, caller.account.id),
+    handleRequest: ({ context, community, caller, body }) =>
+      inviteMember(context, community.id, body, caller.account.id),
   }),
   defineCommunityRoute({
     method: 'put',
@@ -36,7 +37,7 @@ export const memberRoutes: Route[] = [
     access: ['admin', 'operator'],
     body: memberRoleInputSchema,
     response: memberSchema,
-    handle: ({ context, community, request, body }) =>
+    handleRequest: ({ context, community, request, body }) =>
       setMemberRole(context, community.id, getPathParameter(request, 'memberId'), body.role),
   }),
   defineCommunityRoute({
@@ -44,7 +45,7 @@ export const memberRoutes: Route[] = [
     path: '/members/:memberId',
     summary: 'Remove a member or revoke an invitation',
     access: ['admin', 'operator'],
-    handle: ({ context, community, request }) =>
+    handleRequest: ({ context, community, request }) =>
       removeMember(context, community.id, getPathParameter(request, 'memberId')),
   }),
   defineRoute({
@@ -54,7 +55,7 @@ export const memberRoutes: Route[] = [
     access: 'public',
     body: linkTokenInputSchema,
     response: invitationPreviewSchema,
-    handle: ({ context, body }) => previewInvitation(context, body.token),
+    handleRequest: ({ context, body }) => previewInvitation(context, body.token),
   }),
   defineRoute({
     method: 'post',
@@ -64,7 +65,7 @@ export const memberRoutes: Route[] = [
     body: setPasswordInputSchema,
     response: sessionSchema,
     status: 201,
-    handle: async ({ context, response, body }) =>
+    handleRequest: async ({ context, response, body }) =>
       attachSessionCookie(context.settings, response, await registerInvitee(context, body)),
   }),
   defineRoute({
@@ -74,7 +75,7 @@ export const memberRoutes: Route[] = [
     access: 'authenticated',
     body: linkTokenInputSchema,
     response: profileSchema,
-    handle: ({ context, caller, body }) => {
+    handleRequest: ({ context, caller, body }) => {
       acceptInvitation(context, body.token, caller.account);
       return getProfile(context.database, caller.account.id);
     },

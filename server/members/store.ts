@@ -43,7 +43,7 @@ function assertNotLastAdmin(database: Database, member: Member): void {
   }
 }
 
-/** Whoever issued a link can also redeem it, so it must not outlast their right to invite. */
+/** An issuer can redeem their own links, so the links of `accountId` expire when it loses the right to invite. */
 export function expireIssuedInvitations(context: ServerContext, communityId: string, accountId: string | null): void {
   context.database.execute(
     `UPDATE members SET invitation_token_hash = NULL, invitation_expires_at = @now

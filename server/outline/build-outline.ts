@@ -5,7 +5,7 @@ import { encodePaths } from '@domain/outline/path-encoding';
 import { type FeatureKind, isAreaKind, type MapOutline, type OutlineFeature } from '@domain/outline/schema';
 import type { Coordinates, Point } from '@domain/places/geometry';
 
-import { createFileError } from './file-errors';
+import { createOutlineFileError } from './file-errors';
 import { clipPath, joinLines, simplifyPath } from './path-geometry';
 import { type PathGroup, readPathGroups } from './read-paths';
 
@@ -81,14 +81,15 @@ function fitsSizeLimits(outline: MapOutline): boolean {
 /** Clips and simplifies a GeoJSON file to the most detailed outline that fits `OUTLINE_LIMITS`. It can take seconds. */
 export function buildOutline({ source, origin, credit }: OutlineSource): MapOutline {
   const groups = readPathGroups(source, origin);
-  if (groups.length === 0) throw createFileError('outOfRange');
+  if (groups.length === 0) throw createOutlineFileError('outOfRange');
 
   for (const level of DETAIL_LEVELS) {
     const features = encodeFeatures(groups, level);
     if (!features) continue;
-    if (features.length === 0) throw createFileError(level === DETAIL_LEVELS[0] ? 'noKnownFeatures' : 'tooDetailed');
+    if (features.length === 0)
+      throw createOutlineFileError(level === DETAIL_LEVELS[0] ? 'noKnownFeatures' : 'tooDetailed');
     const outline = { credit, origin, features };
     if (fitsSizeLimits(outline)) return outline;
   }
-  throw createFileError('tooDetailed');
+  throw createOutlineFileError('tooDetailed');
 }

@@ -19,6 +19,6 @@ const MESSAGES = {
   tooDetailed: 'This file has too much detail to keep on a phone. Export a smaller area',
 };
 
-export function createFileError(reason: keyof typeof MESSAGES): ApiError {
+export function createOutlineFileError(reason: keyof typeof MESSAGES): ApiError {
   return createFieldError(UPLOAD_FIELD, MESSAGES[reason]);
 }

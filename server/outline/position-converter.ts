@@ -2,7 +2,7 @@ import proj4 from 'proj4';
 
 import type { Coordinates } from '@domain/places/geometry';
 
-import { createFileError } from './file-errors';
+import { createOutlineFileError } from './file-errors';
 
 /** EPSG:27700 with Ordnance Survey's Helmert transformation, which is accurate to about 3.5 m. */
 const NATIONAL_GRID =
@@ -13,12 +13,12 @@ const MAX_NORTHING = 1_300_000;
 
 const nationalGrid = proj4(NATIONAL_GRID, 'WGS84');
 
-/** Takes degrees or National Grid metres. Many files name no CRS, so it tells them apart by range. */
+/** Takes degrees or National Grid metres. Many files name no CRS, so the two are distinguished by range. */
 export function convertPosition(position: unknown): Coordinates {
   const [x, y]: unknown[] = Array.isArray(position) ? position : [];
-  if (typeof x !== 'number' || typeof y !== 'number') throw createFileError('invalidGeometry');
+  if (typeof x !== 'number' || typeof y !== 'number') throw createOutlineFileError('invalidGeometry');
   if (Math.abs(x) <= 180 && Math.abs(y) <= 90) return { lat: y, lng: x };
-  if (x < 0 || x > MAX_EASTING || y < 0 || y > MAX_NORTHING) throw createFileError('unsupportedCrs');
+  if (x < 0 || x > MAX_EASTING || y < 0 || y > MAX_NORTHING) throw createOutlineFileError('unsupportedCrs');
 
   const converted = nationalGrid.forward({ x, y });
   return { lat: converted.y, lng: converted.x };

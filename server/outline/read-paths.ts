@@ -5,7 +5,7 @@ import { type FeatureKind, isAreaKind } from '@domain/outline/schema';
 import { type Coordinates, type Point, projectCoordinates } from '@domain/places/geometry';
 
 import { classifyFeature } from './classify-feature';
-import { createFileError } from './file-errors';
+import { createOutlineFileError } from './file-errors';
 import { clipPath, orientRing } from './path-geometry';
 import { convertPosition } from './position-converter';
 import { streamFeatures } from './stream-features';
@@ -17,7 +17,7 @@ export interface PathGroup {
   paths: Point[][];
 }
 
-// Coordinates are checked as they are converted, which spares a copy of each.
+// Coordinates are checked as they are converted, which avoids copying them.
 const drawableFeatureSchema = z.object({
   properties: z.record(z.string(), z.unknown()),
   geometry: z.object({
@@ -29,7 +29,7 @@ const drawableFeatureSchema = z.object({
 type Geometry = z.infer<typeof drawableFeatureSchema>['geometry'];
 
 function requireArray(value: unknown): unknown[] {
-  if (!Array.isArray(value)) throw createFileError('invalidGeometry');
+  if (!Array.isArray(value)) throw createOutlineFileError('invalidGeometry');
   return value;
 }
 
@@ -58,7 +58,7 @@ export function readPathGroups(source: Uint8Array, origin: Coordinates): PathGro
 
   for (const value of streamFeatures(source)) {
     featureCount += 1;
-    if (featureCount > OUTLINE_LIMITS.featureCount) throw createFileError('tooManyFeatures');
+    if (featureCount > OUTLINE_LIMITS.featureCount) throw createOutlineFileError('tooManyFeatures');
 
     const feature = drawableFeatureSchema.safeParse(value).data;
     const classification = feature && classifyFeature(feature.properties, feature.geometry.type.endsWith('Polygon'));
@@ -70,7 +70,7 @@ export function readPathGroups(source: Uint8Array, origin: Coordinates): PathGro
     addGeometry(group, feature.geometry, origin);
   }
 
-  if (featureCount === 0) throw createFileError('noFeatures');
-  if (groups.size === 0) throw createFileError('noKnownFeatures');
+  if (featureCount === 0) throw createOutlineFileError('noFeatures');
+  if (groups.size === 0) throw createOutlineFileError('noKnownFeatures');
   return [...groups.values()].filter(({ paths }) => paths.length > 0);
 }

@@ -30,7 +30,7 @@ export const outlineWriteRoutes: Route[] = [
     body: outlineInputSchema,
     maxUploadBytes: OUTLINE_MAX_FILE_BYTES,
     response: outlineResponseSchema,
-    handle: async ({ context, community, request, query, body }) => {
+    handleRequest: async ({ context, community, request, query, body }) => {
       const source = getUploadedFile(request).buffer;
       const outline = await buildOutlineInWorker({
         source,
@@ -48,6 +48,6 @@ export const outlineWriteRoutes: Route[] = [
     path: '/outline',
     summary: 'Remove the offline map’s outline',
     access: WRITER_ROLES,
-    handle: ({ context, community }) => deleteOutline(context, community.id),
+    handleRequest: ({ context, community }) => deleteOutline(context, community.id),
   }),
 ];

@@ -33,6 +33,6 @@ export const placeStatusRoute = defineCommunityRoute({
   access: MEMBER_ROLES,
   body: placeStatusInputSchema,
   response: placeSchema,
-  handle: ({ context, community, request, body }) =>
+  handleRequest: ({ context, community, request, body }) =>
     setPlaceStatus(context, community.id, getPathParameter(request, 'itemId'), body),
 });

@@ -15,7 +15,7 @@ import { findLatestReplacement, getPublishedAlert } from './alert-thread';
 import { renderCard, renderText } from './fragments';
 import { type Appearance, renderIcon, renderIconTile } from './icons';
 import type { PageContent } from './layout';
-import { buildPath, type RenderScope } from './public-route';
+import { buildPublicPath, type RenderScope } from './public-route';
 import { findEventPlace, renderDirectionsLink, renderEventState, renderEventTitle } from './rows';
 
 const NEWS_BODY_STYLE = trustHtml(`<style>${buildNewsBodyCss((token) => `var(--${token})`)}</style>`);
@@ -52,7 +52,7 @@ function buildEventContent(scope: RenderScope, itemId: string): PageContent {
   const state = getEventState(event, scope.nowMs);
   const isOver = state === 'cancelled' || state === 'ended';
   const tone = getDateTileTone(event.category, state);
-  const calendarPath = buildPath(scope, 'events', event.id, 'event.ics');
+  const calendarPath = buildPublicPath(scope, 'events', event.id, 'event.ics');
 
   return {
     segments: ['events', event.id],
@@ -83,12 +83,12 @@ function buildAlertContent(scope: RenderScope, itemId: string): PageContent {
     description: alert.message,
     main: [
       replacement &&
-        html`<a class="notice info" href="${buildPath(scope, 'alerts', replacement.id)}">
+        html`<a class="notice info" href="${buildPublicPath(scope, 'alerts', replacement.id)}">
           ${renderIcon('info')}This alert has been replaced. Read the latest: ${replacement.title}
         </a>`,
       renderAlertCard(scope, alert, html`<h1>${alert.title}</h1>`),
       alert.replacesId &&
-        html`<a class="button" href="${buildPath(scope, 'alerts', alert.replacesId)}">Read the earlier alert</a>`,
+        html`<a class="button" href="${buildPublicPath(scope, 'alerts', alert.replacesId)}">Read the earlier alert</a>`,
     ],
   };
 }

@@ -9,7 +9,7 @@ import { palettes } from '@domain/common/palette';
 import { buildAlertHeadline } from './alert-card';
 import { loadActiveAlerts } from './content-lists';
 import { ALERT_ICON_NAMES, renderIcon, renderIconTile } from './icons';
-import { buildPath, buildUrl, type RenderedBody, type RenderScope } from './public-route';
+import { buildPublicPath, buildPublicUrl, type RenderedBody, type RenderScope } from './public-route';
 import { STYLE_SHEET } from './style-sheet';
 
 const DEFAULT_PREVIEW_IMAGE_PATH = '/icons/icon-512.png';
@@ -51,10 +51,15 @@ function renderMetadata(scope: RenderScope, { segments, title, description, imag
     <meta property="og:site_name" content="${community.name}" />
     <meta property="og:title" content="${title}" />
     <meta property="og:description" content="${description}" />
-    <meta property="og:url" content="${buildUrl(scope, ...segments)}" />
+    <meta property="og:url" content="${buildPublicUrl(scope, ...segments)}" />
     <meta property="og:image" content="${imageUrl}" />
     <meta name="twitter:card" content="${imagePath ? 'summary_large_image' : 'summary'}" />
-    <link rel="alternate" type="application/atom+xml" title="Alerts" href="${buildPath(scope, 'alerts.atom')}" />`;
+    <link
+      rel="alternate"
+      type="application/atom+xml"
+      title="Alerts"
+      href="${buildPublicPath(scope, 'alerts.atom')}"
+    />`;
 }
 
 export function renderBadge({ community }: RenderScope): TrustedHtml {
@@ -77,7 +82,7 @@ export function renderFollowCard({ community }: RenderScope): TrustedHtml {
 }
 
 function renderFooter(scope: RenderScope): TrustedHtml {
-  const calendarUrl = buildUrl(scope, 'events.ics').replace(/^https?/, 'webcal');
+  const calendarUrl = buildPublicUrl(scope, 'events.ics').replace(/^https?/, 'webcal');
   return html`<footer>
     <div class="column meta">
       <p>
@@ -85,7 +90,7 @@ function renderFooter(scope: RenderScope): TrustedHtml {
         cannot summon help. In an emergency, call <a href="tel:999">999</a>.
       </p>
       <a class="link" href="${calendarUrl}">${renderIcon('calendar-plus')}Subscribe to events</a>
-      <a class="link" href="${buildPath(scope, 'alerts.atom')}">${renderIcon('rss')}Alerts feed</a>
+      <a class="link" href="${buildPublicPath(scope, 'alerts.atom')}">${renderIcon('rss')}Alerts feed</a>
     </div>
   </footer>`;
 }
@@ -107,9 +112,9 @@ export function renderCommunityPage(scope: RenderScope, header: HtmlValue, conte
   };
 }
 
-function renderAlertStrip(scope: RenderScope, alert: Alert): TrustedHtml {
+function renderAlertBanner(scope: RenderScope, alert: Alert): TrustedHtml {
   const severity = getDisplaySeverity(alert);
-  return html`<a class="notice ${ALERT_TONES[severity]}" href="${buildPath(scope, 'alerts')}">
+  return html`<a class="notice ${ALERT_TONES[severity]}" href="${buildPublicPath(scope, 'alerts')}">
     ${renderIcon(ALERT_ICON_NAMES[severity])}${buildAlertHeadline(scope, alert)}
   </a>`;
 }
@@ -119,12 +124,12 @@ export function renderSubpage(scope: RenderScope, content: PageContent): Rendere
   const [alert] = loadActiveAlerts(scope);
   const [kind, itemId] = content.segments;
   const isAlertDisplayed = kind === 'alerts' && (!itemId || itemId === alert?.id);
-  const header = html`<a class="row" href="${buildPath(scope)}">
+  const header = html`<a class="row" href="${buildPublicPath(scope)}">
     ${renderBadge(scope)}
     <p class="grow"><b>${scope.community.name}</b><br /><u>Alerts, places, numbers and more</u></p>
   </a>`;
   return renderCommunityPage(scope, header, {
     ...content,
-    main: [alert && !isAlertDisplayed && renderAlertStrip(scope, alert), content.main, renderFollowCard(scope)],
+    main: [alert && !isAlertDisplayed && renderAlertBanner(scope, alert), content.main, renderFollowCard(scope)],
   });
 }

@@ -4,7 +4,7 @@ import type { ContentKind } from '@domain/sync/content-kinds';
 import { LIST_DEFINITIONS } from './content-lists';
 import { renderSubpage } from './layout';
 import type { RenderedBody, RenderScope } from './public-route';
-import { renderWithinBudget } from './size-budget';
+import { renderPageWithinBudget } from './size-budget';
 
 const PAGE_SIZES = [40, 20, 10, 5, 2, 1] as const;
 
@@ -14,7 +14,7 @@ export function renderListPage(scope: RenderScope, kind: ContentKind, requestedO
   // The list may have shrunk since the link to this page was rendered.
   const offset = requestedOffset < itemCount ? requestedOffset : 0;
 
-  return renderWithinBudget<number>(PAGE_SIZES, (pageSize) => {
+  return renderPageWithinBudget<number>(PAGE_SIZES, (pageSize) => {
     const nextOffset = Math.min(offset + pageSize, itemCount);
     return renderSubpage(scope, {
       segments: [kind],

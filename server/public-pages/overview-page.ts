@@ -7,13 +7,13 @@ import { type ContentList, LIST_DEFINITIONS } from './content-lists';
 import { renderCard } from './fragments';
 import { renderIcon } from './icons';
 import { renderBadge, renderCommunityPage, renderFollowCard } from './layout';
-import { buildPath, type RenderedBody, type RenderScope } from './public-route';
+import { buildPublicPath, type RenderedBody, type RenderScope } from './public-route';
 import { renderNationalNumberRow } from './rows';
-import { renderWithinBudget } from './size-budget';
+import { renderPageWithinBudget } from './size-budget';
 
 type ItemLimits = Partial<Record<ContentKind, number>>;
 
-/** From the fullest page to the smallest. News and events give way first, and alerts last. */
+/** From the largest page to the smallest. News and events are dropped first, and alerts last. */
 const ITEM_LIMITS: [ItemLimits, ...ItemLimits[]] = [
   { alerts: 10, places: 5, contacts: 3, guidance: 10, news: 3, events: 3 },
   { alerts: 10, places: 5, contacts: 3, guidance: 10, news: 1, events: 1 },
@@ -29,7 +29,7 @@ const SECTION_LINKS = { places: 'Places', numbers: 'Numbers', guidance: 'What to
 
 type Section = ContentList & { kind: ContentKind };
 
-function renderMasthead(scope: RenderScope): TrustedHtml {
+function renderOverviewHeader(scope: RenderScope): TrustedHtml {
   return html`<div class="row">
       ${renderBadge(scope)}
       <div class="grow">
@@ -49,7 +49,7 @@ function renderSection(scope: RenderScope, { kind, itemCount, renderItems }: Sec
   return html`<section id="${kind}">
     <h2>${title}</h2>
     ${itemCount === 0 ? html`<p class="card row">${emptyMessage}</p>` : limit > 0 && renderItems(0, limit)}
-    ${itemCount > limit && html`<a class="button" href="${buildPath(scope, kind)}">${linkLabel}</a>`}
+    ${itemCount > limit && html`<a class="button" href="${buildPublicPath(scope, kind)}">${linkLabel}</a>`}
   </section>`;
 }
 
@@ -72,8 +72,8 @@ export function renderOverviewPage(scope: RenderScope): RenderedBody {
   const places = loadSection('places');
   const laterSections = (['contacts', 'guidance', 'news', 'events'] as const).map(loadSection);
 
-  return renderWithinBudget(ITEM_LIMITS, (limits) =>
-    renderCommunityPage(scope, renderMasthead(scope), {
+  return renderPageWithinBudget(ITEM_LIMITS, (limits) =>
+    renderCommunityPage(scope, renderOverviewHeader(scope), {
       segments: [],
       title: name,
       description: `Alerts, places, useful numbers, news and events for ${name}, ${area}.`,

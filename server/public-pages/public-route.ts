@@ -25,21 +25,21 @@ interface PublicRouteDefinition<Query> {
   summary: string;
   mediaType: string;
   query?: Schema<Query>;
-  render: (scope: RenderScope, parameters: { itemId: string; query: Query }) => RenderedBody;
+  renderBody: (scope: RenderScope, parameters: { itemId: string; query: Query }) => RenderedBody;
 }
 
 /** A server-relative path beneath the community's public page. */
-export function buildPath({ community }: RenderScope, ...segments: string[]): string {
+export function buildPublicPath({ community }: RenderScope, ...segments: string[]): string {
   return [PUBLIC_PATH_PREFIX, community.slug, ...segments].join('/');
 }
 
-export function buildUrl(scope: RenderScope, ...segments: string[]): string {
-  return scope.context.settings.publicUrl + buildPath(scope, ...segments);
+export function buildPublicUrl(scope: RenderScope, ...segments: string[]): string {
+  return scope.context.settings.publicUrl + buildPublicPath(scope, ...segments);
 }
 
 /** A page or feed, cached until any of the community's content changes or its `validUntilMs` passes. */
 export function definePublicRoute<Query = undefined>(definition: PublicRouteDefinition<Query>): Route {
-  const { path, mediaType, render, ...contract } = definition;
+  const { path, mediaType, renderBody, ...contract } = definition;
   return defineRoute<'public', Query>({
     ...contract,
     method: 'get',
@@ -47,17 +47,17 @@ export function definePublicRoute<Query = undefined>(definition: PublicRouteDefi
     access: 'public',
     responseContentType: mediaType,
     createMiddleware: (context) => [createPageHeaders(context.settings)],
-    handle({ context, request, response, query }) {
+    handleRequest({ context, request, response, query }) {
       const community = getCommunity(context.database, getPathParameter(request, 'slug'));
       const parameters = { itemId: getPathParameter(request, 'itemId'), query };
       const nowMs = context.now();
       // The clock is frozen for the render, so that the body and its `validUntilMs` agree on what has expired.
       const scope: RenderScope = { context: { ...context, now: () => nowMs }, community, nowMs };
-      context.responseCache.send(request, response, {
+      context.responseCache.sendResponse(request, response, {
         key: JSON.stringify([community.id, path, parameters]),
         revision: Object.values(getRevisions(context.database, community.id)).join(),
-        render: () => ({
-          ...render(scope, parameters),
+        renderBody: () => ({
+          ...renderBody(scope, parameters),
           contentType: `${mediaType}; charset=utf-8`,
         }),
       });

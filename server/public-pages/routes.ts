@@ -9,7 +9,7 @@ import { renderListPage } from './list-page';
 import { renderOverviewPage } from './overview-page';
 import { definePublicRoute } from './public-route';
 
-// A damaged link opens the first page rather than an error.
+// An invalid `offset` falls back to the first page.
 const listQuerySchema = z.object({ offset: z.coerce.number().int().safe().min(0).default(0).catch(0) });
 
 export const publicPageRoutes: Route[] = [
@@ -17,7 +17,7 @@ export const publicPageRoutes: Route[] = [
     path: '',
     summary: 'Show a community to people without the app',
     mediaType: 'text/html',
-    render: renderOverviewPage,
+    renderBody: renderOverviewPage,
   }),
   ...CONTENT_KINDS.map((kind) =>
     definePublicRoute({
@@ -25,7 +25,7 @@ export const publicPageRoutes: Route[] = [
       summary: `Show a page of ${kind}`,
       mediaType: 'text/html',
       query: listQuerySchema,
-      render: (scope, { query }) => renderListPage(scope, kind, query.offset),
+      renderBody: (scope, { query }) => renderListPage(scope, kind, query.offset),
     })
   ),
   ...Object.entries(ITEM_CONTENT_BUILDERS).map(([kind, buildContent]) =>
@@ -33,7 +33,7 @@ export const publicPageRoutes: Route[] = [
       path: `/${kind}/:itemId`,
       summary: `Show one published item of ${kind}`,
       mediaType: 'text/html',
-      render: (scope, { itemId }) => renderSubpage(scope, buildContent(scope, itemId)),
+      renderBody: (scope, { itemId }) => renderSubpage(scope, buildContent(scope, itemId)),
     })
   ),
 ];

@@ -21,7 +21,7 @@ import { findItem } from '../content/table';
 import { placesTable } from '../places/table';
 import { renderLinkRow, renderPill, renderText } from './fragments';
 import { GUIDANCE_ICON_NAMES, PLACE_ICON_NAMES, renderIcon, renderIconTile } from './icons';
-import { buildPath, type RenderScope } from './public-route';
+import { buildPublicPath, type RenderScope } from './public-route';
 
 function renderPlaceStatus({ community, nowMs }: RenderScope, { status, statusNote, statusSetAt }: Place): HtmlValue {
   if (!status || !statusSetAt) return null;
@@ -30,7 +30,7 @@ function renderPlaceStatus({ community, nowMs }: RenderScope, { status, statusNo
     nowMs - Date.parse(statusSetAt) < MINUTE_MS
       ? 'just now'
       : formatDistanceStrict(statusSetAt, nowMs, { addSuffix: true, roundingMethod: 'floor' });
-  // The time stays true on a page that is left open, where the age does not.
+  // The absolute time is included because `age` becomes stale on a page that stays open.
   return html`<div class="status ${tone}">
     <p>${renderPill(tone, labels.placeStatus[status])} ${statusNote}</p>
     <small>Updated ${age} (${formatDateTime(statusSetAt, community.timeZone)})</small>
@@ -85,12 +85,12 @@ export function renderContactRow({ name, category, description, phone, web }: Co
 
 export function renderGuidanceRow(scope: RenderScope, { id, icon, title }: GuidanceTopic): TrustedHtml {
   const tile = renderIconTile({ icon: GUIDANCE_ICON_NAMES[icon], tone: GUIDANCE_TONES[icon] });
-  return renderLinkRow(buildPath(scope, 'guidance', id), html`<h3>${title}</h3>`, tile);
+  return renderLinkRow(buildPublicPath(scope, 'guidance', id), html`<h3>${title}</h3>`, tile);
 }
 
 export function renderNewsRow(scope: RenderScope, item: NewsItem): TrustedHtml {
   return renderLinkRow(
-    buildPath(scope, 'news', item.id),
+    buildPublicPath(scope, 'news', item.id),
     html`<p class="meta">${formatDate(item.publishedAt ?? item.updatedAt, scope.community.timeZone)}</p>
       <h3>${item.title}</h3>
       <p class="meta">${item.summary}</p>`
@@ -116,7 +116,7 @@ export function renderEventRow(scope: RenderScope, event: CommunityEvent): Trust
   const tone = getDateTileTone(event.category, getEventState(event, nowMs));
   const location = describeLocation(event, findEventPlace(scope, event));
   return renderLinkRow(
-    buildPath(scope, 'events', event.id),
+    buildPublicPath(scope, 'events', event.id),
     html`<h3>${renderEventTitle(event)}</h3>
       <p class="meta">${describeSchedule(event, community.timeZone).summary}${location && html`<br />${location}`}</p>
       ${renderEventState(event, nowMs)}`,

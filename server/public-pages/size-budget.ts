@@ -11,7 +11,7 @@ function fitsBudget({ body }: RenderedBody): boolean {
 }
 
 /** Renders with each of `limits` in turn until the compressed page fits. The last must fit whatever the content. */
-export function renderWithinBudget<Limit>(
+export function renderPageWithinBudget<Limit>(
   [firstLimit, ...smallerLimits]: readonly [Limit, ...Limit[]],
   renderPage: (limit: Limit) => RenderedBody
 ): RenderedBody {

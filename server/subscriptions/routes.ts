@@ -15,7 +15,7 @@ import { defineRoute, type Route } from '../http/route';
 import { hashToken } from '../lib/tokens';
 import { deleteSubscription, hasSubscription, saveSubscription } from './store';
 
-// Enough for a full village hall behind one address. Known devices are not limited.
+// Per client address, which many devices can share through NAT. Known devices are not limited.
 const NEW_SUBSCRIPTIONS_PER_MINUTE = 600;
 
 function getSecretHash(request: Request): string {
@@ -40,7 +40,7 @@ export const subscriptionRoutes: Route[] = [
         skip: (request) => hasSubscription(database, getSecretHash(request)),
       }),
     ],
-    handle: ({ context, request, body }) => saveSubscription(context, getSecretHash(request), body),
+    handleRequest: ({ context, request, body }) => saveSubscription(context, getSecretHash(request), body),
   }),
   defineRoute({
     method: 'delete',
@@ -48,7 +48,7 @@ export const subscriptionRoutes: Route[] = [
     summary: 'Delete this device’s subscription',
     access: 'public',
     requiredHeader: SUBSCRIPTION_SECRET_HEADER,
-    handle: ({ context, request }) => deleteSubscription(context.database, getSecretHash(request)),
+    handleRequest: ({ context, request }) => deleteSubscription(context.database, getSecretHash(request)),
   }),
   defineRoute({
     method: 'post',
@@ -57,7 +57,7 @@ export const subscriptionRoutes: Route[] = [
     access: 'public',
     requiredHeader: SUBSCRIPTION_SECRET_HEADER,
     response: testNotificationResultSchema,
-    handle: ({ context: { liveHub }, request }) => {
+    handleRequest: ({ context: { liveHub }, request }) => {
       const secretHash = getSecretHash(request);
       liveHub.broadcastMessage(secretHash, { type: 'test', id: randomUUID() });
       return { connectionCount: liveHub.countConnections(secretHash) };

@@ -13,7 +13,7 @@ const SELECT_REVISIONS = `SELECT kind, token FROM revisions WHERE community_id =
 
 /**
  * Call in the transaction of every write that residents can see. The new revision invalidates cached responses, in
- * other processes too, and open apps are told after the commit.
+ * other processes too, and connected apps are notified after the commit.
  */
 export function recordChange(context: ServerContext, communityId: string, ...kinds: SyncKind[]): void {
   for (const kind of kinds) {

@@ -36,6 +36,6 @@ export function setUpCommunityFixture(options: TestServerOptions = {}) {
       (await state.server.anonymous.get(`${state.path}/${kind}`).expect(200)).body.items,
     getRevisions: async () => (await state.server.anonymous.get(`${state.path}/sync`).expect(200)).body.revisions,
     getOverview: async () => (await state.admin.client.get(`${state.path}/overview`).expect(200)).body,
-    connectLive: () => connectLiveClient(state.server.url, [state.community.id]),
+    openLiveConnection: () => connectLiveClient(state.server.url, [state.community.id]),
   });
 }

@@ -6,8 +6,8 @@ import { LIVE_PATH, type LiveMessage, liveMessageSchema } from '@domain/live/mes
 
 interface LiveClient {
   socket: WebSocket;
-  /** Returns, and forgets, every message that the server has sent so far. */
-  takeMessages: () => Promise<LiveMessage[]>;
+  /** Returns the messages that the server has sent since the previous call. */
+  drainMessages: () => Promise<LiveMessage[]>;
 }
 
 export async function connectLiveClient(serverUrl: string, communityIds: string[]): Promise<LiveClient> {
@@ -18,7 +18,7 @@ export async function connectLiveClient(serverUrl: string, communityIds: string[
 
   return {
     socket,
-    async takeMessages() {
+    async drainMessages() {
       // Frames arrive in order, so the pong follows every earlier message.
       socket.ping();
       await once(socket, 'pong');

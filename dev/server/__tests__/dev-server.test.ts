@@ -137,7 +137,7 @@ describe('demo alert', () => {
 
     const { id } = await sendDemoAlert({ host: HOST, port: devServer.port }, 'testvillage');
 
-    const alertMessages = (await liveClient.takeMessages()).filter((message) => message.type === 'alert');
+    const alertMessages = (await liveClient.drainMessages()).filter((message) => message.type === 'alert');
     expect(alertMessages).toMatchObject([{ alert: { id, severity: 'urgent' } }]);
   });
 

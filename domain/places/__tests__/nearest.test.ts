@@ -4,7 +4,7 @@ import { buildPlace } from '@test/builders/content';
 import { offsetTestCentre, TEST_CENTRE } from '@test/builders/geojson';
 
 import { calculateCompassDirection, calculateDistanceMetres, projectCoordinates, unprojectPoint } from '../geometry';
-import { findNearestDefibrillators, sortByDistance } from '../nearest';
+import { findNearestDefibrillators, sortPlacesByDistance } from '../nearest';
 
 const arbitraryOrigin = fc.record({ lat: fc.integer({ min: -61, max: 61 }), lng: fc.integer({ min: -180, max: 180 }) });
 const arbitraryMetres = fc.integer({ min: -35_000, max: 35_000 });
@@ -42,7 +42,7 @@ test.each([
 
 test('places are sorted nearest first', () => {
   const places = [900, 100, 400].map((east) => buildPlace(offsetTestCentre(east, 0)));
-  expect(sortByDistance(places, TEST_CENTRE).map(({ distanceMetres }) => Math.round(distanceMetres))).toEqual([
+  expect(sortPlacesByDistance(places, TEST_CENTRE).map(({ distanceMetres }) => Math.round(distanceMetres))).toEqual([
     100, 400, 900,
   ]);
 });

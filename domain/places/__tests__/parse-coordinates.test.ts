@@ -44,9 +44,9 @@ test.each([
 });
 
 test('a formatted position parses back to within its precision', () => {
-  const degrees = (limit: number) => fc.double({ min: -limit, max: limit, noNaN: true });
+  const createDegreesArbitrary = (limit: number) => fc.double({ min: -limit, max: limit, noNaN: true });
   fc.assert(
-    fc.property(degrees(90), degrees(180), (lat, lng) => {
+    fc.property(createDegreesArbitrary(90), createDegreesArbitrary(180), (lat, lng) => {
       expect(parseCoordinates(formatCoordinates({ lat, lng }))).toEqual({
         lat: expect.closeTo(lat, 5),
         lng: expect.closeTo(lng, 5),

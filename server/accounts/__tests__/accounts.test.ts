@@ -15,12 +15,12 @@ function openSession() {
   return createSession(fixture.server.context, fixture.editor.id);
 }
 
-function postAnonymously(path: string, body: object) {
+function postAnonymousRequest(path: string, body: object) {
   return fixture.server.anonymous.post(path).send(body);
 }
 
 function postRefresh({ refreshToken }) {
-  return postAnonymously('/auth/refresh', { refreshToken });
+  return postAnonymousRequest('/auth/refresh', { refreshToken });
 }
 
 function getProfile(session) {
@@ -35,13 +35,15 @@ describe('signing in', () => {
   });
 
   test('answers a wrong password and an unknown address alike', async () => {
-    const { body } = await postAnonymously('/auth/login', { email: fixture.editor.email, password: 'x' }).expect(401);
+    const { body } = await postAnonymousRequest('/auth/login', { email: fixture.editor.email, password: 'x' }).expect(
+      401
+    );
 
-    await postAnonymously('/auth/login', { email: 'nobody@example.org', password: 'x' }).expect(401, body);
+    await postAnonymousRequest('/auth/login', { email: 'nobody@example.org', password: 'x' }).expect(401, body);
   });
 
   function postLogin(address: string, email: string, password: string) {
-    return postAnonymously('/auth/login', { email, password }).set('X-Forwarded-For', address);
+    return postAnonymousRequest('/auth/login', { email, password }).set('X-Forwarded-For', address);
   }
 
   test('throttled retries for one account do not lock out others at the same client address', async () => {
@@ -111,7 +113,7 @@ describe('tokens', () => {
   test('signing out revokes the access token too', async () => {
     const session = openSession();
 
-    await postAnonymously('/auth/logout', { refreshToken: session.refreshToken }).expect(204);
+    await postAnonymousRequest('/auth/logout', { refreshToken: session.refreshToken }).expect(204);
 
     await getProfile(session).expect(401);
   });
@@ -166,7 +168,9 @@ describe('the operator', () => {
     const earlierSession = openSession();
     const input = await issueResetInput();
 
-    const responses = await Promise.all([input, input].map((body) => postAnonymously('/auth/reset-password', body)));
+    const responses = await Promise.all(
+      [input, input].map((body) => postAnonymousRequest('/auth/reset-password', body))
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 410]);
     await postRefresh(earlierSession).expect(401);
@@ -178,7 +182,7 @@ describe('the operator', () => {
 
     fixture.server.advanceClock(DAY_MS);
 
-    await postAnonymously('/auth/reset-password', input).expect(410);
+    await postAnonymousRequest('/auth/reset-password', input).expect(410);
   });
 
   test('frees an address by deleting its account', async () => {

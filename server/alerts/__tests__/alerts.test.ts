@@ -24,11 +24,11 @@ describe('sending', () => {
   });
 
   test('broadcasts the alert once, without the managers’ fields', async () => {
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
 
     const alert = alertSchema.parse(await fixture.createItem('alerts'));
 
-    expect(await live.takeMessages()).toEqual([
+    expect(await live.drainMessages()).toEqual([
       { type: 'alert', communityId: fixture.community.id, communityName: 'Test Village', alert },
     ]);
     expect(await fixture.listPublicItems('alerts')).toEqual([alert]);
@@ -36,11 +36,11 @@ describe('sending', () => {
 
   test('a repeated ID returns the first alert and sends nothing', async () => {
     const first = await fixture.createItem('alerts', { id: randomUUID() });
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
 
     await fixture.postItem('alerts', { id: first.id, title: 'Different' }).expect(200, first);
 
-    expect(await live.takeMessages()).toEqual([]);
+    expect(await live.drainMessages()).toEqual([]);
   });
 
   test('lasts 24 hours by default', async () => {
@@ -68,7 +68,7 @@ describe('sending', () => {
   });
 
   test('reports the counts known at the moment of sending', async () => {
-    await fixture.connectLive();
+    await fixture.openLiveConnection();
 
     const alert = await fixture.createItem('alerts');
 
@@ -155,25 +155,25 @@ describe('drafts', () => {
   test('the duration counts from the send, and a retry sends nothing more', async () => {
     const draft = await fixture.createItem('alerts', { state: 'draft', durationMinutes: 60 });
     fixture.server.advanceClock(DAY_MS);
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
 
     const { body: sent } = await fixture.putItem('alerts', draft, { state: 'sent' }).expect(200);
     await fixture.putItem('alerts', draft, { state: 'sent' }).expect(200, sent);
 
     expect(sent.expiresAt).toBe(offsetStartTime(DAY_MS + HOUR_MS));
-    expect(await live.takeMessages()).toHaveLength(1);
+    expect(await live.drainMessages()).toHaveLength(1);
   });
 });
 
 describe('withdrawal and follow-ups', () => {
   test('a withdrawal is broadcast once and stays in the public list', async () => {
     const alert = await fixture.createItem('alerts');
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
 
     await withdrawAlert(alert).expect(200);
     await withdrawAlert(alert).expect(200);
 
-    expect(await live.takeMessages()).toMatchObject([{ type: 'withdrawal', alertId: alert.id }]);
+    expect(await live.drainMessages()).toMatchObject([{ type: 'withdrawal', alertId: alert.id }]);
     expect(await fixture.listPublicItems('alerts')).toMatchObject([{ state: 'withdrawn' }]);
   });
 
@@ -182,12 +182,12 @@ describe('withdrawal and follow-ups', () => {
     ['only the state', ({ id }) => ({ id })],
   ])('a PUT of %s withdraws it once', async (_name, selectFields) => {
     const alert = await fixture.createItem('alerts');
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
 
     await fixture.putItem('alerts', selectFields(alert), { state: 'withdrawn' }).expect(200);
     await fixture.putItem('alerts', selectFields(alert), { state: 'withdrawn' }).expect(200);
 
-    expect(await live.takeMessages()).toMatchObject([{ type: 'withdrawal', alertId: alert.id }]);
+    expect(await live.drainMessages()).toMatchObject([{ type: 'withdrawal', alertId: alert.id }]);
     expect(await fixture.listPublicItems('alerts')).toMatchObject([{ state: 'withdrawn' }]);
   });
 
@@ -220,11 +220,11 @@ describe('withdrawal and follow-ups', () => {
   test('a second update of the same alert is rolled back and not broadcast', async () => {
     const original = await fixture.createItem('alerts');
     await fixture.createItem('alerts', { type: 'update', replacesId: original.id });
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
 
     await fixture.postItem('alerts', { type: 'update', replacesId: original.id }).expect(409, /alert_not_active/);
 
-    expect(await live.takeMessages()).toEqual([]);
+    expect(await live.drainMessages()).toEqual([]);
     expect(await fixture.listPublicItems('alerts')).toHaveLength(2);
   });
 });

@@ -80,7 +80,7 @@ test.each([
   ['alerts', { state: 'draft' }],
 ] as const)('a draft in %s is visible only through the manager routes', async (kind, draftFields) => {
   const revisions = await fixture.getRevisions();
-  const live = await fixture.connectLive();
+  const live = await fixture.openLiveConnection();
 
   const draft = await fixture.createItem(kind, draftFields);
 
@@ -88,7 +88,7 @@ test.each([
   await fixture.admin.client.get(`${fixture.path}/${kind}/${draft.id}`).expect(404);
   await fixture.editor.client.get(`${fixture.path}/manage/${kind}`).expect(200, { items: [draft] });
   expect(await fixture.getRevisions()).toEqual(revisions);
-  expect(await live.takeMessages()).toEqual([]);
+  expect(await live.drainMessages()).toEqual([]);
 });
 
 test('a create retried with a correction saves the correction', async () => {

@@ -92,13 +92,13 @@ describe('a full disk', () => {
 
   test('gives a clear error, and saves and broadcasts nothing', async () => {
     const revisions = await fixture.getRevisions();
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
 
     await fixture.postItem('news', longStory).expect(507, /storage is full, so nothing was saved/);
 
     expect(await fixture.listPublicItems('news')).toEqual([]);
     expect(await fixture.getRevisions()).toEqual(revisions);
-    expect(await live.takeMessages()).toEqual([]);
+    expect(await live.drainMessages()).toEqual([]);
   });
 
   test('needs no restart once there is space', async () => {

@@ -16,7 +16,7 @@ async function createSeries(overrides = {}) {
   return fixture.listPublicItems('events');
 }
 
-async function listField(field: string) {
+async function listFieldValues(field: string) {
   return (await fixture.listPublicItems('events')).map((event) => event[field]);
 }
 
@@ -40,11 +40,11 @@ test('another community’s place is refused', async () => {
 test('an event leaves the public list 24 hours after it ends, and stays among the managers’ past events', async () => {
   const event = await fixture.createItem('events', { startsAt: offsetStartTime(0), endsAt: offsetStartTime(HOUR_MS) });
   fixture.server.advanceClock(HOUR_MS + DAY_MS);
-  expect(await listField('id')).toEqual([event.id]);
+  expect(await listFieldValues('id')).toEqual([event.id]);
 
   fixture.server.advanceClock(1);
 
-  expect(await listField('id')).toEqual([]);
+  expect(await listFieldValues('id')).toEqual([]);
   await fixture.editor.client.get(`${fixture.path}/manage/events?period=past`).expect(200, { items: [event] });
 });
 
@@ -90,7 +90,10 @@ describe('a series', () => {
   test('keeps its local time when the clocks go forward', async () => {
     await createSeries();
 
-    expect((await listField('startsAt')).slice(1, 3)).toEqual(['2027-03-23T19:00:00.000Z', '2027-03-30T18:00:00.000Z']);
+    expect((await listFieldValues('startsAt')).slice(1, 3)).toEqual([
+      '2027-03-23T19:00:00.000Z',
+      '2027-03-30T18:00:00.000Z',
+    ]);
   });
 
   test('keeps its local time when the clocks go back', async () => {
@@ -100,7 +103,7 @@ describe('a series', () => {
       recurrence: { frequency: 'monthly', until: '2027-11-30' },
     });
 
-    expect(await listField('startsAt')).toEqual(['2027-10-05T18:00:00.000Z', '2027-11-02T19:00:00.000Z']);
+    expect(await listFieldValues('startsAt')).toEqual(['2027-10-05T18:00:00.000Z', '2027-11-02T19:00:00.000Z']);
   });
 
   test('cannot run for more than a year', async () => {
@@ -123,7 +126,7 @@ describe('a series', () => {
 
     await fixture.postItem('events', { ...WEEKLY_SERIES, id, recurrence }).expect(200);
 
-    expect(await listField('id')).toHaveLength(2);
+    expect(await listFieldValues('id')).toHaveLength(2);
   });
 
   test('editing one date leaves the others', async () => {
@@ -131,7 +134,7 @@ describe('a series', () => {
 
     await fixture.putItem('events', series[1], { organiser: 'Guest' }).expect(200);
 
-    expect(await listField('organiser')).toEqual([null, 'Guest', null, null]);
+    expect(await listFieldValues('organiser')).toEqual([null, 'Guest', null, null]);
   });
 
   test('moving all later dates gives each the new weekday and local time', async () => {
@@ -142,7 +145,7 @@ describe('a series', () => {
       .query({ scope: 'later' })
       .expect(200);
 
-    expect(await listField('startsAt')).toEqual([
+    expect(await listFieldValues('startsAt')).toEqual([
       '2027-03-16T19:00:00.000Z',
       '2027-03-24T18:30:00.000Z',
       '2027-03-31T17:30:00.000Z',
@@ -162,7 +165,7 @@ describe('a series', () => {
       .query({ scope: 'later' })
       .expect(200);
 
-    expect(await listField('startsAt')).toEqual([
+    expect(await listFieldValues('startsAt')).toEqual([
       '2027-08-04T18:00:00.000Z',
       '2027-09-01T18:00:00.000Z',
       '2027-10-06T18:00:00.000Z',
@@ -186,7 +189,7 @@ describe('a series', () => {
 
     await fixture.putItem('events', series[0], { title: 'Renamed' }).query({ scope: 'later' }).expect(200);
 
-    expect(await listField('status')).toEqual(['published', 'published', 'cancelled', 'published']);
+    expect(await listFieldValues('status')).toEqual(['published', 'published', 'cancelled', 'published']);
   });
 
   test.each([
@@ -197,18 +200,18 @@ describe('a series', () => {
 
     await fixture.deleteItem('events', series[1]).query({ scope }).expect(204);
 
-    expect(await listField('id')).toHaveLength(expectedCount);
+    expect(await listFieldValues('id')).toHaveLength(expectedCount);
   });
 
   test('is announced once on publication and once on cancellation, and not on an edit', async () => {
-    const live = await fixture.connectLive();
+    const live = await fixture.openLiveConnection();
     const [first] = await createSeries();
 
     const { body: edited } = await fixture.putItem('events', first, { title: 'Renamed' }).query({ scope: 'later' });
     await fixture.putItem('events', edited, { status: 'cancelled' }).query({ scope: 'later' }).expect(200);
 
-    const announcements = (await live.takeMessages()).filter(({ type }) => type === 'announcement');
+    const announcements = (await live.drainMessages()).filter(({ type }) => type === 'announcement');
     expect(announcements).toMatchObject([{ reason: 'published' }, { reason: 'cancelled' }]);
-    expect(await listField('status')).toEqual(Array(4).fill('cancelled'));
+    expect(await listFieldValues('status')).toEqual(Array(4).fill('cancelled'));
   });
 });

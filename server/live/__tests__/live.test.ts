@@ -17,27 +17,27 @@ async function waitForCloseCode(socket) {
 test('a connection receives each change of its own communities once', async () => {
   const { id } = fixture.community;
   const follower = await connectLiveClient(fixture.server.url, [id, id, randomUUID()]);
-  const stranger = await connectLiveClient(fixture.server.url, [randomUUID()]);
+  const nonFollower = await connectLiveClient(fixture.server.url, [randomUUID()]);
 
   await fixture.createItem('contacts');
 
-  expect(await follower.takeMessages()).toEqual([{ type: 'changed', communityId: id, kinds: ['contacts'] }]);
-  expect(await stranger.takeMessages()).toEqual([]);
+  expect(await follower.drainMessages()).toEqual([{ type: 'changed', communityId: id, kinds: ['contacts'] }]);
+  expect(await nonFollower.drainMessages()).toEqual([]);
 });
 
 test('a responsive peer keeps receiving heartbeats with the server time', async () => {
-  const live = await fixture.connectLive();
+  const live = await fixture.openLiveConnection();
 
   for (let count = 0; count < 3; count++) {
     fixture.server.context.liveHub.sendHeartbeat();
-    expect(await live.takeMessages()).toEqual([{ type: 'heartbeat', serverTime: START_TIME }]);
+    expect(await live.drainMessages()).toEqual([{ type: 'heartbeat', serverTime: START_TIME }]);
     // A second round trip ensures that the server has read the pong.
-    await live.takeMessages();
+    await live.drainMessages();
   }
 });
 
 test('a peer that misses a ping is dropped', async () => {
-  const { socket } = await fixture.connectLive();
+  const { socket } = await fixture.openLiveConnection();
 
   fixture.server.context.liveHub.sendHeartbeat();
   fixture.server.context.liveHub.sendHeartbeat();
@@ -46,7 +46,7 @@ test('a peer that misses a ping is dropped', async () => {
 });
 
 test('a slow reader is dropped', async () => {
-  const { socket } = await fixture.connectLive();
+  const { socket } = await fixture.openLiveConnection();
   const { id: communityId } = fixture.community;
   const largeMessage = { type: 'changed', communityId, kinds: Array(100_000).fill('news') } as const;
 
@@ -57,7 +57,7 @@ test('a slow reader is dropped', async () => {
 });
 
 test('a peer that pings without reading is dropped', async () => {
-  const { socket } = await fixture.connectLive();
+  const { socket } = await fixture.openLiveConnection();
   const { liveHub } = fixture.server.context;
   const payload = Buffer.alloc(125);
   socket.on('error', () => undefined).pause();
@@ -97,7 +97,7 @@ test.each([
   ['an unknown message', '{', 1008],
   ['a message over 1 KB', 'x'.repeat(1025), 1009],
 ])('closes a connection that sends %s', async (_name, payload, expectedCode) => {
-  const { socket } = await fixture.connectLive();
+  const { socket } = await fixture.openLiveConnection();
 
   socket.send(payload);
 
@@ -110,5 +110,5 @@ test('identifying returns the revisions of each community that exists', async ()
   live.socket.send(JSON.stringify({ type: 'identify', secret: randomUUID() }));
 
   const revisions = { [fixture.community.id]: await fixture.getRevisions() };
-  expect(await live.takeMessages()).toEqual([{ type: 'identified', revisions }]);
+  expect(await live.drainMessages()).toEqual([{ type: 'identified', revisions }]);
 });

@@ -10,7 +10,7 @@ test('the body is sanitised and summarised', async () => {
 });
 
 test('only the first publication sets publishedAt and is announced', async () => {
-  const live = await fixture.connectLive();
+  const live = await fixture.openLiveConnection();
   let item = await fixture.createItem('news', { status: 'draft' });
 
   for (const status of ['published', 'published', 'draft', 'published']) {
@@ -19,7 +19,7 @@ test('only the first publication sets publishedAt and is announced', async () =>
   }
 
   expect(item.publishedAt).toBe(START_TIME);
-  const announcements = (await live.takeMessages()).filter(({ type }) => type === 'announcement');
+  const announcements = (await live.drainMessages()).filter(({ type }) => type === 'announcement');
   expect(announcements).toMatchObject([{ kind: 'news', reason: 'published', itemId: item.id }]);
 });
 

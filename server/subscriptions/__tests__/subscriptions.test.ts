@@ -99,13 +99,13 @@ test('a subscription is dropped after a year unseen', async () => {
 });
 
 test('a test notification reaches only the device that asked', async () => {
-  const [ownLive, otherLive] = [await fixture.connectLive(), await fixture.connectLive()];
+  const [ownLive, otherLive] = [await fixture.openLiveConnection(), await fixture.openLiveConnection()];
   ownLive.socket.send(JSON.stringify({ type: 'identify', secret: SECRET }));
   otherLive.socket.send(JSON.stringify({ type: 'identify', secret: OTHER_SECRET }));
-  for (const live of [ownLive, otherLive]) expect(await live.takeMessages()).toMatchObject([{ type: 'identified' }]);
+  for (const live of [ownLive, otherLive]) expect(await live.drainMessages()).toMatchObject([{ type: 'identified' }]);
 
   await createDevice(SECRET).post('/subscriptions/test').expect(200, { connectionCount: 1 });
 
-  expect(await ownLive.takeMessages()).toMatchObject([{ type: 'test' }]);
-  expect(await otherLive.takeMessages()).toEqual([]);
+  expect(await ownLive.drainMessages()).toMatchObject([{ type: 'test' }]);
+  expect(await otherLive.drainMessages()).toEqual([]);
 });

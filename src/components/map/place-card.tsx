@@ -12,7 +12,7 @@ import { KEYBOARD_SCROLL_PROPS } from '@/lib/scroll-props';
 import { buildDirectionsUrl } from '@/services/directions';
 import { openLink } from '@/stores/device-actions';
 import type { Coordinates } from '@domain/places/geometry';
-import { measurePlace } from '@domain/places/nearest';
+import { toNearbyPlace } from '@domain/places/nearest';
 import type { Place } from '@domain/places/schema';
 
 import { PhoneLinkedText } from '../common/phone-linked-text';
@@ -49,7 +49,7 @@ interface PlaceCardProps {
 
 export function PlaceCard({ place, centre, position, onClose }: PlaceCardProps): ReactElement {
   const { t } = useTranslation();
-  const distance = formatDistanceAndDirection(measurePlace(place, position ?? centre));
+  const distance = formatDistanceAndDirection(toNearbyPlace(place, position ?? centre));
   const label = t('map.card.label', { name: place.name });
   const cardRef = useRef<View>(null);
   useInitialFocus(cardRef, true);

@@ -7,7 +7,7 @@ import { useRefresh } from '@/hooks/use-content';
 import type { UserPosition } from '@/hooks/use-user-position';
 import type { Community } from '@domain/communities/schema';
 import { getCommunityCentre } from '@domain/places/geometry';
-import { sortByDistance } from '@domain/places/nearest';
+import { sortPlacesByDistance } from '@domain/places/nearest';
 import type { Place } from '@domain/places/schema';
 
 import { ItemList } from '../common/list-screen';
@@ -31,7 +31,7 @@ export function PlaceList({ community, places, userPosition, header, onSelect }:
   const refresh = useRefresh();
   const { position, status, requestPosition } = userPosition;
   const items = useMemo(
-    () => sortByDistance(places, position ?? getCommunityCentre(community)),
+    () => sortPlacesByDistance(places, position ?? getCommunityCentre(community)),
     [places, position, community]
   );
 

@@ -6,7 +6,7 @@ import type { NearbyPlace } from '@domain/places/nearest';
 import { PlaceStatusRow, type PlaceStatusRowProps } from './place-status-row';
 import { formatDistanceAndDirection } from './place-text';
 
-/** A row for a `RowGroup`, with distance and direction. Spread an item from `sortByDistance` into it. */
+/** A row for a `RowGroup`, with distance and direction. Spread an item from `sortPlacesByDistance` into it. */
 export function PlaceRow({
   place,
   onPress,

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCheckedKeys } from '@/stores/checklists';
-import { calculateProgress } from '@domain/guidance/checklist';
+import { calculateChecklistProgress } from '@domain/guidance/checklist';
 import type { GuidanceTopic } from '@domain/guidance/schema';
 
 import { Text } from '../ui/text';
 
 export function ProgressMeter({ topic }: { topic: GuidanceTopic }): ReactElement | null {
   const { t } = useTranslation();
-  const { checkedCount, stepCount } = calculateProgress(topic.steps, useCheckedKeys(topic));
+  const { checkedCount, stepCount } = calculateChecklistProgress(topic.steps, useCheckedKeys(topic));
   if (stepCount === 0) return null;
 
   return (
