@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { deviceLocation } from '@/services/location/device-location';
@@ -80,5 +80,6 @@ export function useUserPosition(): UserPosition {
     return firstPosition;
   }, []);
 
-  return { position, status: position ? 'located' : requestStatus, requestPosition };
+  const status = position ? 'located' : requestStatus;
+  return useMemo(() => ({ position, status, requestPosition }), [position, status, requestPosition]);
 }

@@ -10,6 +10,7 @@ import { getCommunityCentre } from '@domain/places/geometry';
 import type { Place } from '@domain/places/schema';
 
 import { OfflineBanner } from '../common/offline-banner';
+import { OptimisticControl } from '../common/optimistic-control';
 import { Notice } from '../ui/notice';
 import { CategoryChips, type PlaceFilter } from './category-chips';
 import { LazyPlacesMap } from './lazy-maps';
@@ -54,7 +55,11 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
     <View className="border-b border-divider">
       <OfflineBanner kinds={['places']} width="full" />
       <View className="gap-2 px-4 py-2">
-        <CategoryChips places={places} value={filter} onChange={handleFilterChange} />
+        <OptimisticControl
+          value={filter}
+          onChange={handleFilterChange}
+          renderControl={(value, onChange) => <CategoryChips places={places} value={value} onChange={onChange} />}
+        />
         {isSelectionMissing ? <Notice isAlert message={t('map.placeMissing')} /> : null}
         {filteredPlaces.length === 0 ? (
           <Notice isAlert message={t('map.noMatches', { community: community.name })} />

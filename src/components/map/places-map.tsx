@@ -1,7 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -111,6 +111,7 @@ function MeasuredPlacesMap({
   );
 }
 
-export function PlacesMap(props: PlacesMapProps): ReactElement {
+/** Memoised, because `useUserPosition` re-renders its parent on every tab switch. */
+export const PlacesMap = memo(function PlacesMap(props: PlacesMapProps): ReactElement {
   return <MapViewport>{(viewport) => <MeasuredPlacesMap {...props} viewport={viewport} />}</MapViewport>;
-}
+});

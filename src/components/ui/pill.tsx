@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
@@ -15,7 +15,7 @@ interface PillProps {
   isFilled?: boolean;
 }
 
-export function Pill({ label, tone = 'neutral', icon, isFilled = false }: PillProps): ReactElement {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon, isFilled = false }: PillProps): ReactElement {
   const { fill, tint, ink } = TONE_CLASSES[tone];
   return (
     <View
@@ -27,4 +27,4 @@ export function Pill({ label, tone = 'neutral', icon, isFilled = false }: PillPr
       </Text>
     </View>
   );
-}
+});
