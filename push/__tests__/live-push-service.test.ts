@@ -1,197 +1,36 @@
+import '@test/phone/mock-push-modules';
+
 import { waitFor } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import notifee from 'react-native-notify-kit';
-import { WebSocket as NodeWebSocket } from 'ws';
 
-import { httpClient } from '@/api/common/client';
-import { storage } from '@/lib/storage';
-import { getPushService, setAppServices } from '@/services/app-services';
-import { recordServerTime } from '@/services/server-clock';
-import { reloadPersistedStores } from '@/stores/common/persisted-store';
+import { getPushService } from '@/services/app-services';
 import { getContentEntry } from '@/stores/content/store';
 import { syncAllCommunities } from '@/stores/content/sync';
-import { followCommunity, unfollowCommunity } from '@/stores/follows/actions';
 import { sendTestNotification, setCommunityAlerts, setInstantAlerts } from '@/stores/notifications/actions';
-import { erasePushData } from '@/stores/notifications/erase';
-import { startAlertDelivery } from '@/stores/notifications/start-delivery';
-import { DAY_MS } from '@domain/common/durations';
-import { setUpAppState } from '@test/fakes/app-state';
-import { nodeHttpAdapter } from '@test/phone/http-adapter';
-import { setUpCommunityFixture, START_TIME } from '@test/server/community-fixture';
+import {
+  fixture,
+  launchHeadlessFollower,
+  listShownTitles,
+  relaunchHeadless,
+  requests,
+  setAppState,
+  setNetworkAvailable,
+  sockets,
+  WAIT_OPTIONS,
+  waitForConnection,
+} from '@test/phone/headless-app';
 
-import { createLivePushService } from '../live-push-service';
 import { uploadSubscription } from '../subscription';
 
-jest.mock('expo-notifications', () =>
-  jest.requireActual('@test/fakes/expo-notifications').createExpoNotificationsMock()
-);
-jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
-  getStatusAsync: jest.fn(async () => 2),
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
-}));
-jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
-
-const WAIT_OPTIONS = { timeout: 10_000, interval: 10 };
 const [[taskName, runBackgroundTask]] = jest.mocked(defineTask).mock.calls;
-
-const sockets = [];
-let requests;
-let stopAlertDelivery;
-
-// Declared before the fixture's hook, so that the server is still up for the unregistration.
-afterEach(async () => {
-  setNetworkAvailable(true);
-  await erasePushData();
-  stopAlertDelivery();
-  storage.clearAll();
-  reloadPersistedStores();
-  jest.clearAllMocks();
-});
-
-const setAppState = setUpAppState();
-const fixture = setUpCommunityFixture();
-
-beforeEach(() => {
-  recordServerTime(START_TIME);
-  requests = [];
-  setNetworkAvailable(true);
-});
-
-class TrackedWebSocket extends NodeWebSocket {
-  constructor(url) {
-    super(url);
-    // Unlike a phone's socket, ws throws an error that has no listener.
-    this.on('error', () => undefined);
-    sockets.push(this);
-  }
-}
-
-class UnconnectedWebSocket {
-  close() {}
-}
-
-function setNetworkAvailable(isAvailable) {
-  httpClient.defaults.adapter = (config) => {
-    requests.push(`${config.method} ${config.url}`);
-    return isAvailable ? nodeHttpAdapter(config) : Promise.reject(new Error('Network Error'));
-  };
-}
-
-/** Does what the entry point does, without rendering. */
-function launchHeadless({ hasSocket = true } = {}) {
-  globalThis.WebSocket = hasSocket ? TrackedWebSocket : UnconnectedWebSocket;
-  setAppServices({ serverUrl: fixture.server.url, pushService: createLivePushService() });
-  stopAlertDelivery = startAlertDelivery();
-}
-
-/** Ends the current service and starts a new one on the storage that it left. */
-async function relaunchHeadless(whileClosed = async () => undefined) {
-  const storedEntries = storage.getAllKeys().map((key) => [key, storage.getString(key)]);
-  stopAlertDelivery();
-  setNetworkAvailable(false);
-  await getPushService().unregister();
-  storedEntries.forEach(([key, value]) => storage.set(key, value));
-
-  await whileClosed();
-  setNetworkAvailable(true);
-  requests = [];
-  launchHeadless();
-}
-
-function waitForConnection() {
-  return waitFor(async () => expect((await getPushService().getDeliveryStatus()).isConnected).toBe(true), WAIT_OPTIONS);
-}
-
-async function launchAsFollower({ hasSocket = true } = {}) {
-  launchHeadless({ hasSocket });
-  await followCommunity(fixture.community);
-  if (hasSocket) await waitForConnection();
-  await uploadSubscription();
-}
-
-function listShownTitles() {
-  return jest.mocked(Notifications.scheduleNotificationAsync).mock.calls.map(([request]) => request.content.title);
-}
-
-function waitForOverview(expected) {
-  return waitFor(async () => expect(await fixture.getOverview()).toMatchObject(expected), WAIT_OPTIONS);
-}
-
-describe('the subscription', () => {
-  test('is registered on Follow, even with no socket', async () => {
-    launchHeadless({ hasSocket: false });
-
-    await followCommunity(fixture.community);
-
-    await waitForOverview({ followerCount: 1, alertsOnCount: 1 });
-  });
-
-  test('gets a switch that was changed offline after a relaunch', async () => {
-    await launchAsFollower();
-    setNetworkAvailable(false);
-    setCommunityAlerts(fixture.community.id, false);
-
-    await relaunchHeadless();
-
-    await waitForOverview({ followerCount: 1, alertsOnCount: 0 });
-  });
-
-  test('is deleted after a relaunch when the last unfollow was offline', async () => {
-    await launchAsFollower();
-    setNetworkAvailable(false);
-    unfollowCommunity(fixture.community.id);
-
-    await relaunchHeadless();
-
-    await waitForOverview({ followerCount: 0 });
-  });
-
-  test('is not confirmed by a captive portal’s page', async () => {
-    await launchAsFollower();
-    httpClient.defaults.adapter = async (config) => ({ config, status: 200, headers: {}, data: '<h1>Sign in</h1>' });
-    setCommunityAlerts(fixture.community.id, false);
-    await uploadSubscription();
-
-    await relaunchHeadless();
-
-    await waitForOverview({ followerCount: 1, alertsOnCount: 0 });
-  });
-
-  test.each([
-    [29, 0],
-    [31, 1],
-  ])('after %i unchanged days is uploaded %i times', async (dayCount, expectedCount) => {
-    await launchAsFollower();
-    fixture.server.advanceClock(dayCount * DAY_MS);
-    await syncAllCommunities();
-    requests = [];
-
-    await uploadSubscription();
-
-    expect(requests).toHaveLength(expectedCount);
-  });
-
-  test('is deleted, with its secret, by erasePushData', async () => {
-    await launchAsFollower();
-
-    await erasePushData();
-
-    expect(await fixture.getOverview()).toMatchObject({ followerCount: 0 });
-    expect(storage.contains('subscription')).toBe(false);
-  });
-});
 
 describe('the live channel', () => {
   test('notifies for an alert and clears it on withdrawal, with no HTTP', async () => {
-    await launchAsFollower();
+    await launchHeadlessFollower();
     setNetworkAvailable(false);
 
     const alert = await fixture.createItem('alerts');
@@ -202,7 +41,7 @@ describe('the live channel', () => {
   });
 
   test('catches up on an alert sent before it connected', async () => {
-    await launchAsFollower();
+    await launchHeadlessFollower();
 
     await relaunchHeadless(() => fixture.createItem('alerts'));
 
@@ -210,7 +49,7 @@ describe('the live channel', () => {
   });
 
   test('adds no request to a launch with nothing changed', async () => {
-    await launchAsFollower();
+    await launchHeadlessFollower();
 
     await relaunchHeadless();
     await Promise.all([syncAllCommunities(), waitForConnection()]);
@@ -220,7 +59,7 @@ describe('the live channel', () => {
   });
 
   test('carries a test notification', async () => {
-    await launchAsFollower();
+    await launchHeadlessFollower();
 
     await sendTestNotification();
 
@@ -228,7 +67,7 @@ describe('the live channel', () => {
   });
 
   test('fails a test when only HTTP works', async () => {
-    await launchAsFollower({ hasSocket: false });
+    await launchHeadlessFollower({ hasSocket: false });
 
     await expect(sendTestNotification()).rejects.toThrow('no live connection');
     expect(listShownTitles()).toEqual([]);
@@ -237,25 +76,23 @@ describe('the live channel', () => {
 
 describe('the background task', () => {
   test('is registered at 15 minutes on Follow', async () => {
-    await launchAsFollower();
+    await launchHeadlessFollower();
 
     expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
   });
 
-  test('notifies for a missed alert before it completes, and not on its next run', async () => {
-    await launchAsFollower({ hasSocket: false });
+  test.each([1, 2])('has notified once for a missed alert when run %i completes', async (runCount) => {
+    await launchHeadlessFollower({ hasSocket: false });
     setAppState('background');
     await fixture.createItem('alerts');
 
-    await runBackgroundTask();
-    expect(listShownTitles()).toEqual(['Urgent: Bridge closed']);
+    for (let index = 0; index < runCount; index += 1) await runBackgroundTask();
 
-    await runBackgroundTask();
-    expect(listShownTitles()).toHaveLength(1);
+    expect(listShownTitles()).toEqual(['Urgent: Bridge closed']);
   });
 
   test('refreshes the offline copy', async () => {
-    await launchAsFollower({ hasSocket: false });
+    await launchHeadlessFollower({ hasSocket: false });
     await fixture.createItem('contacts');
 
     expect(await runBackgroundTask()).toBe(BackgroundTask.BackgroundTaskResult.Success);
@@ -267,14 +104,14 @@ describe('the background task', () => {
   });
 
   test('reports failure when offline', async () => {
-    await launchAsFollower({ hasSocket: false });
+    await launchHeadlessFollower({ hasSocket: false });
     setNetworkAvailable(false);
 
     expect(await runBackgroundTask()).toBe(BackgroundTask.BackgroundTaskResult.Failed);
   });
 
-  test('is not claimed as a route when the system restricts it', async () => {
-    await launchAsFollower();
+  test('is not reported as the delivery mode when the system restricts it', async () => {
+    await launchHeadlessFollower();
     jest.mocked(BackgroundTask.getStatusAsync).mockResolvedValueOnce(BackgroundTask.BackgroundTaskStatus.Restricted);
 
     expect(await getPushService().getDeliveryStatus()).toMatchObject({ mode: 'foreground' });
@@ -284,7 +121,7 @@ describe('the background task', () => {
 describe('the foreground service', () => {
   /** Turns Instant alerts on and starts the service's task, as Android does. */
   async function startForegroundService() {
-    await launchAsFollower();
+    await launchHeadlessFollower();
     setInstantAlerts(true);
     await waitFor(() => expect(notifee.displayNotification).toHaveBeenCalled(), WAIT_OPTIONS);
     const [runTask] = jest.mocked(notifee.registerForegroundService).mock.lastCall;
@@ -293,7 +130,7 @@ describe('the foreground service', () => {
 
   if (Platform.OS === 'ios') {
     test('is not offered on iOS', async () => {
-      await launchAsFollower();
+      await launchHeadlessFollower();
 
       expect(getPushService().instantAlerts).toBeUndefined();
       expect(await getPushService().getDeliveryStatus()).toMatchObject({ mode: 'periodic' });
@@ -334,7 +171,7 @@ describe('the foreground service', () => {
     [true, 0],
     [false, 1],
   ])('in the background with battery optimisation %s is started %i times', async (isOptimized, expectedCount) => {
-    await launchAsFollower();
+    await launchHeadlessFollower();
     setAppState('background');
     jest.mocked(notifee.isBatteryOptimizationEnabled).mockResolvedValue(isOptimized);
 

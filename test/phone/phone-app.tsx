@@ -3,18 +3,20 @@ import '@/lib/i18n';
 import { ExpoRoot } from 'expo-router';
 import { act, cleanup, configure, getMockContext, render } from 'expo-router/testing-library';
 
-import { httpClient } from '@/api/common/client';
+import { storeSession } from '@/api/stored-session';
 import { storage } from '@/lib/storage';
 import { setAppServices } from '@/services/app-services';
 import { reloadPersistedStores } from '@/stores/common/persisted-store';
+import { useConnectivityStore } from '@/stores/connectivity';
 import { syncAllCommunities } from '@/stores/content/sync';
+import { followCommunity } from '@/stores/follows/actions';
 import { startAlertDelivery } from '@/stores/notifications/start-delivery';
 import { useNotificationsStore } from '@/stores/notifications/store';
 import { FakePushService } from '@test/fakes/fake-push-service';
-import { createTestCommunity, type TestCommunity } from '@test/server/fixtures';
+import { createTestCommunity, signIn, type TestCommunity } from '@test/server/fixtures';
 import { startTestServer, type TestServer } from '@test/server/test-server';
 
-import { nodeHttpAdapter } from './http-adapter';
+import { connectNetwork } from './network';
 
 export interface PhoneTestContext {
   server: TestServer;
@@ -27,11 +29,11 @@ export interface PhoneTestContext {
 export function setUpPhoneTests(): PhoneTestContext {
   const context = {} as PhoneTestContext;
   let stopAlertDelivery: () => void;
-  httpClient.defaults.adapter = nodeHttpAdapter;
   // A lazy screen is transformed on first use, which is slow when Jest's cache is cold.
   configure({ asyncUtilTimeout: 30_000 });
 
   beforeEach(async () => {
+    connectNetwork();
     context.server = await startTestServer();
     context.village = await createTestCommunity(context.server, { slug: 'testvillage' });
     context.pushService = new FakePushService();
@@ -43,6 +45,7 @@ export function setUpPhoneTests(): PhoneTestContext {
     cleanup();
     stopAlertDelivery();
     useNotificationsStore.setState(useNotificationsStore.getInitialState(), true);
+    useConnectivityStore.setState({ isOnline: true });
     storage.clearAll();
     reloadPersistedStores();
     await context.server.close();
@@ -55,5 +58,18 @@ export function setUpPhoneTests(): PhoneTestContext {
 export async function launchApp(path = '/') {
   const result = render(<ExpoRoot context={getMockContext('src/app')} location={path} />);
   await act(syncAllCommunities);
+  // FlashList sets state in the frame after its first layout.
+  await act(() => new Promise(requestAnimationFrame));
   return result;
+}
+
+export async function launchAsFollower({ community }: TestCommunity, path?: string) {
+  await followCommunity(community);
+  await launchApp(path);
+}
+
+/** Signs in as the village's `role` and opens `subpath` of its manager area. */
+export async function launchAsManager({ server, village }: PhoneTestContext, role: 'admin' | 'editor', subpath = '') {
+  await storeSession(await signIn(server, village[role].email));
+  await launchApp(`/manage/${village.community.id}${subpath}`);
 }

@@ -78,7 +78,7 @@ test('another sync does not restart a download', async () => {
   expect(await pictureStorage.listPaths(COMMUNITY_ID)).toEqual([FIRST_PATH]);
 });
 
-test('a download that completes during an unfollow leaves nothing behind', async () => {
+test('a download that completes during an unfollow stores no file', async () => {
   const releaseResponse = delayNextResponse();
   void syncPictures(COMMUNITY_ID, [FIRST_PATH]);
   await jest.advanceTimersByTimeAsync(0);
@@ -87,7 +87,7 @@ test('a download that completes during an unfollow leaves nothing behind', async
   expect(await pictureStorage.listPaths(COMMUNITY_ID)).toEqual([]);
 });
 
-test('pictures give way to an essential value when the disk is full', async () => {
+test('pictures are evicted for an essential value when the disk is full', async () => {
   await syncPictures(COMMUNITY_ID, [FIRST_PATH]);
   limitStorage(0);
   writeEssentialValue('key', 'value');

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from 'expo-router/testing-library';
+import { act, render, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { RootErrorBoundary } from '@/components/navigation/root-error-boundary';
@@ -7,17 +7,17 @@ import { followCommunity } from '@/stores/follows/actions';
 import { setCommunityAlerts } from '@/stores/notifications/actions';
 import { deleteCommunity } from '@server/communities/service';
 import { setUpAppState } from '@test/fakes/app-state';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { pressButton, pressControl } from '@test/phone/actions';
+import { launchAsFollower, setUpPhoneTests } from '@test/phone/phone-app';
 import { createTestCommunity } from '@test/server/fixtures';
-import { VALID_INPUTS } from '@test/server/inputs';
+import { publishItem } from '@test/server/publish-item';
 
 const setAppState = setUpAppState();
 const context = setUpPhoneTests();
 
-async function launchAsFollower(permission) {
+async function launchWithPermission(permission) {
   context.pushService.setPermission(permission);
-  await followCommunity(context.village.community);
-  await launchApp();
+  await launchAsFollower(context.village);
 }
 
 async function followNewton() {
@@ -26,33 +26,28 @@ async function followNewton() {
   return newton;
 }
 
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 test('Acceptance check 3: a blocked bell offers "Open phone settings", which opens them', async () => {
   jest.mocked(Linking.openSettings).mockResolvedValue();
-  await launchAsFollower('blocked');
+  await launchWithPermission('blocked');
 
-  await pressControl('button', 'Alerts blocked');
-  await pressControl('button', 'Open phone settings');
+  await pressButton('Alerts blocked');
+  await pressButton('Open phone settings');
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('the bell is off when the only followed community has been deleted', async () => {
-  await launchAsFollower('on');
+  await launchWithPermission('on');
   deleteCommunity(context.server.context, context.village.community.id);
   await act(syncAllCommunities);
 
-  await pressControl('button', 'Alerts off');
+  await pressButton('Alerts off');
 
   expect(screen.getByText('No alerts can arrive')).toBeVisible();
 });
 
 test('the bell is recomputed on return from settings', async () => {
-  await launchAsFollower('blocked');
+  await launchWithPermission('blocked');
 
   context.pushService.permission = 'on';
   await act(async () => {
@@ -66,18 +61,21 @@ test('the bell is recomputed on return from settings', async () => {
 test.each([
   ['on', 'Alerts on'],
   ['blocked', 'Alerts blocked'],
-])('when the prompt answers %s, the offer goes and the bell says "%s"', async (promptResult, expectedLabel) => {
-  context.pushService.promptResult = promptResult;
-  await launchAsFollower('off');
+])(
+  'when the prompt answers %s, the offer is dismissed and the bell is labelled "%s"',
+  async (promptResult, expectedLabel) => {
+    context.pushService.promptResult = promptResult;
+    await launchWithPermission('off');
 
-  await pressControl('button', 'Enable alerts');
+    await pressButton('Enable alerts');
 
-  expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
-  expect(screen.queryByText('Hear about emergencies')).toBeNull();
-});
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+    expect(screen.queryByText('Hear about emergencies')).toBeNull();
+  }
+);
 
 test('a Follow is registered while permission is blocked, with alerts on and news off', async () => {
-  await launchAsFollower('blocked');
+  await launchWithPermission('blocked');
 
   const { id } = context.village.community;
   expect(context.pushService).toMatchObject({
@@ -89,9 +87,9 @@ test('a Follow is registered while permission is blocked, with alerts on and new
 
 test('the news switch writes every community’s preference', async () => {
   await followNewton();
-  await launchAsFollower('on');
+  await launchWithPermission('on');
 
-  await pressControl('button', 'Alerts on');
+  await pressButton('Alerts on');
   await pressControl('switch', /News and events/);
 
   expect(Object.values(context.pushService.preferences)).toMatchObject([{ newsOn: true }, { newsOn: true }]);
@@ -99,12 +97,12 @@ test('the news switch writes every community’s preference', async () => {
 
 test('with every community off, "Enable alerts" turns on the current one', async () => {
   const newton = await followNewton();
-  await launchAsFollower('on');
-  await pressControl('button', 'Alerts on');
+  await launchWithPermission('on');
+  await pressButton('Alerts on');
   await pressControl('switch', /Newton/);
   await pressControl('switch', /Test Village/);
 
-  await pressControl('button', 'Enable alerts');
+  await pressButton('Enable alerts');
 
   expect(context.pushService.preferences).toMatchObject({
     [newton.community.id]: { alertsOn: false },
@@ -112,9 +110,9 @@ test('with every community off, "Enable alerts" turns on the current one', async
   });
 });
 
-test('Home says when a green bell does not cover this community', async () => {
+test('Home shows a notice when alerts are on only for another community', async () => {
   await followNewton();
-  await launchAsFollower('on');
+  await launchWithPermission('on');
 
   await act(async () => setCommunityAlerts(context.village.community.id, false));
 
@@ -129,31 +127,37 @@ test('enabling alerts leads on to Instant alerts and the battery exemption', asy
     openBatterySettings: jest.fn(async () => undefined),
   };
   context.pushService.instantAlerts = instantAlerts;
-  await launchAsFollower('off');
+  await launchWithPermission('off');
 
-  await pressControl('button', 'Enable alerts');
-  await pressControl('button', 'Turn on Instant alerts');
-  await pressControl('button', 'Open battery settings');
+  await pressButton('Enable alerts');
+  await pressButton('Turn on Instant alerts');
+  await pressButton('Open battery settings');
 
   expect(instantAlerts.setEnabled).toHaveBeenLastCalledWith(true);
   expect(instantAlerts.openBatterySettings).toHaveBeenCalled();
 });
 
-test('with no connection, the sheet says so and a test fails', async () => {
-  context.pushService.deliveryStatus = { mode: 'periodic', isConnected: false };
-  await launchAsFollower('on');
+describe('with no connection', () => {
+  beforeEach(async () => {
+    context.pushService.deliveryStatus = { mode: 'periodic', isConnected: false };
+    await launchWithPermission('on');
+    await pressButton('Alerts on');
+  });
 
-  await pressControl('button', 'Alerts on');
-  await pressControl('button', 'Send me a test');
+  test('the sheet reports the disconnection', () => {
+    expect(screen.getByText('Not connected just now')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Not connected just now')).toBeOnTheScreen();
-  expect(screen.getByText(/The test did not get through/)).toBeOnTheScreen();
+  test('a test notification fails', async () => {
+    await pressButton('Send me a test');
+
+    expect(screen.getByText(/The test did not get through/)).toBeOnTheScreen();
+  });
 });
 
 test('an alert that is pushed twice and then synced reaches Home and notifies once', async () => {
-  const { admin, path } = context.village;
-  await launchAsFollower('on');
-  const { body: alert } = await admin.client.post(`${path}/alerts`).send(VALID_INPUTS.alerts).expect(201);
+  await launchWithPermission('on');
+  const alert = await publishItem(context.village, 'alerts');
 
   await act(async () => {
     context.pushService.emitAlert(alert);
@@ -167,25 +171,38 @@ test('an alert that is pushed twice and then synced reaches Home and notifies on
 
 test('a tap that launches the app opens an event from a community that is not selected', async () => {
   const newton = await followNewton();
-  const { body: item } = await newton.admin.client.post(`${newton.path}/events`).send(VALID_INPUTS.events).expect(201);
+  const item = await publishItem(newton, 'events');
   await syncAllCommunities();
   context.pushService.launchTarget = { communityId: newton.community.id, kind: 'events', itemId: item.id };
 
-  await launchAsFollower('on');
+  await launchWithPermission('on');
 
   expect(await screen.findByText(item.description)).toBeOnTheScreen();
 });
 
-test('the error screen reports the error, says to call 999 and offers a retry', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+describe('the error screen', () => {
   const error = new Error('Render failed.');
-  const retry = jest.fn();
-  render(<RootErrorBoundary error={error} retry={retry} />);
+  const retryRender = jest.fn();
+  let consoleError;
 
-  await pressControl('button', 'Try again');
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+    render(<RootErrorBoundary error={error} retry={retryRender} />);
+  });
 
-  expect(screen.getByText('If a life is at risk, call 999.')).toBeOnTheScreen();
-  expect(consoleError).toHaveBeenCalledWith(error);
-  expect(retry).toHaveBeenCalled();
-  consoleError.mockRestore();
+  afterEach(() => consoleError.mockRestore());
+
+  test('reports the error', () => {
+    expect(consoleError).toHaveBeenCalledWith(error);
+  });
+
+  test('gives the emergency number', () => {
+    expect(screen.getByText('If a life is at risk, call 999.')).toBeOnTheScreen();
+  });
+
+  test('offers a retry', async () => {
+    await pressButton('Try again');
+
+    expect(retryRender).toHaveBeenCalled();
+  });
 });

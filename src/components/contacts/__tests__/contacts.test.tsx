@@ -2,8 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { followCommunity } from '@/stores/follows/actions';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { launchAsFollower, setUpPhoneTests } from '@test/phone/phone-app';
 import { publishItem } from '@test/server/publish-item';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
@@ -13,8 +12,7 @@ const context = setUpPhoneTests();
 
 beforeEach(async () => {
   await publishItem(context.village, 'contacts', { phone: '+44 (0)1632 960-123', web: 'example.org/surgery' });
-  await followCommunity(context.village.community);
-  await launchApp('/contacts');
+  await launchAsFollower(context.village, '/contacts');
 });
 
 test('the call button dials the number without its formatting or trunk zero', () => {

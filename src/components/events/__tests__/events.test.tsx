@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
-import { followCommunity } from '@/stores/follows/actions';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { pressControl } from '@test/phone/actions';
+import { launchAsFollower, setUpPhoneTests } from '@test/phone/phone-app';
 import { publishItem } from '@test/server/publish-item';
 
 jest.mock('expo-calendar/legacy', () => ({
@@ -30,8 +30,7 @@ describe('the category filter', () => {
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(isScreenReaderEnabled);
     await publishItem(context.village, 'events');
     await publishItem(context.village, 'events', { title: 'Council', category: 'meeting' });
-    await followCommunity(context.village.community);
-    await launchApp('/events');
+    await launchAsFollower(context.village, '/events');
     await screen.findByText('Coffee morning');
   }
 
@@ -48,7 +47,7 @@ describe('the category filter', () => {
 
   test('is a radio group for a screen reader', async () => {
     await openEvents({ isScreenReaderEnabled: true });
-    fireEvent.press(await screen.findByRole('radio', { name: 'Activities (0)' }));
+    await pressControl('radio', 'Activities (0)');
     expect(screen.getByText('Nothing in this category')).toBeOnTheScreen();
   });
 });
@@ -56,8 +55,7 @@ describe('the category filter', () => {
 describe('Add to calendar', () => {
   async function addEvent(overrides = {}) {
     const event = await publishItem(context.village, 'events', overrides);
-    await followCommunity(context.village.community);
-    await launchApp(`/events/${event.id}`);
+    await launchAsFollower(context.village, `/events/${event.id}`);
     await act(async () => fireEvent.press(screen.getByText('Add to calendar')));
     return event;
   }

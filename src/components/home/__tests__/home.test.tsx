@@ -4,7 +4,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Dimensions, Modal, Platform, Share } from 'react-native';
 
-import { httpClient } from '@/api/common/client';
 import { storage } from '@/lib/storage';
 import { estimateFromDeviceClock, recordServerTime } from '@/services/server-clock';
 import { refreshClock } from '@/stores/clock';
@@ -13,22 +12,13 @@ import { followCommunity } from '@/stores/follows/actions';
 import { loadHouseholdPlan, setPlanField, useHouseholdPlanStore } from '@/stores/household-plan';
 import { PLAN_FIELDS } from '@domain/household/plan';
 import { deleteCommunity } from '@server/communities/service';
-import { pressButton } from '@test/phone/actions';
-import { nodeHttpAdapter } from '@test/phone/http-adapter';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { pressButton, pressControl } from '@test/phone/actions';
+import { disconnectNetwork } from '@test/phone/network';
+import { launchApp, launchAsFollower, setUpPhoneTests } from '@test/phone/phone-app';
 import { createTestCommunity } from '@test/server/fixtures';
 import { publishItem } from '@test/server/publish-item';
 
 const context = setUpPhoneTests();
-
-afterEach(() => {
-  httpClient.defaults.adapter = nodeHttpAdapter;
-});
-
-async function launchAsFollower(path?: string) {
-  await followCommunity(context.village.community);
-  await launchApp(path);
-}
 
 function resumeWithDeviceDate(date: string) {
   const deviceClock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(date));
@@ -47,7 +37,7 @@ describe('Home', () => {
       });
     }
 
-    await launchAsFollower();
+    await launchAsFollower(context.village);
 
     const titles = screen.getAllByText(/^(News|Event) \d$/).map((text) => text.props.children);
     expect(titles).toEqual(['News 4', 'News 3', 'News 2', 'Event 1', 'Event 2', 'Event 3']);
@@ -59,7 +49,7 @@ describe('Home', () => {
     const hall = await publishItem(context.village, 'places');
     await admin.client.put(`${path}/places/${hall.id}/status`).send({ status: 'open' }).expect(200);
 
-    await launchAsFollower();
+    await launchAsFollower(context.village);
 
     expect(screen.getByRole('button', { name: /Village hall/ })).toHaveTextContent(/Open.*just now/);
     expect(screen.queryByText('Phone box')).toBeNull();
@@ -67,7 +57,7 @@ describe('Home', () => {
 
   test('drops an alert at its expiry, before the periodic clock refresh', async () => {
     const alert = await publishItem(context.village, 'alerts');
-    await launchAsFollower();
+    await launchAsFollower(context.village);
 
     act(() => {
       recordServerTime(new Date(Date.parse(alert.expiresAt) - 200).toISOString());
@@ -79,10 +69,10 @@ describe('Home', () => {
   });
 
   test.each(['1970-01-01', '2099-01-01'])(
-    'keeps an alert, with a caution, when the phone wakes in %s',
+    'keeps an alert, with a caution, when the app resumes in %s',
     async (date) => {
       const alert = await publishItem(context.village, 'alerts');
-      await launchAsFollower();
+      await launchAsFollower(context.village);
 
       resumeWithDeviceDate(date);
 
@@ -90,11 +80,11 @@ describe('Home', () => {
     }
   );
 
-  test('gives a place status its date, not an age, when the phone wakes with the wrong date', async () => {
+  test('gives a place status its date, not an age, when the app resumes with the wrong date', async () => {
     const { admin, path } = context.village;
     const hall = await publishItem(context.village, 'places');
     await admin.client.put(`${path}/places/${hall.id}/status`).send({ status: 'open' }).expect(200);
-    await launchAsFollower();
+    await launchAsFollower(context.village);
 
     resumeWithDeviceDate('1970-01-01');
 
@@ -105,7 +95,7 @@ describe('Home', () => {
     const { community } = context.village;
     await followCommunity(community);
     saveContent(community.id, 'events', { data: [], revision: null, syncedAt: '2020-01-06T09:00:00.000Z' });
-    httpClient.defaults.adapter = () => Promise.reject(new Error('Network Error'));
+    disconnectNetwork();
 
     await launchApp();
 
@@ -114,7 +104,7 @@ describe('Home', () => {
 
   test('large text on a narrow phone omits the date tile', async () => {
     await publishItem(context.village, 'events', { startsAt: '2090-03-01T10:00:00.000Z' });
-    await launchAsFollower();
+    await launchAsFollower(context.village);
     const window = Dimensions.get('window');
     expect(screen.getByText('Mar', { includeHiddenElements: true })).toBeTruthy();
 
@@ -129,7 +119,7 @@ describe('Home', () => {
     const otherVillage = await createTestCommunity(context.server, { name: 'Newton' });
     const alert = await publishItem(otherVillage, 'alerts');
     await followCommunity(otherVillage.community);
-    await launchAsFollower();
+    await launchAsFollower(context.village);
 
     await pressButton(/Urgent · Newton/);
 
@@ -151,16 +141,16 @@ describe('Home', () => {
 describe('switcher', () => {
   test('changes the community on Home', async () => {
     await followCommunity((await createTestCommunity(context.server, { name: 'Newton' })).community);
-    await launchAsFollower();
+    await launchAsFollower(context.village);
 
     await pressButton(/Switch community/);
-    fireEvent.press(screen.getByRole('radio', { name: /Newton/ }));
+    await pressControl('radio', /Newton/);
 
     expect(screen.getByRole('button', { name: /Newton/ })).toBeVisible();
   });
 
   test('the unfollow confirmation replaces the sheet instead of nesting in it', async () => {
-    await launchAsFollower();
+    await launchAsFollower(context.village);
 
     await pressButton(/Switch community/);
     await pressButton('Unfollow Test Village');
@@ -169,7 +159,7 @@ describe('switcher', () => {
   });
 
   test('the sheet does not cover a screen that a link opens', async () => {
-    await launchAsFollower();
+    await launchAsFollower(context.village);
     await pressButton(/Switch community/);
 
     await act(async () => router.navigate('/alerts'));
@@ -178,7 +168,7 @@ describe('switcher', () => {
   });
 
   test('the sheet closes without an animation only on iOS', async () => {
-    await launchAsFollower();
+    await launchAsFollower(context.village);
     await pressButton(/Switch community/);
 
     fireEvent(screen.UNSAFE_getByType(Modal), 'show');
@@ -187,8 +177,8 @@ describe('switcher', () => {
   });
 
   test('the last unfollow returns to Welcome without a connection', async () => {
-    await launchAsFollower();
-    httpClient.defaults.adapter = () => Promise.reject(new Error('Network Error'));
+    await launchAsFollower(context.village);
+    disconnectNetwork();
 
     await pressButton(/Switch community/);
     await pressButton('Unfollow Test Village');
@@ -200,7 +190,7 @@ describe('switcher', () => {
 
 describe('alert detail', () => {
   test('fetches an alert that is not saved yet', async () => {
-    await launchAsFollower();
+    await launchAsFollower(context.village);
     const alert = await publishItem(context.village, 'alerts');
 
     act(() => router.navigate(`/alerts/${alert.id}`));
@@ -210,7 +200,7 @@ describe('alert detail', () => {
   });
 
   test('reports an unknown alert', async () => {
-    await launchAsFollower(`/alerts/${randomUUID()}`);
+    await launchAsFollower(context.village, `/alerts/${randomUUID()}`);
 
     expect(await screen.findByText('We can’t find that alert')).toBeVisible();
   });
@@ -218,7 +208,7 @@ describe('alert detail', () => {
   test('an earlier alert leads to the all-clear that replaced it', async () => {
     const { id } = await publishItem(context.village, 'alerts');
     await publishItem(context.village, 'alerts', { title: 'Bridge open', type: 'all_clear', replacesId: id });
-    await launchAsFollower('/alerts');
+    await launchAsFollower(context.village, '/alerts');
 
     await pressButton(/Replaced/);
     await pressButton('Read the latest');
@@ -230,7 +220,7 @@ describe('alert detail', () => {
   test('Share hands text with the public link to the share sheet', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     const { id } = await publishItem(context.village, 'alerts');
-    await launchAsFollower(`/alerts/${id}`);
+    await launchAsFollower(context.village, `/alerts/${id}`);
 
     await pressButton('Share this alert');
 
@@ -242,7 +232,7 @@ describe('alert detail', () => {
 
 test('erasing everything clears storage and the household plan', async () => {
   setPlanField(PLAN_FIELDS[0], 'The war memorial');
-  await launchAsFollower('/settings');
+  await launchAsFollower(context.village, '/settings');
 
   await pressButton(/Erase everything on this phone/);
   await pressButton('Erase everything');

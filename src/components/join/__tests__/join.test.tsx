@@ -16,6 +16,7 @@ import { buildCommunity } from '@test/builders/content';
 import { setUpAppState } from '@test/fakes/app-state';
 import { pressButton } from '@test/phone/actions';
 import { nodeHttpAdapter } from '@test/phone/http-adapter';
+import { connectNetwork, disconnectNetwork } from '@test/phone/network';
 import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
 import { createTestCommunity } from '@test/server/fixtures';
 
@@ -37,13 +38,8 @@ const context = setUpPhoneTests();
 const setAppState = setUpAppState();
 
 afterEach(() => {
-  httpClient.defaults.adapter = nodeHttpAdapter;
   jest.clearAllMocks();
 });
-
-function disconnectNetwork() {
-  httpClient.defaults.adapter = () => Promise.reject(new Error('Network Error'));
-}
 
 function queryCamera() {
   return screen.UNSAFE_queryByType('CameraView');
@@ -84,13 +80,18 @@ describe('camera states', () => {
     expect(await screen.findByLabelText('Camera view')).toBeVisible();
   });
 
-  test('a blocked camera offers search and opens settings', async () => {
+  test('a blocked camera opens settings', async () => {
     await openScanner(BLOCKED);
 
     await pressButton('Open phone settings');
 
     expect(openSettings).toHaveBeenCalledTimes(1);
-    expect(screen.getByRole('button', { name: 'Search by name or postcode area' })).toBeVisible();
+  });
+
+  test('a blocked camera offers search', async () => {
+    await openScanner(BLOCKED);
+
+    expect(await screen.findByRole('button', { name: 'Search by name or postcode area' })).toBeVisible();
   });
 
   test('the camera starts on return from settings', async () => {
@@ -140,7 +141,7 @@ describe('scanning', () => {
     expect(queryCamera()).toBeNull();
   });
 
-  test('Follow lands on Home with no join screen left in the stack', async () => {
+  test('Follow opens Home with no join screen left in the stack', async () => {
     await openViewfinder();
     scanCodes('cr-join:testvillage');
 
@@ -183,7 +184,7 @@ describe('preview', () => {
     disconnectNetwork();
     await launchApp('/join/testvillage');
     await screen.findByText('No connection');
-    httpClient.defaults.adapter = nodeHttpAdapter;
+    connectNetwork();
 
     await pressButton('Retry');
 
@@ -213,7 +214,7 @@ describe('preview', () => {
   });
 });
 
-test('a late reply to an earlier search is ignored', async () => {
+test('a late response to an earlier search is ignored', async () => {
   await createTestCommunity(context.server, { name: 'Newton' });
   let releaseFirstResponse;
   httpClient.defaults.adapter = async (config) => {

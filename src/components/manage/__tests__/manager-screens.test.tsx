@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -6,8 +6,9 @@ import { captureRef } from 'react-native-view-shot';
 
 import { signIn } from '@/api/manage/accounts';
 import { clearLocalSession } from '@/api/stored-session';
-import { pressButton } from '@test/phone/actions';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { useConnectivityStore } from '@/stores/connectivity';
+import { enterText, pressButton } from '@test/phone/actions';
+import { launchApp, launchAsManager, setUpPhoneTests } from '@test/phone/phone-app';
 import { createTestOperator, getLinkToken, TEST_PASSWORD } from '@test/server/fixtures';
 
 jest.mock('expo-secure-store', () => ({
@@ -23,22 +24,17 @@ const context = setUpPhoneTests();
 
 beforeEach(clearLocalSession);
 
-async function launchAsAdmin(subpath: string) {
-  await signIn({ email: context.village.admin.email, password: TEST_PASSWORD });
-  await launchApp(`/manage/${context.village.community.id}${subpath}`);
-}
-
 test('an admin signs in and sends an alert from the dashboard', async () => {
   await launchApp('/manage');
-  fireEvent.changeText(await screen.findByLabelText('Email address'), context.village.admin.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await enterText('Email address', context.village.admin.email);
+  await enterText('Password', TEST_PASSWORD);
+  await pressButton('Sign in');
 
   await pressButton('Send an alert');
   const templateChip = await screen.findByRole('radio', { name: 'Power cut' });
   await fireEventAsync.press(templateChip);
   await pressButton('Review and send');
-  fireEvent.press(screen.getByRole('button', { name: 'Send now' }));
+  await pressButton('Send now');
 
   expect(await screen.findByText('When it was sent')).toBeOnTheScreen();
 });
@@ -47,7 +43,7 @@ test('the QR card is captured and handed to the share sheet as a file URL', asyn
   jest
     .mocked(captureRef)
     .mockResolvedValue(Platform.select({ ios: '/cache/join.png', android: 'file:///cache/join.png' }));
-  await launchAsAdmin('');
+  await launchAsManager(context, 'admin');
   await pressButton(/Community settings/);
 
   await pressButton('Share as an image');
@@ -62,7 +58,7 @@ test('the QR card is captured and handed to the share sheet as a file URL', asyn
 });
 
 test('the poster is handed to the print dialog', async () => {
-  await launchAsAdmin('/settings');
+  await launchAsManager(context, 'admin', '/settings');
 
   await pressButton('Print the poster');
 
@@ -71,9 +67,9 @@ test('the poster is handed to the print dialog', async () => {
 });
 
 test('leaving a changed form asks first', async () => {
-  await launchAsAdmin('/settings');
+  await launchAsManager(context, 'admin', '/settings');
   await pressButton(/Details and logo/);
-  fireEvent.changeText(await screen.findByLabelText('Community name'), 'Upper Test Village');
+  await enterText('Community name', 'Upper Test Village');
 
   await pressButton('Back');
   await pressButton('Discard changes');
@@ -81,11 +77,32 @@ test('leaving a changed form asks first', async () => {
   expect(await screen.findByText('Help residents to join')).toBeOnTheScreen();
 });
 
-test('an admin gets a link for a new member', async () => {
-  await launchAsAdmin('/members');
-  fireEvent.changeText(await screen.findByLabelText('Their email address'), 'clerk@example.org');
+test('leaving with a typed invitation email asks first', async () => {
+  await launchAsManager(context, 'admin');
+  await pressButton(/^Members/);
+  await enterText('Their email address', 'clerk@example.org');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Create invitation link' }));
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('Change password is disabled offline, with the reason', async () => {
+  await signIn({ email: context.village.admin.email, password: TEST_PASSWORD });
+  await launchApp('/manage/account');
+  await screen.findByLabelText('Current password');
+
+  await act(async () => useConnectivityStore.setState({ isOnline: false }));
+
+  expect(screen.getByRole('button', { name: 'Change password' })).toBeDisabled();
+  expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
+});
+
+test('an admin gets a link for a new member', async () => {
+  await launchAsManager(context, 'admin', '/members');
+  await enterText('Their email address', 'clerk@example.org');
+
+  await pressButton('Create invitation link');
 
   expect(await screen.findByText(/\/manage\/invitation#/)).toBeOnTheScreen();
 });

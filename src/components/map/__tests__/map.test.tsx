@@ -13,6 +13,7 @@ import { STREET_SCALE } from '@domain/map/camera';
 import { calculateDistanceMetres } from '@domain/places/geometry';
 import { saveOutline } from '@server/outline/store';
 import { offsetTestCentre, TEST_CENTRE } from '@test/builders/geojson';
+import { enterText, pressButton } from '@test/phone/actions';
 import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
 import { TEST_PASSWORD } from '@test/server/fixtures';
 import { publishItem } from '@test/server/publish-item';
@@ -164,9 +165,9 @@ describe('the grid', () => {
 
   test('the admin’s screen shows the saved outline', async () => {
     await launchApp(`/manage/${context.village.community.id}/outline`);
-    fireEvent.changeText(await screen.findByLabelText('Email address'), context.village.admin.email);
-    fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
-    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await enterText('Email address', context.village.admin.email);
+    await enterText('Password', TEST_PASSWORD);
+    await pressButton('Sign in');
     await measureMap();
     expect(screen.getByText('Parish survey')).toBeOnTheScreen();
   });

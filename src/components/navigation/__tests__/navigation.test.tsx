@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { followCommunity } from '@/stores/follows/actions';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { launchAsFollower, setUpPhoneTests } from '@test/phone/phone-app';
 
 const context = setUpPhoneTests();
 
-test('an unknown link explains itself', async () => {
-  await followCommunity(context.village.community);
-  await launchApp('/no-such-screen');
+test('an unknown link opens the not-found screen', async () => {
+  await launchAsFollower(context.village, '/no-such-screen');
 
   expect(await screen.findByText('We can’t find that page')).toBeVisible();
 });

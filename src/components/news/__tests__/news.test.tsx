@@ -8,7 +8,7 @@ import { getContentEntry } from '@/stores/content/store';
 import { syncCommunity } from '@/stores/content/sync';
 import { followCommunity, unfollowCommunity } from '@/stores/follows/actions';
 import { loadOlderNews, useNewsArchiveStore } from '@/stores/news-archive';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { launchAsFollower, setUpPhoneTests } from '@test/phone/phone-app';
 import { publishItem } from '@test/server/publish-item';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
@@ -19,10 +19,13 @@ afterEach(() => jest.mocked(openBrowserAsync).mockClear());
 
 async function openNewsItem() {
   const item = await publishItem(context.village, 'news');
-  await followCommunity(context.village.community);
-  await launchApp(`/news/${item.id}`);
+  await launchAsFollower(context.village, `/news/${item.id}`);
   await screen.findByTestId('news-body');
   return item;
+}
+
+function getBodyDocument() {
+  return screen.getByTestId('news-body').props.source.html;
 }
 
 function postBodyMessage(message: object) {
@@ -30,8 +33,7 @@ function postBodyMessage(message: object) {
 }
 
 test('pull to refresh shows newly published news', async () => {
-  await followCommunity(context.village.community);
-  await launchApp('/news');
+  await launchAsFollower(context.village, '/news');
   expect(screen.getByText('No news yet')).toBeVisible();
 
   await act(() => publishItem(context.village, 'news'));
@@ -47,19 +49,26 @@ test('sharing sends the title and the public address', async () => {
 });
 
 describe('the web view', () => {
-  test('gets a self-contained document at the system text size, with scripts forbidden', async () => {
+  test('gets the body in its document', async () => {
     const item = await openNewsItem();
-    const { html } = screen.getByTestId('news-body').props.source;
-    expect(html).toContain(item.bodyHtml);
-    expect(html).toContain(`font-size:${16 * Dimensions.get('window').fontScale}px`);
-    expect(html).toContain(`content="default-src 'none'; style-src 'unsafe-inline'; font-src data:"`);
+    expect(getBodyDocument()).toContain(item.bodyHtml);
+  });
+
+  test('applies the system text size', async () => {
+    await openNewsItem();
+    expect(getBodyDocument()).toContain(`font-size:${16 * Dimensions.get('window').fontScale}px`);
+  });
+
+  test('forbids scripts and requests', async () => {
+    await openNewsItem();
+    expect(getBodyDocument()).toContain(`content="default-src 'none'; style-src 'unsafe-inline'; font-src data:"`);
   });
 
   test('gets Inter inside its document', async () => {
     const readBase64 = jest.spyOn(File.prototype, 'base64').mockResolvedValue('SW50ZXI=');
     await openNewsItem();
     readBase64.mockRestore();
-    expect(screen.getByTestId('news-body').props.source.html).toContain('src:url(data:font/ttf;base64,SW50ZXI=)');
+    expect(getBodyDocument()).toContain('src:url(data:font/ttf;base64,SW50ZXI=)');
   });
 
   test('takes the height that its document reports', async () => {
@@ -94,7 +103,7 @@ describe('older news', () => {
     await followCommunity(context.village.community);
   });
 
-  test('has no gap or duplicate after a refresh, and stays out of the cache', async () => {
+  test('has no gap or duplicate after a refresh', async () => {
     await loadOlderNews(communityId);
     const newItem = await publishItem(context.village, 'news');
     await syncCommunity(communityId);
@@ -102,6 +111,10 @@ describe('older news', () => {
 
     await loadOlderNews(communityId);
     expect(getArchivedIds()).toEqual([newItem.id, ...expectedIds]);
+  });
+
+  test('stays out of the cache', async () => {
+    await loadOlderNews(communityId);
     expect(getContentEntry(communityId, 'news').data).toHaveLength(50);
   });
 

@@ -11,7 +11,9 @@ import { followCommunity, unfollowCommunity } from '@/stores/follows/actions';
 import { eraseHouseholdPlan, loadHouseholdPlan, setPlanField, useHouseholdPlanStore } from '@/stores/household-plan';
 import { printEmergencySheet } from '@/stores/print-actions';
 import { dismissToast, useToastStore } from '@/stores/toast';
-import { launchApp, setUpPhoneTests } from '@test/phone/phone-app';
+import { enterText, pressButton, pressControl } from '@test/phone/actions';
+import { launchApp, launchAsFollower, setUpPhoneTests } from '@test/phone/phone-app';
+import { publishItem } from '@test/server/publish-item';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
@@ -32,18 +34,9 @@ afterEach(() => {
   });
 });
 
-async function launchAsFollower(path: string) {
-  await followCommunity(context.village.community);
-  await launchApp(path);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('Prepare', () => {
   test('a checked step survives a sync and counts towards progress', async () => {
-    await launchAsFollower('/prepare');
+    await launchAsFollower(context.village, '/prepare');
     await pressButton(/Flooding/);
     fireEvent.press(await screen.findByText('Call your insurer.'));
     await act(syncAllCommunities);
@@ -53,15 +46,15 @@ describe('Prepare', () => {
   });
 
   test('a number in a step opens the dialler', async () => {
-    await launchAsFollower('/prepare');
+    await launchAsFollower(context.village, '/prepare');
     await pressButton(/Flooding/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'During' }));
+    await pressControl('radio', 'During');
     await pressButton('Call 0345 988 1188');
     expect(openURL).toHaveBeenLastCalledWith('tel:03459881188');
   });
 
   test('the emergency sheet goes to the print dialog at A4 size', async () => {
-    await launchAsFollower('/prepare');
+    await launchAsFollower(context.village, '/prepare');
     await pressButton('Print emergency sheet');
     const expected = {
       html: expect.stringContaining('Never go into floodwater'),
@@ -90,22 +83,26 @@ describe('Emergency help', () => {
   });
 
   test('a number in a defibrillator’s access notes opens the dialler', async () => {
-    const { admin, path } = context.village;
     const place = { name: 'Shop', category: 'defibrillator', lat: 57.2, lng: -3.07, accessNotes: 'Key: 01632 960123.' };
-    await admin.client.post(`${path}/places`).send(place).expect(201);
-    await launchAsFollower('/emergency');
-    fireEvent.press(await screen.findByRole('link', { name: '01632 960123' }));
+    await publishItem(context.village, 'places', place);
+    await launchAsFollower(context.village, '/emergency');
+    await pressControl('link', '01632 960123');
     expect(openURL).toHaveBeenLastCalledWith('tel:01632960123');
   });
 });
 
 describe('the household plan', () => {
-  test('is saved as it is typed, in storage whose key stays on this device', async () => {
+  test('is saved to private storage as it is typed', async () => {
     await launchApp('/prepare/household-plan');
-    fireEvent.changeText(await screen.findByLabelText('Fuse box'), 'Under the stairs');
+    await enterText('Fuse box', 'Under the stairs');
 
     expect(getPrivateStorage().getString('household-plan/fuseBox')).toBe('{"version":1,"value":"Under the stairs"}');
     expect(storage.contains('household-plan/fuseBox')).toBe(false);
+  });
+
+  test('is encrypted with a key that stays on this device', () => {
+    setPlanField('fuseBox', 'Under the stairs');
+
     expect(setItem).toHaveBeenCalledWith('private-storage-key', expect.stringMatching(/^[0-9a-f]{32}$/), {
       keychainAccessible: 'this-device-only',
     });
@@ -126,7 +123,7 @@ describe('the household plan', () => {
     jest.spyOn(getPrivateStorage(), 'set').mockImplementationOnce(() => {
       throw new Error('Failed to set value');
     });
-    fireEvent.changeText(await screen.findByLabelText('Fuse box'), 'Under the stairs');
+    await enterText('Fuse box', 'Under the stairs');
 
     expect(screen.getByDisplayValue('Under the stairs')).toBeVisible();
     expect(screen.getByText(/could not be saved/)).toBeVisible();

@@ -77,12 +77,12 @@ function takeSnapshot(server: FakeContentServer) {
 
 type ListState = ReturnType<typeof takeSnapshot>[number];
 
-function expectNothingRevived({ communityId, entry }: ListState) {
+function expectContentRemoved({ communityId, entry }: ListState) {
   expect(entry).toBeUndefined();
   expect(storage.getAllKeys().filter((key) => key.includes(communityId))).toEqual([]);
 }
 
-function expectNothingLost(previous: ListState, current: ListState, action: Action) {
+function expectNoDataLoss(previous: ListState, current: ListState, action: Action) {
   const minimumVersion = action.type === 'relaunch' ? previous.storedVersion : previous.memoryVersion;
   expect(current.memoryVersion).toBeGreaterThanOrEqual(minimumVersion);
   if (ESSENTIAL_KINDS.includes(current.kind))
@@ -116,7 +116,7 @@ async function expectRecovery(server: FakeContentServer) {
   }
 }
 
-test('no mix of syncs, faults, full storage, unfollows and relaunches loses or revives content', async () => {
+test('no mix of syncs, faults, full storage, unfollows and relaunches loses content or restores removed content', async () => {
   const property = fc.asyncProperty(fc.array(actionArbitrary, { maxLength: 40, size: 'max' }), async (actions) => {
     const server = resetDataLayer(COMMUNITIES);
     await followCommunity(COMMUNITIES[0]);
@@ -127,10 +127,10 @@ test('no mix of syncs, faults, full storage, unfollows and relaunches loses or r
       const snapshot = takeSnapshot(server);
       for (const [index, state] of snapshot.entries()) {
         if (getFollow(state.communityId)) {
-          expectNothingLost(previousSnapshot[index], state, action);
+          expectNoDataLoss(previousSnapshot[index], state, action);
           expectAccurateStatus(server, state);
         } else {
-          expectNothingRevived(state);
+          expectContentRemoved(state);
         }
       }
       previousSnapshot = snapshot;

@@ -147,7 +147,7 @@ describe('with a synced community', () => {
   describe('when storage is full', () => {
     beforeEach(() => limitStorage(0));
 
-    test('old news gives way to guidance', async () => {
+    test('old news is evicted to store guidance', async () => {
       server.publishItems(COMMUNITY_ID, 'guidance', 10);
       await syncCommunity(COMMUNITY_ID);
       expect(getContentEntry(COMMUNITY_ID, 'news').isStored).toBe(false);
@@ -171,14 +171,14 @@ describe('with a synced community', () => {
   describe('when storage is damaged', () => {
     const newsKey = getRecordKey(COMMUNITY_ID, 'news');
 
-    test('a damaged record costs only that record', () => {
+    test('only the damaged record is dropped', () => {
       const expected = { ...useContentStore.getState()[COMMUNITY_ID], news: undefined };
       storage.set(newsKey, storage.getString(newsKey).slice(0, 100));
       simulateRelaunch();
       expect(useContentStore.getState()[COMMUNITY_ID]).toEqual(expected);
     });
 
-    test('a damaged item costs only that item, until the next sync', async () => {
+    test('only the damaged item is dropped, until the next sync', async () => {
       storage.set(newsKey, storage.getString(newsKey).replace('"title"', '"damaged"'));
       simulateRelaunch();
       expect(getContentEntry(COMMUNITY_ID, 'news').data).toHaveLength(49);

@@ -109,7 +109,7 @@ describe('alerts', () => {
     expect(listTitles()).toEqual([]);
   });
 
-  test('an alert saved just before the process died notifies at the next launch', async () => {
+  test('an alert saved just before the process was terminated notifies at the next launch', async () => {
     await flushNotifications();
     stopAlertDelivery();
     await saveItems('alerts', [buildAlert()]);
