@@ -11,12 +11,17 @@ import { type ColumnWidth, ContentColumn } from './content-column';
 import { OfflineBanner } from './offline-banner';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
+/** The visible rows and one screenful on each side. */
+const FILTERABLE_WINDOW_SIZE = 3;
+
 interface ItemListProps<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
   /** Rows are recycled only among the same type, such as headings and cards. */
   getItemType?: (item: Item) => string;
+  /** Mounts fewer rows in a browser, because each change of the filter replaces them. */
+  isFilterable?: boolean;
   /** Scrolls with the list: search, chips, notices. */
   listHeader?: ReactNode;
   listFooter?: ReactNode;
@@ -34,6 +39,7 @@ export function ItemList<Item>({
   getKey,
   renderItem,
   getItemType,
+  isFilterable = false,
   listHeader,
   listFooter,
   placeholder,
@@ -48,6 +54,7 @@ export function ItemList<Item>({
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}
+      windowSize={isFilterable ? FILTERABLE_WINDOW_SIZE : undefined}
       renderItem={({ item, index }) => (
         <ContentColumn width={width} className="pb-3">
           {renderItem(item, index)}

@@ -40,7 +40,7 @@ function renderRow(row: ContactRow): ReactElement {
 
 function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
   const { t } = useTranslation();
-  const refresh = useRefresh();
+  const refreshContent = useRefresh();
   const contacts = useContent('contacts');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('all');
   const [searchText, setSearchText] = useState('');
@@ -77,7 +77,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
       showsCommunity
       actions={<RefreshButton />}
       contentKinds={['contacts']}
-      onRefresh={refresh}
+      onRefresh={refreshContent}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

@@ -35,7 +35,7 @@ function buildDayRows({ dateKey, events }: EventDay, category: CategoryChoice): 
 
 export const EventsScreen = memo(function EventsScreen(): ReactElement {
   const { t } = useTranslation();
-  const refresh = useRefresh();
+  const refreshContent = useRefresh();
   const events = useContent('events');
   const timeZone = useTimeZone();
   const nowMs = useNow();
@@ -78,7 +78,7 @@ export const EventsScreen = memo(function EventsScreen(): ReactElement {
       showsCommunity
       actions={<RefreshButton />}
       contentKinds={events ? ['events', 'places'] : undefined}
-      onRefresh={refresh}
+      onRefresh={refreshContent}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

@@ -28,7 +28,7 @@ interface PlaceListProps {
 /** Nearest first: to the user if their position is known, and otherwise to the community's centre. */
 export function PlaceList({ community, places, userPosition, header, onSelect }: PlaceListProps): ReactElement {
   const { t } = useTranslation();
-  const refresh = useRefresh();
+  const refreshContent = useRefresh();
   const { position, status, requestPosition } = userPosition;
   const items = useMemo(
     () => sortPlacesByDistance(places, position ?? getCommunityCentre(community)),
@@ -69,7 +69,7 @@ export function PlaceList({ community, places, userPosition, header, onSelect }:
       }
       placeholder={null}
       width="full"
-      onRefresh={refresh}
+      onRefresh={refreshContent}
     />
   );
 }

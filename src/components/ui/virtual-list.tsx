@@ -10,6 +10,8 @@ export interface VirtualListProps<Item>
   ListHeaderComponent: ReactElement;
   ListEmptyComponent: ReactElement;
   ListFooterComponent: ReactElement;
+  /** Web only: how many screenfuls of rows stay mounted. FlashList always mounts little more than one. */
+  windowSize?: number;
 }
 
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {

@@ -5,10 +5,8 @@ import type { VirtualListProps } from './virtual-list';
 
 /** Fills a tall window in the first render. */
 const INITIAL_ROW_COUNT = 16;
-/** The visible rows and one screenful on each side. With the default of 21, a filter mounts dozens of unseen rows. */
-const WINDOW_SIZE = 3;
 
 /** FlashList repositions recycled rows without reordering the DOM, which the Tab key and screen readers follow. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  return <FlatList {...props} initialNumToRender={INITIAL_ROW_COUNT} windowSize={WINDOW_SIZE} />;
+  return <FlatList {...props} initialNumToRender={INITIAL_ROW_COUNT} />;
 }
