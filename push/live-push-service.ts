@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/common/client';
+import { subscribeToResume } from '@/lib/app-state';
 import { getAppServices } from '@/services/app-services';
 import type { PushPreferences, PushService } from '@/services/push-service';
 import { useConnectivityStore } from '@/stores/connectivity';
@@ -86,9 +87,7 @@ export function createLivePushService(): PushService {
   });
 
   subscribeToPermissionChanges(statusChanges.emit);
-  AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') socket.ensureConnected();
-  });
+  subscribeToResume(() => socket.ensureConnected());
   useConnectivityStore.subscribe(({ isOnline }) => {
     if (!isOnline) return;
     socket.ensureConnected();

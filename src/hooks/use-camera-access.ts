@@ -1,7 +1,7 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToResume } from '@/lib/app-state';
 import { hasCamera } from '@/services/camera';
 
 /** After `refused` the system may prompt again. After `blocked` only its settings can grant access. */
@@ -26,10 +26,7 @@ export function useCameraAccess(): { access: CameraAccess; requestAccess: () => 
   useEffect(() => {
     const checkAccess = (): void => void resolveAccess(Camera.getCameraPermissionsAsync).then(setAccess);
     checkAccess();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') checkAccess();
-    });
-    return () => subscription.remove();
+    return subscribeToResume(checkAccess);
   }, []);
 
   return { access, requestAccess: () => void resolveAccess(Camera.requestCameraPermissionsAsync).then(setAccess) };

@@ -45,8 +45,8 @@ export function useRefresh(): () => Promise<void> {
   return () => syncCommunity(communityId);
 }
 
-export function useSync(requestedId?: string): SyncStatus & { refresh: () => Promise<void> } {
+export function useSync(requestedId?: string): SyncStatus & { refreshContent: () => Promise<void> } {
   const communityId = useCommunityId(requestedId);
   const status = useSyncStatusStore((state) => state[communityId] ?? IDLE_SYNC_STATUS);
-  return { ...status, refresh: () => syncCommunity(communityId) };
+  return { ...status, refreshContent: () => syncCommunity(communityId) };
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToResume } from '@/lib/app-state';
 import { deviceLocation } from '@/services/location/device-location';
 import { MINUTE_MS } from '@domain/common/durations';
 import type { Coordinates } from '@domain/places/geometry';
@@ -44,12 +44,7 @@ export function useUserPosition(): UserPosition {
   const [resumeCount, setResumeCount] = useState(0);
 
   // While the app was in the background, the user may have moved or changed the permission.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') setResumeCount((count) => count + 1);
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => subscribeToResume(() => setResumeCount((count) => count + 1)), []);
 
   useEffect(() => {
     if (isFocused) deviceLocation.hasPermission().then(setHasPermission, () => setHasPermission(false));

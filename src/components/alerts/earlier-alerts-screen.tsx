@@ -21,7 +21,7 @@ export function EarlierAlertsScreen(): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const alerts = useContent('alerts');
-  const refresh = useRefresh();
+  const refreshContent = useRefresh();
   const community = useCurrentFollow()?.community;
   if (!community) return <WelcomeScreen />;
 
@@ -32,7 +32,7 @@ export function EarlierAlertsScreen(): ReactElement {
       backHref="/"
       actions={<RefreshButton />}
       contentKinds={['alerts']}
-      onRefresh={refresh}
+      onRefresh={refreshContent}
       items={earlierAlerts}
       getKey={(alert) => alert.id}
       renderItem={(alert) => (

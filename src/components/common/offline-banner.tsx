@@ -25,7 +25,7 @@ interface OfflineBannerProps {
 /** Scrolls with the content: with large text, a fixed banner would leave no room to read. */
 export function OfflineBanner({ kinds, communityId, width, className = '' }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const { failure, isSyncing, refresh } = useSync(communityId);
+  const { failure, isSyncing, refreshContent } = useSync(communityId);
   const syncedAt = useOldestSyncTime(kinds, communityId);
   const timeZone = useTimeZone(communityId);
   const isClockReliable = useClockStore((state) => state.isReliable);
@@ -53,7 +53,7 @@ export function OfflineBanner({ kinds, communityId, width, className = '' }: Off
           variant="ghost"
           label={t('common.retry')}
           isLoading={isSyncing}
-          onPress={refresh}
+          onPress={refreshContent}
           className="-mr-2 px-2"
         />
       </ContentColumn>

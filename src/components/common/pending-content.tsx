@@ -11,8 +11,8 @@ import { SkeletonList } from './skeleton-list';
 /** Shown where `useContent` is undefined: skeleton rows during the first sync, and the reason if it failed. */
 export function PendingContent({ rowCount }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
-  const { failure, isSyncing, refresh } = useSync();
+  const { failure, isSyncing, refreshContent } = useSync();
   if (useCurrentFollow()?.isDeleted) return <Notice message={t('common.communityUnavailable')} />;
-  if (failure) return <ErrorState failure={failure} isRetrying={isSyncing} onRetry={refresh} />;
+  if (failure) return <ErrorState failure={failure} isRetrying={isSyncing} onRetry={refreshContent} />;
   return <SkeletonList rowCount={rowCount} />;
 }

@@ -10,9 +10,15 @@ import { IconButton } from '../ui/icon-button';
 /** The browser's equivalent of pull to refresh. */
 export const RefreshButton = memo(function RefreshButton(): ReactElement | null {
   const { t } = useTranslation();
-  const { isSyncing, refresh } = useSync();
+  const { isSyncing, refreshContent } = useSync();
   if (Platform.OS !== 'web') return null;
   return (
-    <IconButton icon={RefreshCw} color="body" label={t('common.refresh')} isLoading={isSyncing} onPress={refresh} />
+    <IconButton
+      icon={RefreshCw}
+      color="body"
+      label={t('common.refresh')}
+      isLoading={isSyncing}
+      onPress={refreshContent}
+    />
   );
 });

@@ -22,7 +22,7 @@ export const MapScreen = memo(function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const community = useCurrentFollow()?.community;
   const places = useContent('places');
-  const refresh = useRefresh();
+  const refreshContent = useRefresh();
   const isWideScreen = useIsWideScreen();
   const { place: selectedId } = useLocalSearchParams<{ place?: string }>();
   const [phoneLayout, setPhoneLayout] = useState<'map' | 'list'>('map');
@@ -51,7 +51,7 @@ export const MapScreen = memo(function MapScreen(): ReactElement {
         showsCommunity
         contentKinds={['places']}
         actions={<RefreshButton />}
-        onRefresh={refresh}
+        onRefresh={refreshContent}
       >
         {places ? (
           <EmptyState

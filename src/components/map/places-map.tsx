@@ -24,7 +24,7 @@ import { MapViewport } from './map-viewport';
 import { type MapCommunity, usePins } from './use-pins';
 import { usePlacesCamera } from './use-places-camera';
 
-export interface PlacesMapProps {
+interface PlacesMapProps {
   community: MapCommunity;
   outline: MapOutline | null | undefined;
   /** The places that match `filter`. */

@@ -16,7 +16,7 @@ import { OlderNewsFooter } from './older-news-footer';
 
 export const NewsScreen = memo(function NewsScreen(): ReactElement {
   const { t } = useTranslation();
-  const refresh = useRefresh();
+  const refreshContent = useRefresh();
   const communityId = useCurrentFollow()?.communityId ?? '';
   const entry = useContentEntry('news');
   const archive = useNewsArchiveStore((state) => state[communityId]);
@@ -30,7 +30,7 @@ export const NewsScreen = memo(function NewsScreen(): ReactElement {
       showsCommunity
       actions={<RefreshButton />}
       contentKinds={['news']}
-      onRefresh={refresh}
+      onRefresh={refreshContent}
       items={archive?.pages?.items ?? entry?.data ?? []}
       getKey={(item) => item.id}
       renderItem={(item, index) => <NewsCard item={item} variant={index === 0 ? 'featured' : 'compact'} />}

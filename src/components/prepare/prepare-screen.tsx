@@ -14,7 +14,7 @@ import { TopicList } from './topic-list';
 export const PrepareScreen = memo(function PrepareScreen(): ReactElement {
   const { t } = useTranslation();
   const follow = useCurrentFollow();
-  const refresh = useRefresh();
+  const refreshContent = useRefresh();
   const title = t('common.navigation.prepare');
 
   if (!follow) {
@@ -25,7 +25,13 @@ export const PrepareScreen = memo(function PrepareScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={title} showsCommunity actions={<RefreshButton />} contentKinds={['guidance']} onRefresh={refresh}>
+    <Screen
+      title={title}
+      showsCommunity
+      actions={<RefreshButton />}
+      contentKinds={['guidance']}
+      onRefresh={refreshContent}
+    >
       <GuidanceNotice />
       <PrepareLinks community={follow.community} />
       <Section title={t('prepare.topics')}>

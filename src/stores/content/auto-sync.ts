@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { subscribeToResume } from '@/lib/app-state';
 import { subscribeToConnectivity } from '@/services/connectivity';
 import { estimateFromDeviceClock } from '@/services/server-clock';
 import { SECOND_MS } from '@domain/common/durations';
@@ -50,13 +51,11 @@ export function startAutoSync(): () => void {
   void syncAllCommunities();
   const timer = setInterval(handleTick, TICK_INTERVAL_MS);
   const unsubscribeFromConnectivity = watchConnectivity();
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') handleResume();
-  });
+  const unsubscribeFromResume = subscribeToResume(handleResume);
 
   return () => {
     clearInterval(timer);
     unsubscribeFromConnectivity();
-    appStateSubscription.remove();
+    unsubscribeFromResume();
   };
 }

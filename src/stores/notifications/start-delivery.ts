@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { subscribeToResume } from '@/lib/app-state';
 import { getPushService } from '@/services/app-services';
 import { reportError } from '@/services/crash-reporting';
 import type { PushPreferences } from '@/services/push-service';
@@ -52,20 +51,16 @@ export function startAlertDelivery(): () => void {
     watchContent(),
     useFollowsStore.subscribe((state, previousState) => handleFollowsChange(state.follows, previousState.follows)),
     useNotificationSettingsStore.subscribe(updateInstantAlerts),
+    subscribeToResume(() => {
+      updateInstantAlerts();
+      refreshStatus();
+    }),
   ];
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState !== 'active') return;
-    updateInstantAlerts();
-    refreshStatus();
-  });
 
   refreshStatus();
   // With nothing followed, this completes a last unfollow that was made offline.
   if (getFollows().length === 0) pushService.unregister().catch(reportError);
   else handleFollowsChange(getFollows(), []);
 
-  return () => {
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    appStateSubscription.remove();
-  };
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }
