@@ -110,13 +110,21 @@ test('a backup taken while running restores the same content and pictures', asyn
   const restoredDirectory = createDirectory();
 
   expect(runAdminCommand(dataDirectory, 'backup', backupFile)).toMatchObject({ status: 0, stderr: '' });
-  expect(runAdminCommand(dataDirectory, 'restore', backupFile).stderr).toContain('Stop the server');
   expect(runAdminCommand(restoredDirectory, 'restore', backupFile)).toMatchObject({ status: 0, stderr: '' });
 
   const restored = await startServerProcess(restoredDirectory);
   for (const url of [communityUrl, upload.body.url, ...CONTENT_KINDS.map((kind) => `${communityUrl}/${kind}`)]) {
     expect((await restored.client.get(url).expect(200)).body).toEqual((await client.get(url)).body);
   }
+});
+
+test('a restore is refused while the server is running', async () => {
+  const dataDirectory = createDirectory();
+  await startServerProcess(dataDirectory);
+  const backupFile = path.join(createDirectory(), 'backup.sqlite');
+  runAdminCommand(dataDirectory, 'backup', backupFile);
+
+  expect(runAdminCommand(dataDirectory, 'restore', backupFile).stderr).toContain('Stop the server');
 });
 
 test('SIGTERM stops the server cleanly while a live connection is open', async () => {

@@ -32,6 +32,7 @@ export function setUpCommunityFixture(options: TestServerOptions = {}) {
       state.admin.client.put(`${state.path}/${kind}/${item.id}`).send({ ...item, ...changes }),
     deleteItem: (kind: ContentKind, item: { id: string }) =>
       state.admin.client.delete(`${state.path}/${kind}/${item.id}`),
+    putCommunity: (changes: object) => state.admin.client.put(state.path).send({ ...state.community, ...changes }),
     listPublicItems: async (kind: ContentKind) =>
       (await state.server.anonymous.get(`${state.path}/${kind}`).expect(200)).body.items,
     getRevisions: async () => (await state.server.anonymous.get(`${state.path}/sync`).expect(200)).body.revisions,

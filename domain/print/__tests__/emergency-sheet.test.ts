@@ -33,12 +33,12 @@ test.each(['out_of_service', 'closed'] as const)('omits a defibrillator whose st
   expect(renderSheet({ places })).toContain('School gate');
 });
 
-test('many meeting points do not crowd out the only warm space', () => {
+test('the only warm space is printed despite 100 meeting points', () => {
   const meetingPoints = Array.from({ length: 100 }, () => buildPlace({ category: 'meeting_point', name: 'Green' }));
   expect(renderSheet({ places: [...meetingPoints, buildPlace({ name: 'Reading room' })] })).toContain('Reading room');
 });
 
-test('states how many contacts were left off', () => {
+test('states how many contacts were omitted', () => {
   const sheet = renderSheet({ contacts: Array.from({ length: 100 }, () => buildContact({ name: 'Warden' })) });
   const printedCount = sheet.match(/Warden/g).length;
   expect(sheet).toContain(`>${100 - printedCount} more not shown`);

@@ -28,8 +28,14 @@ function getProfile(session) {
 }
 
 describe('signing in', () => {
-  test('ignores the case and padding of the address, and lists memberships', async () => {
+  test('ignores the case and padding of the address', async () => {
     const session = await signIn(fixture.server, ` ${fixture.editor.email.toUpperCase()} `);
+
+    expect(session.account.id).toBe(fixture.editor.id);
+  });
+
+  test('lists memberships', async () => {
+    const session = await signIn(fixture.server, fixture.editor.email);
 
     expect(sessionSchema.parse(session).memberships).toEqual([{ community: fixture.community, role: 'editor' }]);
   });
@@ -52,7 +58,7 @@ describe('signing in', () => {
     await postLogin('192.0.2.1', fixture.admin.email, TEST_PASSWORD).expect(200);
   });
 
-  test('throttles the client that guesses, and neither the account nor its neighbours', async () => {
+  test('ten failures throttle only that pair of client address and account', async () => {
     await Promise.all(Array.from({ length: 10 }, () => postLogin('192.0.2.1', fixture.admin.email, 'x').expect(401)));
 
     await postLogin('192.0.2.1', fixture.admin.email, 'x').expect(429).expect('Retry-After', /^\d+$/);
@@ -164,8 +170,7 @@ describe('the operator', () => {
     return { token: getLinkToken(body.resetUrl), password: NEW_PASSWORD };
   }
 
-  test('issues a reset link that works once and revokes earlier sessions', async () => {
-    const earlierSession = openSession();
+  test('issues a reset link that works once', async () => {
     const input = await issueResetInput();
 
     const responses = await Promise.all(
@@ -173,7 +178,19 @@ describe('the operator', () => {
     );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 410]);
+  });
+
+  test('issues a reset link that revokes earlier sessions', async () => {
+    const earlierSession = openSession();
+
+    await postAnonymousRequest('/auth/reset-password', await issueResetInput()).expect(200);
+
     await postRefresh(earlierSession).expect(401);
+  });
+
+  test('issues a reset link that does not grant the operator role', async () => {
+    await postAnonymousRequest('/auth/reset-password', await issueResetInput()).expect(200);
+
     expect((await signIn(fixture.server, fixture.editor.email, NEW_PASSWORD)).account.isOperator).toBe(false);
   });
 
@@ -195,8 +212,11 @@ describe('the operator', () => {
     await operator.client.get('/accounts?q=EDITOR').expect(200, { items: [] });
   });
 
-  test('cannot delete a community’s last admin or their own account', async () => {
+  test('cannot delete a community’s last admin', async () => {
     await operator.client.delete(`/accounts/${fixture.admin.id}`).expect(409, /last_admin/);
+  });
+
+  test('cannot delete their own account', async () => {
     await operator.client.delete(`/accounts/${operator.id}`).expect(409, /own_account/);
   });
 });

@@ -76,14 +76,15 @@ describe('sending', () => {
     expect(alert.pushResult).toContain('1 app connected when it was sent');
   });
 
-  test('a sent alert cannot be edited or deleted', async () => {
-    const alert = await fixture.createItem('alerts');
+  test.each([{ title: 'Changed' }, { durationMinutes: 5, expiresAt: null }, { state: 'draft' }, { state: 'expired' }])(
+    'a sent alert cannot be changed to %j',
+    async (changes) => {
+      await fixture.putItem('alerts', await fixture.createItem('alerts'), changes).expect(409, /alert_already_sent/);
+    }
+  );
 
-    await fixture.putItem('alerts', alert, { title: 'Changed' }).expect(409, /alert_already_sent/);
-    await fixture.putItem('alerts', alert, { durationMinutes: 5, expiresAt: null }).expect(409, /alert_already_sent/);
-    await fixture.putItem('alerts', alert, { state: 'draft' }).expect(409, /alert_already_sent/);
-    await fixture.putItem('alerts', alert, { state: 'expired' }).expect(409, /alert_already_sent/);
-    await fixture.deleteItem('alerts', alert).expect(409, /alert_already_sent/);
+  test('a sent alert cannot be deleted', async () => {
+    await fixture.deleteItem('alerts', await fixture.createItem('alerts')).expect(409, /alert_already_sent/);
   });
 });
 
@@ -152,21 +153,28 @@ describe('drafts', () => {
     expect(await fixture.listPublicItems('alerts')).toMatchObject([{ type: 'all_clear' }, { state: 'withdrawn' }]);
   });
 
-  test('the duration counts from the send, and a retry sends nothing more', async () => {
+  test('the duration counts from the send', async () => {
     const draft = await fixture.createItem('alerts', { state: 'draft', durationMinutes: 60 });
     fixture.server.advanceClock(DAY_MS);
+
+    const { body: sent } = await fixture.putItem('alerts', draft, { state: 'sent' }).expect(200);
+
+    expect(sent.expiresAt).toBe(offsetStartTime(DAY_MS + HOUR_MS));
+  });
+
+  test('a retried send is broadcast once', async () => {
+    const draft = await fixture.createItem('alerts', { state: 'draft', durationMinutes: 60 });
     const live = await fixture.openLiveConnection();
 
     const { body: sent } = await fixture.putItem('alerts', draft, { state: 'sent' }).expect(200);
     await fixture.putItem('alerts', draft, { state: 'sent' }).expect(200, sent);
 
-    expect(sent.expiresAt).toBe(offsetStartTime(DAY_MS + HOUR_MS));
     expect(await live.drainMessages()).toHaveLength(1);
   });
 });
 
 describe('withdrawal and follow-ups', () => {
-  test('a withdrawal is broadcast once and stays in the public list', async () => {
+  test('a repeated withdrawal is broadcast once', async () => {
     const alert = await fixture.createItem('alerts');
     const live = await fixture.openLiveConnection();
 
@@ -174,6 +182,11 @@ describe('withdrawal and follow-ups', () => {
     await withdrawAlert(alert).expect(200);
 
     expect(await live.drainMessages()).toMatchObject([{ type: 'withdrawal', alertId: alert.id }]);
+  });
+
+  test('a withdrawn alert stays in the public list', async () => {
+    await withdrawAlert(await fixture.createItem('alerts')).expect(200);
+
     expect(await fixture.listPublicItems('alerts')).toMatchObject([{ state: 'withdrawn' }]);
   });
 
@@ -191,7 +204,7 @@ describe('withdrawal and follow-ups', () => {
     expect(await fixture.listPublicItems('alerts')).toMatchObject([{ state: 'withdrawn' }]);
   });
 
-  test('a late retry of the send does not revive a withdrawn alert', async () => {
+  test('a late retry of the send does not reactivate a withdrawn alert', async () => {
     const alert = await fixture.createItem('alerts');
     const { body: withdrawn } = await withdrawAlert(alert).expect(200);
 

@@ -18,14 +18,15 @@ function postCommunity(overrides = {}) {
   return operator.client.post('/communities').send(buildCommunityInput(overrides));
 }
 
-function putCommunity(changes: object) {
-  return fixture.admin.client.put(fixture.path).send({ ...fixture.community, ...changes });
-}
-
-test('a community is found by ID or by slug in any case', async () => {
+test('a community is found by ID', async () => {
   const { community, server } = fixture;
 
   await server.anonymous.get(`/communities/${community.id}`).expect(200, community);
+});
+
+test('a community is found by its slug in any case', async () => {
+  const { community, server } = fixture;
+
   await server.anonymous.get(`/communities/${community.slug.toUpperCase()}`).expect(200, community);
 });
 
@@ -67,7 +68,7 @@ test.each(['Upper', 'two words', '-edge', 'a--b', '11111111-1111-4111-8111-11111
 );
 
 test('a slug never changes', async () => {
-  const { body } = await putCommunity({ slug: 'other' }).expect(200);
+  const { body } = await fixture.putCommunity({ slug: 'other' }).expect(200);
 
   expect(body.slug).toBe(fixture.community.slug);
 });
@@ -79,24 +80,31 @@ test('a deleted community’s slug is never reused', async () => {
 });
 
 test('a renamed community is found by its new name only', async () => {
-  await putCommunity({ name: 'Strathdon' }).expect(200);
+  await fixture.putCommunity({ name: 'Strathdon' }).expect(200);
 
   await fixture.server.anonymous.get('/communities?q=strathdon').expect(200, /Strathdon/);
   await fixture.server.anonymous.get('/communities?q=test').expect(200, { items: [] });
 });
 
-test('a stale update is refused, unless it repeats the update that succeeded', async () => {
-  const { body: saved } = await putCommunity({ name: 'First' }).expect(200);
+test('a stale update is refused', async () => {
+  const { body: saved } = await fixture.putCommunity({ name: 'First' }).expect(200);
 
-  await putCommunity({ name: 'Second' }).expect(409, /version_conflict/);
-  await putCommunity({ name: 'First' }).expect(200, saved);
+  await fixture.putCommunity({ name: 'Second' }).expect(409, /version_conflict/);
+
+  await fixture.server.anonymous.get(fixture.path).expect(200, saved);
+});
+
+test('a retried update returns the saved community', async () => {
+  const { body: saved } = await fixture.putCommunity({ name: 'First' }).expect(200);
+
+  await fixture.putCommunity({ name: 'First' }).expect(200, saved);
 });
 
 test('changing the nation updates starter guidance, except topics that a manager has saved', async () => {
   const [firstTopic] = await fixture.listPublicItems('guidance');
   await fixture.putItem('guidance', firstTopic, { steps: ['Our own step.'] }).expect(200);
 
-  await putCommunity({ nation: 'northern_ireland' }).expect(200);
+  await fixture.putCommunity({ nation: 'northern_ireland' }).expect(200);
 
   expect(await fixture.listPublicItems('guidance')).toMatchObject([
     { steps: ['Our own step.'] },

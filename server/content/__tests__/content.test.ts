@@ -15,16 +15,30 @@ describe.each([
   ['contacts', 'name'],
   ['guidance', 'title'],
 ] as const)('%s', (kind, textField) => {
-  test('residents see each create, update and delete', async () => {
+  test('the cached public list gains a created item', async () => {
     const initialItems = await fixture.listPublicItems(kind);
 
     const item = await fixture.createItem(kind);
+
     expect(await fixture.listPublicItems(kind)).toEqual([...initialItems, itemSchemas[kind].parse(item)]);
+  });
+
+  test('the cached public list reflects an update', async () => {
+    const item = await fixture.createItem(kind);
+    await fixture.listPublicItems(kind);
 
     await fixture.putItem(kind, item, { [textField]: 'Changed' }).expect(200);
+
     expect(await fixture.listPublicItems(kind)).toContainEqual({ ...item, [textField]: 'Changed', version: 2 });
+  });
+
+  test('the cached public list loses a deleted item', async () => {
+    const initialItems = await fixture.listPublicItems(kind);
+    const item = await fixture.createItem(kind);
+    await fixture.listPublicItems(kind);
 
     await fixture.deleteItem(kind, item).expect(204);
+
     expect(await fixture.listPublicItems(kind)).toEqual(initialItems);
   });
 
@@ -35,11 +49,19 @@ describe.each([
     await fixture.postItem(kind, { id: item.id }).expect(200, item);
   });
 
-  test('a stale save is refused, unless it repeats the save that succeeded', async () => {
+  test('a stale save is refused', async () => {
+    const item = await fixture.createItem(kind);
+    await fixture.putItem(kind, item, { [textField]: 'First' }).expect(200);
+
+    await fixture.putItem(kind, item, { [textField]: 'Second' }).expect(409, /version_conflict/);
+
+    expect(await fixture.listPublicItems(kind)).toContainEqual({ ...item, [textField]: 'First', version: 2 });
+  });
+
+  test('a retried save returns the saved item', async () => {
     const item = await fixture.createItem(kind);
     const { body: saved } = await fixture.putItem(kind, item, { [textField]: 'First' }).expect(200);
 
-    await fixture.putItem(kind, item, { [textField]: 'Second' }).expect(409, /version_conflict/);
     await fixture.putItem(kind, item, { [textField]: 'First' }).expect(200, saved);
   });
 
@@ -49,14 +71,18 @@ describe.each([
     expect(Object.keys(response.body.error.fields)).toEqual([textField]);
   });
 
-  test('a manager’s search ignores case and accents, and is not cacheable', async () => {
+  test('a manager’s search ignores case and accents', async () => {
     await fixture.createItem(kind);
     const item = await fixture.createItem(kind, { [textField]: 'Tŷ Glyndŵr' });
 
+    await fixture.editor.client.get(`${fixture.path}/manage/${kind}?q=GLYNDWR`).expect(200, { items: [item] });
+  });
+
+  test('a manager’s search is not cacheable', async () => {
     await fixture.editor.client
-      .get(`${fixture.path}/manage/${kind}?q=GLYNDWR`)
-      .expect('Cache-Control', 'no-store')
-      .expect(200, { items: [item] });
+      .get(`${fixture.path}/manage/${kind}?q=hall`)
+      .expect(200)
+      .expect('Cache-Control', 'no-store');
   });
 });
 
@@ -114,10 +140,14 @@ test('a PUT that omits the status does not publish a draft', async () => {
   expect(await fixture.listPublicItems('news')).toEqual([]);
 });
 
-test('text is trimmed and cleaned, and blank optional text becomes null', async () => {
-  const contact = await fixture.createItem('contacts', { name: ' <b>Café</b> 🔔\u0000\ud800 ', description: ' ' });
+test('text is trimmed and cleaned', async () => {
+  const contact = await fixture.createItem('contacts', { name: ' <b>Café</b> 🔔\u0000\ud800 ' });
 
-  expect(contact).toMatchObject({ name: '<b>Café</b> 🔔', description: null });
+  expect(contact.name).toBe('<b>Café</b> 🔔');
+});
+
+test('blank optional text becomes null', async () => {
+  expect((await fixture.createItem('contacts', { description: ' ' })).description).toBeNull();
 });
 
 test('a create beyond the community’s limit is rolled back', async () => {

@@ -37,7 +37,7 @@ test('another community’s place is refused', async () => {
   await fixture.postItem('events', { placeId: place.id }).expect(400, /placeId/);
 });
 
-test('an event leaves the public list 24 hours after it ends, and stays among the managers’ past events', async () => {
+test('an event leaves the public list 24 hours after it ends', async () => {
   const event = await fixture.createItem('events', { startsAt: offsetStartTime(0), endsAt: offsetStartTime(HOUR_MS) });
   fixture.server.advanceClock(HOUR_MS + DAY_MS);
   expect(await listFieldValues('id')).toEqual([event.id]);
@@ -45,6 +45,13 @@ test('an event leaves the public list 24 hours after it ends, and stays among th
   fixture.server.advanceClock(1);
 
   expect(await listFieldValues('id')).toEqual([]);
+});
+
+test('an event that has left the public list stays among the managers’ past events', async () => {
+  const event = await fixture.createItem('events', { startsAt: offsetStartTime(0), endsAt: offsetStartTime(HOUR_MS) });
+
+  fixture.server.advanceClock(HOUR_MS + DAY_MS + 1);
+
   await fixture.editor.client.get(`${fixture.path}/manage/events?period=past`).expect(200, { items: [event] });
 });
 
@@ -63,10 +70,6 @@ test.each([
 });
 
 describe('a change of time zone', () => {
-  function putTimeZone(timeZone: string) {
-    return fixture.admin.client.put(fixture.path).send({ ...fixture.community, timeZone });
-  }
-
   test('keeps an all-day event on its one date', async () => {
     await fixture.createItem('events', {
       allDay: true,
@@ -74,7 +77,7 @@ describe('a change of time zone', () => {
       endsAt: '2027-02-06T11:00:00Z',
     });
 
-    await putTimeZone('Europe/Paris').expect(200);
+    await fixture.putCommunity({ timeZone: 'Europe/Paris' }).expect(200);
 
     expect(await fixture.listPublicItems('events')).toMatchObject([
       { startsAt: '2027-02-05T23:00:00.000Z', endsAt: '2027-02-06T23:00:00.000Z' },
@@ -82,7 +85,7 @@ describe('a change of time zone', () => {
   });
 
   test.each(['BST', 'GMT', '+01:00'])('to %s is refused', async (timeZone) => {
-    await putTimeZone(timeZone).expect(400, /such as Europe\/London/);
+    await fixture.putCommunity({ timeZone }).expect(400, /such as Europe\/London/);
   });
 });
 
@@ -212,6 +215,13 @@ describe('a series', () => {
 
     const announcements = (await live.drainMessages()).filter(({ type }) => type === 'announcement');
     expect(announcements).toMatchObject([{ reason: 'published' }, { reason: 'cancelled' }]);
+  });
+
+  test('cancelling all later dates cancels every occurrence', async () => {
+    const [first] = await createSeries();
+
+    await fixture.putItem('events', first, { status: 'cancelled' }).query({ scope: 'later' }).expect(200);
+
     expect(await listFieldValues('status')).toEqual(Array(4).fill('cancelled'));
   });
 });

@@ -18,13 +18,6 @@ async function readFeed(path: string) {
   return (await requestFeed(path).expect(200)).text;
 }
 
-function renameCommunity(name: string) {
-  return fixture.admin.client
-    .put(fixture.path)
-    .send({ ...fixture.community, name })
-    .expect(200);
-}
-
 describe('iCalendar', () => {
   async function readEvents(path = '/events.ics') {
     const calendar = ICAL.Component.fromString(await readFeed(path));
@@ -77,7 +70,7 @@ describe('iCalendar', () => {
   });
 
   test('markup, separators and control characters stay text', async () => {
-    await renameCommunity(TYPED_TEXT);
+    await fixture.putCommunity({ name: TYPED_TEXT }).expect(200);
     await fixture.createItem('events', { title: TYPED_TEXT, description: TYPED_TEXT, locationText: TYPED_TEXT });
     const [entry] = await readEvents();
     expect([entry.summary, entry.description, entry.location]).toEqual(Array(3).fill(EXPECTED_TEXT));
@@ -133,9 +126,8 @@ describe('CAP and its Atom index', () => {
     ]);
   });
 
-  test('a withdrawal is a new Cancel message and leaves the original unchanged', async () => {
+  test('a withdrawal is a new Cancel message', async () => {
     const alert = await fixture.createItem('alerts');
-    const original = await readFeed(`/alerts/${alert.id}/cap.xml`);
     fixture.server.advanceClock(HOUR_MS);
     await fixture.admin.client.post(`${fixture.path}/alerts/${alert.id}/withdraw`).expect(200);
 
@@ -147,6 +139,15 @@ describe('CAP and its Atom index', () => {
         references: buildReference(alert),
       },
     ]);
+  });
+
+  test('a withdrawal leaves the original message unchanged', async () => {
+    const alert = await fixture.createItem('alerts');
+    const original = await readFeed(`/alerts/${alert.id}/cap.xml`);
+    fixture.server.advanceClock(HOUR_MS);
+
+    await fixture.admin.client.post(`${fixture.path}/alerts/${alert.id}/withdraw`).expect(200);
+
     expect(await readFeed(`/alerts/${alert.id}/cap.xml`)).toBe(original);
   });
 
@@ -174,7 +175,7 @@ describe('CAP and its Atom index', () => {
   });
 
   test('markup and control characters stay text', async () => {
-    await renameCommunity(TYPED_TEXT);
+    await fixture.putCommunity({ name: TYPED_TEXT }).expect(200);
     await fixture.createItem('alerts', { title: TYPED_TEXT, message: TYPED_TEXT });
 
     expect(await readIndex()).toMatchObject({

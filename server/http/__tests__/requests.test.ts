@@ -31,14 +31,22 @@ test('logs hold no address, search text, password or token', async () => {
   expect(privateValues.filter((value) => log.includes(value))).toEqual([]);
 });
 
-test('an unexpected failure is logged without the search text, and hidden from the client', async () => {
-  fixture.server.context.database.execute('DROP TABLE community_search_terms');
+describe('an unexpected failure', () => {
+  function requestFailingSearch() {
+    fixture.server.context.database.execute('DROP TABLE community_search_terms');
+    return fixture.server.anonymous.get('/communities?q=strathdon').expect(500, /internal_error/);
+  }
 
-  const response = await fixture.server.anonymous.get('/communities?q=strathdon').expect(500, /internal_error/);
+  test('is logged without the search text', async () => {
+    await requestFailingSearch();
 
-  expect(response.text).not.toContain('no such table');
-  expect(logLines.join('')).toContain('no such table');
-  expect(logLines.join('')).not.toContain('strathdon');
+    expect(logLines.join('')).toContain('no such table');
+    expect(logLines.join('')).not.toContain('strathdon');
+  });
+
+  test('is hidden from the client', async () => {
+    expect((await requestFailingSearch()).text).not.toContain('no such table');
+  });
 });
 
 test('an oversized body is refused with the limit', async () => {

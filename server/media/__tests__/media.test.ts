@@ -19,19 +19,28 @@ async function uploadImage(community = fixture) {
   return response.body.url;
 }
 
-test('a phone photo is served upright, resized, immutable and without metadata', async () => {
-  const photo = await createPlainImage(4032, 3024)
-    .withMetadata({ orientation: 6 })
-    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '57/1 12/1 0/1' } })
-    .jpeg()
-    .toBuffer();
+describe('a phone photo', () => {
+  async function readServedMetadata() {
+    const photo = await createPlainImage(4032, 3024)
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '57/1 12/1 0/1' } })
+      .jpeg()
+      .toBuffer();
+    const { body: upload } = await postFile(photo).expect(201);
+    return sharp((await fixture.server.anonymous.get(upload.url)).body).metadata();
+  }
 
-  const { body: upload } = await postFile(photo).expect(201);
-  const response = await fixture.server.anonymous.get(upload.url).expect('Cache-Control', /immutable/);
+  test('is served as an upright, resized WebP', async () => {
+    expect(await readServedMetadata()).toMatchObject({ format: 'webp', width: 960, height: 1280 });
+  });
 
-  const metadata = await sharp(response.body).metadata();
-  expect(metadata).toMatchObject({ format: 'webp', width: 960, height: 1280 });
-  expect(metadata.exif).toBeUndefined();
+  test('is served without EXIF data', async () => {
+    expect((await readServedMetadata()).exif).toBeUndefined();
+  });
+});
+
+test('an image is served as immutable', async () => {
+  await fixture.server.anonymous.get(await uploadImage()).expect('Cache-Control', /immutable/);
 });
 
 test.each([
@@ -73,14 +82,11 @@ test('news and logos accept only the community’s own uploads', async () => {
 
   for (const url of [foreignUrl, 'https://example.org/photo.jpg']) {
     await fixture.postItem('news', { imageUrl: url }).expect(400, /imageUrl/);
-    await fixture.admin.client
-      .put(fixture.path)
-      .send({ ...fixture.community, logoUrl: url })
-      .expect(400, /logoUrl/);
+    await fixture.putCommunity({ logoUrl: url }).expect(400, /logoUrl/);
   }
 });
 
-describe('a picture that is taken down', () => {
+describe('an image that loses a reference', () => {
   test('is deleted with its news item', async () => {
     const item = await fixture.createItem('news', { imageUrl: await uploadImage() });
 
@@ -99,12 +105,9 @@ describe('a picture that is taken down', () => {
 
   test('is deleted when it stops being the logo', async () => {
     const logoUrl = await uploadImage();
-    const { body: community } = await fixture.admin.client.put(fixture.path).send({ ...fixture.community, logoUrl });
+    const { body: community } = await fixture.putCommunity({ logoUrl });
 
-    await fixture.admin.client
-      .put(fixture.path)
-      .send({ ...community, logoUrl: null })
-      .expect(200);
+    await fixture.putCommunity({ ...community, logoUrl: null }).expect(200);
 
     await fixture.server.anonymous.get(logoUrl).expect(404);
   });
@@ -119,13 +122,10 @@ describe('a picture that is taken down', () => {
   });
 });
 
-test('maintenance deletes only pictures that are unused and a week old', async () => {
+test('maintenance deletes only images that are unused and a week old', async () => {
   const [unusedUrl, draftUrl, logoUrl] = [await uploadImage(), await uploadImage(), await uploadImage()];
   await fixture.createItem('news', { imageUrl: draftUrl, status: 'draft' });
-  await fixture.admin.client
-    .put(fixture.path)
-    .send({ ...fixture.community, logoUrl })
-    .expect(200);
+  await fixture.putCommunity({ logoUrl }).expect(200);
   fixture.server.advanceClock(8 * DAY_MS);
   const recentUrl = await uploadImage();
 

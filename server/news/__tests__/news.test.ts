@@ -3,10 +3,13 @@ import { setUpCommunityFixture, START_TIME } from '@test/server/community-fixtur
 
 const fixture = setUpCommunityFixture();
 
-test('the body is sanitised and summarised', async () => {
+test.each([
+  ['bodyHtml', '<h2>Fish</h2><p>&amp; chips</p>'],
+  ['summary', 'Fish & chips'],
+])('%s derives from the sanitised body', async (field, expected) => {
   const item = await fixture.createItem('news', { bodyHtml: '<h1>Fish</h1><p>&amp; chips<script>x()</script></p>' });
 
-  expect(item).toMatchObject({ bodyHtml: '<h2>Fish</h2><p>&amp; chips</p>', summary: 'Fish & chips' });
+  expect(item[field]).toBe(expected);
 });
 
 test('only the first publication sets publishedAt and is announced', async () => {

@@ -98,7 +98,7 @@ describe('caching', () => {
     expect(await readPage()).toContain('Hall roof leaks again');
   });
 
-  test('an alert goes at its expiry, even within a minute', async () => {
+  test('an alert is removed at its expiry, even within a minute', async () => {
     fixture.server.advanceClock(20 * SECOND_MS);
     await fixture.createItem('alerts', { durationMinutes: 1 });
     fixture.server.advanceClock(MINUTE_MS);
@@ -129,11 +129,16 @@ describe('item pages', () => {
     expect(page).toContain(`property="og:image" content="${fixture.server.url}${upload.body.url}"`);
   });
 
-  test('a cancelled event says so in its preview and offers no calendar file', async () => {
+  test('a cancelled event is labelled in its link preview', async () => {
     const event = await fixture.createItem('events', { status: 'cancelled' });
-    const page = await readPage(`/events/${event.id}`);
-    expect(page).toContain('content="Cancelled: Coffee morning"');
-    expect(page).not.toContain('Add to calendar');
+
+    expect(await readPage(`/events/${event.id}`)).toContain('content="Cancelled: Coffee morning"');
+  });
+
+  test('a cancelled event offers no calendar file', async () => {
+    const event = await fixture.createItem('events', { status: 'cancelled' });
+
+    expect(await readPage(`/events/${event.id}`)).not.toContain('Add to calendar');
   });
 
   test('a replaced alert links to the latest in its thread', async () => {

@@ -38,7 +38,7 @@ test('an unchanged repeat writes no rows', async () => {
   expect(countChanges()).toBe(changeCount);
 });
 
-test('omitting a tag removes it, and an unknown tag is ignored', async () => {
+test('omitting a tag removes it', async () => {
   await putSubscription(SECRET).expect(204);
 
   await putSubscription(SECRET, { tags: [randomUUID()] }).expect(204);
