@@ -1,5 +1,3 @@
-import { z } from 'zod/v3';
-
 import { OUTLINE_LIMITS } from '@domain/outline/input';
 import { type FeatureKind, isAreaKind } from '@domain/outline/schema';
 import { type Coordinates, type Point, projectCoordinates } from '@domain/places/geometry';
@@ -17,16 +15,29 @@ export interface PathGroup {
   paths: Point[][];
 }
 
-// Coordinates are checked as they are converted, which avoids copying them.
-const drawableFeatureSchema = z.object({
-  properties: z.record(z.string(), z.unknown()),
-  geometry: z.object({
-    type: z.enum(['LineString', 'MultiLineString', 'Polygon', 'MultiPolygon']),
-    coordinates: z.unknown(),
-  }),
-});
+const DRAWABLE_TYPES = ['LineString', 'MultiLineString', 'Polygon', 'MultiPolygon'] as const;
 
-type Geometry = z.infer<typeof drawableFeatureSchema>['geometry'];
+interface Geometry {
+  type: (typeof DRAWABLE_TYPES)[number];
+  /** Checked as they are converted, which avoids copying them. */
+  coordinates: unknown;
+}
+
+interface DrawableFeature {
+  properties: Record<string, unknown>;
+  geometry: Geometry;
+}
+
+function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+// A zod schema takes seconds to reject `OUTLINE_LIMITS.featureCount` features, because it builds issues for each.
+function isDrawableFeature(value: unknown): value is DrawableFeature {
+  if (!isRecord(value)) return false;
+  const { properties, geometry } = value;
+  return isRecord(properties) && isRecord(geometry) && DRAWABLE_TYPES.some((type) => type === geometry.type);
+}
 
 function requireArray(value: unknown): unknown[] {
   if (!Array.isArray(value)) throw createOutlineFileError('invalidGeometry');
@@ -56,12 +67,12 @@ export function readPathGroups(source: Uint8Array, origin: Coordinates): PathGro
   const groups = new Map<string, PathGroup>();
   let featureCount = 0;
 
-  for (const value of streamFeatures(source)) {
+  for (const feature of streamFeatures(source)) {
     featureCount += 1;
     if (featureCount > OUTLINE_LIMITS.featureCount) throw createOutlineFileError('tooManyFeatures');
 
-    const feature = drawableFeatureSchema.safeParse(value).data;
-    const classification = feature && classifyFeature(feature.properties, feature.geometry.type.endsWith('Polygon'));
+    if (!isDrawableFeature(feature)) continue;
+    const classification = classifyFeature(feature.properties, feature.geometry.type.endsWith('Polygon'));
     if (!classification) continue;
 
     const key = `${classification.kind}/${classification.name}`;
