@@ -78,6 +78,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
       actions={<RefreshButton />}
       contentKinds={['contacts']}
       onRefresh={refreshContent}
+      isFilterable
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

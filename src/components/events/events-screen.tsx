@@ -79,6 +79,7 @@ export const EventsScreen = memo(function EventsScreen(): ReactElement {
       actions={<RefreshButton />}
       contentKinds={events ? ['events', 'places'] : undefined}
       onRefresh={refreshContent}
+      isFilterable
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

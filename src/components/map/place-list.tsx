@@ -54,6 +54,7 @@ export function PlaceList({ community, places, userPosition, header, onSelect }:
 
   return (
     <ItemList
+      isFilterable
       items={items}
       getKey={({ place }) => place.id}
       renderItem={(item) => (
