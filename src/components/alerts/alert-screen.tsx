@@ -2,19 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingItemState } from '@/components/common/missing-item-state';
 import { useFollowedAlerts } from '@/hooks/use-followed-alerts';
 import { syncAllCommunities } from '@/stores/content/sync';
 import { useSyncStatusStore } from '@/stores/content/sync-status';
 
 import { ErrorState } from '../common/error-state';
+import { MissingItemState } from '../common/missing-item-state';
 import { Screen } from '../common/screen';
 import { SkeletonList } from '../common/skeleton-list';
 import { AlertDetail } from './alert-detail';
 
 /** A notification or link can arrive before the alert is saved, so this syncs before it reports the alert missing. */
 function MissingAlert(): ReactElement {
-  const { t } = useTranslation();
   const [hasSynced, setHasSynced] = useState(false);
   const failedStatus = useSyncStatusStore((statuses) => Object.values(statuses).find((status) => status?.failure));
 

@@ -2,9 +2,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { navigateFromRoot } from '@/lib/navigation';
 
+import { Button } from '../ui/button';
 import { EmptyState } from './empty-state';
 
 const LIST_PATHS = { alerts: '/', news: '/news', events: '/events', prepare: '/prepare' };

@@ -3,10 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NumberedList } from '@/components/ui/numbered-list';
-
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { NumberedList } from '../ui/numbered-list';
 import { Text } from '../ui/text';
 import type { OpenSettingsButtonProps } from './open-settings-button';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { UnavailableStatus } from '@/hooks/use-content-item';
 
@@ -15,7 +14,6 @@ interface UnavailableItemProps {
 
 /** What a detail screen shows while `useContentItem` has no item. */
 export function UnavailableItem({ kind, status, retryLookup }: UnavailableItemProps): ReactElement {
-  const { t } = useTranslation();
   if (status === 'loading') return <SkeletonList rowCount={2} />;
   if (status !== 'missing') return <ErrorState failure={status} onRetry={retryLookup} />;
   return <MissingItemState kind={kind} />;

@@ -8,7 +8,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PRESSABLE_ROW_CLASSES } from '@/components/ui/list-row';
 import { selectCommunity, useFollowsStore } from '@/stores/follows/store';
 import type { Community } from '@domain/communities/schema';
 
@@ -16,7 +15,7 @@ import { CommunityBadge } from '../common/community-badge';
 import { UnfollowDialog } from '../settings/unfollow-dialog';
 import { Checkable } from '../ui/checkable';
 import { Icon } from '../ui/icon';
-import { ListRow, RowContent, RowGroup } from '../ui/list-row';
+import { ListRow, PRESSABLE_ROW_CLASSES, RowContent, RowGroup } from '../ui/list-row';
 import { Sheet } from '../ui/sheet';
 
 interface CommunitySwitcherProps {

@@ -2,12 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { PRESSABLE_ROW_CLASSES } from '@/components/ui/list-row';
 import type { Place } from '@domain/places/schema';
 
 import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { IconTile } from '../ui/icon-tile';
+import { PRESSABLE_ROW_CLASSES } from '../ui/list-row';
 import { Text } from '../ui/text';
 import { openPlaceOnMap } from './open-place';
 import { PLACE_CATEGORY_APPEARANCE } from './place-appearance';

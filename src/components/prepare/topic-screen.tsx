@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MissingItemState } from '@/components/common/missing-item-state';
 import { useContent, useSync } from '@/hooks/use-content';
 import { useCurrentFollow } from '@/stores/follows/store';
 import type { GuidanceTopic } from '@domain/guidance/schema';
 import { groupGuidanceSteps } from '@domain/guidance/steps';
 
+import { MissingItemState } from '../common/missing-item-state';
 import { PendingContent } from '../common/pending-content';
 import { Screen } from '../common/screen';
 import { IconTile } from '../ui/icon-tile';
@@ -44,7 +44,6 @@ function TopicDetail({ topic }: { topic: GuidanceTopic }): ReactElement {
 }
 
 function TopicContent({ topicId }: { topicId: string }): ReactElement {
-  const { t } = useTranslation();
   const follow = useCurrentFollow();
   const topics = useContent('guidance');
   const { isSyncing, failure } = useSync();
