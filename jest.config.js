@@ -50,7 +50,12 @@ function createPhoneProject(platform) {
     testMatch: [`<rootDir>/{src,push,dev/client}/**/__tests__/**/*.test?(.${platform}).ts?(x)`],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper,
-    setupFiles: ['<rootDir>/test/setup/seed-property-tests.ts', '<rootDir>/test/setup/mock-native-modules.ts'],
+    setupFiles: [
+      '<rootDir>/test/setup/seed-property-tests.ts',
+      '<rootDir>/test/setup/mock-native-modules.ts',
+      // Automatic cleanup yields before it unmounts, which lets a pending response update state outside `act`.
+      '@testing-library/react-native/dont-cleanup-after-each',
+    ],
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { cleanup, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { Button } from '../button';
@@ -8,6 +8,7 @@ import { StatusText } from '../status-text';
 const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
 
 beforeEach(() => announce.mockClear());
+afterEach(cleanup);
 
 test.each([
   ['an alert notice', <Notice key="notice" isAlert message="No matches" />],
