@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@/api/common/client';
+import { useConnectivityStore } from '@/stores/connectivity';
 import { SECOND_MS } from '@domain/common/durations';
 import {
   HEARTBEAT_INTERVAL_MS,
@@ -6,6 +7,7 @@ import {
   type LiveMessage,
   liveMessageSchema,
 } from '@domain/live/messages';
+import { MAX_OFFLINE_RETRY_DELAY_MS } from '@domain/sync/jitter';
 
 export const HEARTBEAT_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 15 * SECOND_MS;
 const BASE_RETRY_DELAY_MS = 2 * SECOND_MS;
@@ -104,7 +106,8 @@ export class LiveSocket {
   private scheduleReconnect(): void {
     if (!this.isConnected) this.options.onConnectFailure();
     this.disconnect();
-    const maxDelayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    const backoffMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    const maxDelayMs = useConnectivityStore.getState().isOnline ? backoffMs : MAX_OFFLINE_RETRY_DELAY_MS;
     this.failureCount += 1;
     this.timer = setTimeout(() => this.connect(), Math.random() * maxDelayMs);
   }

@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@/api/common/client';
+import { useConnectivityStore } from '@/stores/connectivity';
 import { HOUR_MS } from '@domain/common/durations';
 import { HEARTBEAT_INTERVAL_MS } from '@domain/live/messages';
 
@@ -24,6 +25,7 @@ function measureReconnectDelay() {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  useConnectivityStore.setState({ isOnline: true });
   sockets = [];
   globalThis.WebSocket = class {
     close = jest.fn();
@@ -73,6 +75,12 @@ test('a connection attempt that hangs is retried', () => {
 
 test('the retry delay is a random fraction of a limit that doubles up to 30 s', () => {
   expect(Array.from({ length: 6 }, measureReconnectDelay)).toEqual([1000, 2000, 4000, 8000, 15_000, 15_000]);
+});
+
+test('the retry limit is 2 minutes while the device reports no network', () => {
+  useConnectivityStore.setState({ isOnline: false });
+
+  expect(measureReconnectDelay()).toBe(60_000);
 });
 
 test('ensureConnected keeps a healthy socket', () => {
