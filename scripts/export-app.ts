@@ -1,14 +1,12 @@
 import { execFileSync } from 'node:child_process';
 
-/** Runs `expo export` with tree shaking, and without contacting Expo's services. */
+/** Runs `expo export` without contacting Expo's services. */
 export function exportApp(exportArguments: string[], environment: Record<string, string> = {}): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...exportArguments], {
     stdio: 'inherit',
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
       ...process.env,
       ...environment,
     },
