@@ -1,7 +1,9 @@
-import * as Sentry from '@sentry/react-native';
 import { Platform } from 'react-native';
 
-import { startSentry } from '../sentry';
+// The SDK starts an interval on import, which would keep the Jest worker alive with real timers.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = jest.requireActual('@sentry/react-native');
+const { startSentry } = jest.requireActual('../sentry');
 
 test('the request to Sentry holds the error’s type and position, and nothing that identifies anyone', async () => {
   const fetchMock = jest.fn(async () => ({ status: 200, headers: new Map() }));
