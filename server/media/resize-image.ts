@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { IMAGE_MAX_PIXELS, IMAGE_MIME_TYPES, type ImagePurpose } from '@domain/media/input';
 
 import { createFieldError } from '../http/api-error';
@@ -6,6 +8,10 @@ import { createTaskQueue } from '../lib/task-queue';
 
 const MAX_EDGE_PIXELS: Record<ImagePurpose, number> = { news: 1280, logo: 384 };
 const WEBP_QUALITY = 75;
+
+// No cache and one thread keep the server's resident memory low.
+sharp.cache(false);
+sharp.concurrency(1);
 
 export interface ResizedImage {
   data: Buffer;
@@ -18,11 +24,6 @@ function rejectUnreadableImage(): never {
 }
 
 async function convertToWebp({ source, purpose }: { source: Buffer; purpose: ImagePurpose }): Promise<ResizedImage> {
-  // Loaded on first use, and with no cache, to keep the server's resident memory low.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-
   if (source.length === 0) rejectUnreadableImage();
   const metadata = await sharp(source, { limitInputPixels: false }).metadata().catch(rejectUnreadableImage);
   if (!IMAGE_MIME_TYPES.includes(`image/${metadata.format}`)) rejectUnreadableImage();
