@@ -9,6 +9,13 @@ import { writeServiceWorker } from './write-service-worker';
 
 const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|ico|js|json|svg|wasm|webmanifest)$/;
 
+// Tree shaking is for the web only: in a phone bundle it discards NativeWind's stylesheet.
+const WEB_ENVIRONMENT = {
+  BUILD_TARGET: 'web',
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
 /** Writes the .gz and .br files that the server sends as they are. */
 async function compressFiles(outputDirectory: string): Promise<void> {
   const fileNames = await readdir(outputDirectory, { recursive: true });
@@ -28,7 +35,7 @@ async function buildWeb(): Promise<void> {
   const { values: options } = parseArgs({
     options: { output: { type: 'string', default: 'dist/web' }, uncompressed: { type: 'boolean' } },
   });
-  exportApp(['--platform', 'web', '--output-dir', options.output], { BUILD_TARGET: 'web' });
+  exportApp(['--platform', 'web', '--output-dir', options.output], WEB_ENVIRONMENT);
   checkSentryExclusion(options.output, process.env.SENTRY_DSN);
   await writeServiceWorker(options.output);
   if (!options.uncompressed) await compressFiles(options.output);
