@@ -2,9 +2,10 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { colorScheme } from 'nativewind';
 import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import { Platform } from 'react-native';
 
 import { ColorSchemeContext } from '@/hooks/use-palette';
+import { useSystemColorScheme } from '@/hooks/use-system-color-scheme';
 import { useThemeStore } from '@/stores/theme';
 import { palettes } from '@domain/common/palette';
 
@@ -12,7 +13,7 @@ import { CompactLayoutProvider } from '../ui/compact-layout';
 
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const preference = useThemeStore((state) => state.preference);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
 
   // NativeWind's class strategy follows the system on a phone but not in a browser.
