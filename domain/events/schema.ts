@@ -21,6 +21,11 @@ export const eventSchema = contentItemSchema.extend({
   status: z.enum(EVENT_STATUSES),
   /** Shared by the occurrences of a repeating event. */
   seriesId: idSchema.nullable(),
+  /**
+   * When the first publication of this event or its series was announced, or null if it was not. Absent from what an
+   * older server sends or an older app stored.
+   */
+  announcedAt: timestampSchema.nullish(),
 });
 
 export type CommunityEvent = z.infer<typeof eventSchema>;

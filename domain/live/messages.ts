@@ -17,6 +17,8 @@ export const announcementMessageSchema = z.object({
   kind: z.enum(['news', 'events']),
   reason: z.enum(['published', 'cancelled']),
   itemId: idSchema,
+  /** Absent for news, and from an older server. */
+  seriesId: idSchema.nullish(),
   title: z.string(),
 });
 

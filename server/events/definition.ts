@@ -5,14 +5,14 @@ import { LISTED_AFTER_END_MS } from '@domain/events/schedule';
 import { type CommunityEvent, eventSchema } from '@domain/events/schema';
 import { expandToWholeDays } from '@domain/events/time-range';
 
-import type { ContentDefinition, SaveRequest } from '../content/definition';
+import type { ContentDefinition } from '../content/definition';
 import { findItem, listItems } from '../content/table';
 import type { ServerContext } from '../context';
 import { createFieldError } from '../http/api-error';
 import type { CacheableData } from '../http/cached-route';
 import { getTimestamp } from '../lib/time';
-import { publishAnnouncement } from '../live/publish';
 import { placesTable } from '../places/table';
+import { announceEvent, resolveAnnouncedAt } from './announcements';
 import { deleteLaterOccurrences, insertLaterOccurrences, listLaterOccurrences, updateLaterOccurrences } from './series';
 import { eventsTable } from './table';
 
@@ -24,28 +24,6 @@ export function loadPublicEvents(context: ServerContext, communityId: string): C
   });
   const firstEndMs = Math.min(...items.map((event) => Date.parse(event.endsAt)));
   return { data: { items }, validUntilMs: firstEndMs + LISTED_AFTER_END_MS };
-}
-
-/** Returns true only the first time that it is called for an event or its series. */
-function markFirstPublication(context: ServerContext, event: CommunityEvent): boolean {
-  const insertedCount = context.database.execute(
-    'INSERT OR IGNORE INTO event_announcements (community_id, subject_id) VALUES (@communityId, @subjectId)',
-    { communityId: event.communityId, subjectId: event.seriesId ?? event.id }
-  );
-  return insertedCount > 0;
-}
-
-function announceEvent(request: SaveRequest<CommunityEvent, EventInput>, event: CommunityEvent): void {
-  const { context, community, existing, operation, options } = request;
-  const isFirstPublication = event.status === 'published' && markFirstPublication(context, event);
-  const isCancellation = event.status === 'cancelled' && existing?.status === 'published';
-  const coversSeries = event.seriesId !== null && (operation === 'create' || options?.scope === 'later');
-  const isUpcoming = coversSeries || Date.parse(event.endsAt) > context.now();
-
-  if (isUpcoming && (isFirstPublication || isCancellation)) {
-    const reason = isCancellation ? 'cancelled' : 'published';
-    publishAnnouncement(context, community, { kind: 'events', reason, itemId: event.id, title: event.title });
-  }
 }
 
 export const eventsDefinition: ContentDefinition<CommunityEvent, EventInput> = {
@@ -62,17 +40,19 @@ export const eventsDefinition: ContentDefinition<CommunityEvent, EventInput> = {
       ? { condition: 'ends_at <= @now', sortKey: 'ends_at', direction: 'DESC' }
       : { condition: 'ends_at > @now', sortKey: 'starts_at', direction: 'ASC' },
 
-  buildItem({ context, community, operation, input, existing }, base) {
+  buildItem(request, base) {
+    const { context, community, operation, input, existing } = request;
     if (input.placeId && !findItem(context, placesTable, community.id, input.placeId)) {
       throw createFieldError('placeId', 'This place has been removed. Choose another');
     }
     const newSeriesId = input.recurrence ? base.id : null;
-    return {
+    const event = {
       ...input,
       ...base,
       ...(input.allDay && expandToWholeDays(input, community.timeZone)),
       seriesId: operation === 'create' ? newSeriesId : (existing?.seriesId ?? null),
     };
+    return { ...event, announcedAt: resolveAnnouncedAt(request, event) };
   },
 
   hasRelatedChanges({ context, community, operation, input }, event) {

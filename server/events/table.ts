@@ -6,7 +6,9 @@ import { type ContentTable, ITEM_COLUMNS } from '../content/table';
 export const eventsTable: ContentTable<CommunityEvent> = {
   kind: 'events',
   columns: `${ITEM_COLUMNS}, title, description, category, starts_at AS startsAt, ends_at AS endsAt, all_day AS allDay,
-    place_id AS placeId, location_text AS locationText, organiser, status, series_id AS seriesId`,
+    place_id AS placeId, location_text AS locationText, organiser, status, series_id AS seriesId,
+    (SELECT announced_at FROM event_announcements
+     WHERE community_id = events.community_id AND subject_id = coalesce(events.series_id, events.id)) AS announcedAt`,
   upsertSql: `
     INSERT INTO events (id, community_id, version, updated_at, title, description, category, starts_at, ends_at,
       all_day, place_id, location_text, organiser, status, series_id)

@@ -11,7 +11,7 @@ export function publishMessage(context: ServerContext, message: Extract<LiveMess
 export function publishAnnouncement(
   context: ServerContext,
   community: Community,
-  announcement: Pick<AnnouncementMessage, 'kind' | 'reason' | 'itemId' | 'title'>
+  announcement: Pick<AnnouncementMessage, 'kind' | 'reason' | 'itemId' | 'seriesId' | 'title'>
 ): void {
   publishMessage(context, {
     type: 'announcement',

@@ -8,7 +8,7 @@ import { setUpTemporaryDirectories } from '@test/server/temporary-directory';
 
 import { backUpDatabase, restoreDatabase } from '../backup';
 import { openDatabase } from '../database';
-import { applyMigrations } from '../migrate';
+import { applyMigrations, readMigrations } from '../migrate';
 
 const createDirectory = setUpTemporaryDirectories();
 
@@ -32,6 +32,26 @@ describe('migrations', () => {
     applyMigrations(connection, migrations);
 
     expect(connection.pragma('user_version', { simple: true })).toBe(2);
+  });
+
+  test('version 4 keeps every announcement, and dates those whose event was never edited', () => {
+    const connection = new Sqlite(':memory:');
+    applyMigrations(connection, readMigrations().slice(0, 3));
+    connection.exec(`
+      PRAGMA foreign_keys = OFF;
+      INSERT INTO event_announcements VALUES ('village', 'edited'), ('village', 'series'), ('village', 'single');
+      INSERT INTO events (id, series_id, version, community_id, updated_at, title, category, starts_at, ends_at, all_day,
+        status, description)
+      SELECT *, 'village', '2027-01-08', '', 'event', '2027-02-01', '2027-02-02', 0, 'published', ''
+      FROM (VALUES ('edited', NULL, 2), ('occurrence', 'series', 1), ('single', NULL, 1))`);
+
+    applyMigrations(connection, readMigrations());
+
+    expect(connection.prepare('SELECT subject_id, announced_at FROM event_announcements').raw().all()).toEqual([
+      ['edited', null],
+      ['series', '2027-01-08'],
+      ['single', '2027-01-08'],
+    ]);
   });
 
   test('a database from a newer release is refused', () => {

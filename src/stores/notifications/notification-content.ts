@@ -17,9 +17,11 @@ export function buildAlertNotification(alert: Alert, communityName: string): Loc
 }
 
 export function buildAnnouncementNotification(announcement: Announcement, communityName: string): LocalNotification {
-  const { communityId, kind, reason, itemId, title } = announcement;
+  const { communityId, kind, reason, itemId, seriesId, title } = announcement;
+  // A series is published once, but each of its occurrences can be cancelled separately.
+  const subjectId = reason === 'published' ? (seriesId ?? itemId) : itemId;
   return {
-    id: `${reason}/${itemId}`,
+    id: `${reason}/${subjectId}`,
     channel: 'news',
     title: i18n.t(`bell.notification.${reason === 'cancelled' ? reason : kind}`, { name: communityName }),
     body: title,
