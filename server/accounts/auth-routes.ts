@@ -42,8 +42,8 @@ export const authRoutes: Route[] = [
     body: loginInputSchema,
     response: sessionSchema,
     createMiddleware: createSignInLimiters,
-    handleRequest: async ({ context, response, body }) =>
-      attachSessionCookie(context.settings, response, await signIn(context, body)),
+    handleRequest: async ({ context, request, response, body }) =>
+      attachSessionCookie(context.settings, response, await signIn(context, body, getClientKey(request))),
   }),
   defineRoute({
     method: 'post',
@@ -85,7 +85,7 @@ export const authRoutes: Route[] = [
     access: 'authenticated',
     body: changePasswordInputSchema,
     createMiddleware: () => [createFailureLimiter({ limit: FAILURES_PER_MINUTE_PER_EMAIL })],
-    handleRequest: ({ context, caller, body }) => changePassword(context, caller, body),
+    handleRequest: ({ context, request, caller, body }) => changePassword(context, caller, body, getClientKey(request)),
   }),
   defineRoute({
     method: 'post',
@@ -106,7 +106,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     body: setPasswordInputSchema,
     response: sessionSchema,
-    handleRequest: async ({ context, response, body }) =>
-      attachSessionCookie(context.settings, response, await resetPassword(context, body)),
+    handleRequest: async ({ context, request, response, body }) =>
+      attachSessionCookie(context.settings, response, await resetPassword(context, body, getClientKey(request))),
   }),
 ];

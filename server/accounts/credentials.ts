@@ -9,15 +9,19 @@ import { type Caller, createSession } from './sessions';
 import { findCredentials } from './store';
 
 /** Returns the account's ID if `password` is correct, and was not changed while it was being verified. */
-async function findVerifiedAccountId(database: Database, email: string, password: string): Promise<string | undefined> {
+async function findVerifiedAccountId(
+  database: Database,
+  { email, password }: LoginInput,
+  clientKey: string
+): Promise<string | undefined> {
   const passwordHash = findCredentials(database, email)?.passwordHash;
-  const isCorrect = await verifyPassword(password, passwordHash);
+  const isCorrect = await verifyPassword(password, passwordHash, clientKey);
   const current = findCredentials(database, email);
   return isCorrect && current?.passwordHash === passwordHash ? current?.accountId : undefined;
 }
 
-export async function signIn(context: ServerContext, { email, password }: LoginInput): Promise<Session> {
-  const accountId = await findVerifiedAccountId(context.database, email, password);
+export async function signIn(context: ServerContext, input: LoginInput, clientKey: string): Promise<Session> {
+  const accountId = await findVerifiedAccountId(context.database, input, clientKey);
   if (!accountId) throw new ApiError('invalid_credentials', 'That email address or password is not right.');
   return createSession(context, accountId);
 }
@@ -45,10 +49,12 @@ export function replacePassword(
 export async function changePassword(
   { database }: ServerContext,
   { account, sessionId }: Caller,
-  { currentPassword, newPassword }: ChangePasswordInput
+  { currentPassword, newPassword }: ChangePasswordInput,
+  clientKey: string
 ): Promise<void> {
-  const passwordHash = await hashPassword(newPassword);
-  if ((await findVerifiedAccountId(database, account.email, currentPassword)) !== account.id) {
+  const passwordHash = await hashPassword(newPassword, clientKey);
+  const credentials = { email: account.email, password: currentPassword };
+  if ((await findVerifiedAccountId(database, credentials, clientKey)) !== account.id) {
     throw createFieldError('currentPassword', 'That is not your current password');
   }
   replacePassword(database, account.id, passwordHash, sessionId);

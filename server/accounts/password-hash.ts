@@ -1,5 +1,8 @@
 import { scrypt, type ScryptOptions, timingSafeEqual } from 'node:crypto';
 
+import { LRUCache } from 'lru-cache';
+
+import { MINUTE_MS } from '@domain/common/durations';
 import { BYTES_PER_MEGABYTE } from '@domain/common/sizes';
 
 import { createTaskQueue } from '../lib/task-queue';
@@ -10,14 +13,24 @@ const SCRYPT_COST = { N: 2 ** 15, r: 8, p: 3 };
 const MAX_MEMORY_BYTES = 64 * BYTES_PER_MEGABYTE;
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
+/** For a hash that no request caused. */
+const INTERNAL_CLIENT_KEY = 'internal';
 
 interface DerivationTask {
   password: string;
   salt: string;
   cost: ScryptOptions;
+  clientKey: string;
 }
 
-const deriveKey = createTaskQueue(
+/** Hashes requested by each client, rejected ones included. A count expires `ttl` after the client's last request. */
+const requestCounts = new LRUCache<string, number>({ max: 10_000, ttl: 15 * MINUTE_MS });
+
+function getRequestCount({ clientKey }: DerivationTask): number {
+  return requestCounts.get(clientKey) ?? 0;
+}
+
+const enqueueDerivation = createTaskQueue(
   ({ password, salt, cost }: DerivationTask) =>
     new Promise<Buffer>((resolve, reject) => {
       const options = { ...cost, maxmem: MAX_MEMORY_BYTES };
@@ -26,23 +39,33 @@ const deriveKey = createTaskQueue(
         error ? reject(error) : resolve(key)
       );
     }),
-  { concurrency: 2, maxPendingCount: 100 }
+  { concurrency: 2, maxPendingCount: 100, getRank: getRequestCount }
 );
 
+/** The client with the fewest recent requests goes first, so a flood delays only its own senders. */
+function deriveKey(task: DerivationTask): Promise<Buffer> {
+  requestCounts.set(task.clientKey, getRequestCount(task) + 1);
+  return enqueueDerivation(task);
+}
+
 /** Returns `scrypt$N$r$p$salt$key`. The cost is stored so that it can be raised later. */
-export async function hashPassword(password: string): Promise<string> {
+export async function hashPassword(password: string, clientKey = INTERNAL_CLIENT_KEY): Promise<string> {
   const salt = generateToken(SALT_BYTES);
-  const key = await deriveKey({ password, salt, cost: SCRYPT_COST });
+  const key = await deriveKey({ password, salt, cost: SCRYPT_COST, clientKey });
   return ['scrypt', SCRYPT_COST.N, SCRYPT_COST.r, SCRYPT_COST.p, salt, key.toString('base64url')].join('$');
 }
 
 /** Takes as long without a `passwordHash`, so that timing does not reveal which accounts exist. */
-export async function verifyPassword(password: string, passwordHash: string | undefined): Promise<boolean> {
+export async function verifyPassword(
+  password: string,
+  passwordHash: string | undefined,
+  clientKey: string
+): Promise<boolean> {
   if (!passwordHash) {
-    await hashPassword(password);
+    await hashPassword(password, clientKey);
     return false;
   }
   const [, N, r, p, salt = '', expectedKey = ''] = passwordHash.split('$');
-  const key = await deriveKey({ password, salt, cost: { N: Number(N), r: Number(r), p: Number(p) } });
+  const key = await deriveKey({ password, salt, cost: { N: Number(N), r: Number(r), p: Number(p) }, clientKey });
   return timingSafeEqual(key, Buffer.from(expectedKey, 'base64url'));
 }

@@ -42,11 +42,15 @@ export function getPasswordReset(context: ServerContext, token: string): ResetPr
   return reset;
 }
 
-export async function resetPassword(context: ServerContext, { token, password }: SetPasswordInput): Promise<Session> {
+export async function resetPassword(
+  context: ServerContext,
+  { token, password }: SetPasswordInput,
+  clientKey: string
+): Promise<Session> {
   const { database } = context;
   // Checked before hashing so that an invalid token is cheap, and again afterwards so that it is used only once.
   getPasswordReset(context, token);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, clientKey);
 
   return database.runTransaction(() => {
     const { email, grantsOperator } = getPasswordReset(context, token);

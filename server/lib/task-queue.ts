@@ -4,9 +4,23 @@ import { ApiError } from '../http/api-error';
 
 const BUSY_RETRY_SECONDS = 5;
 
-interface TaskQueueLimits {
+interface TaskQueueOptions<Task> {
   concurrency: number;
   maxPendingCount: number;
+  /** The lowest rank runs first, and a full queue rejects the highest. Equal ranks keep their order. */
+  getRank?: (task: Task) => number;
+}
+
+interface PendingTask<Task, Result> {
+  task: Task;
+  resolve: (result: Result) => void;
+  reject: (error: unknown) => void;
+}
+
+function createBusyError(): ApiError {
+  return new ApiError('server_busy', 'The server is busy. Try again in a moment.', {
+    retryAfterSeconds: BUSY_RETRY_SECONDS,
+  });
 }
 
 /**
@@ -15,15 +29,20 @@ interface TaskQueueLimits {
  */
 export function createTaskQueue<Task, Result>(
   worker: (task: Task) => Promise<Result>,
-  { concurrency, maxPendingCount }: TaskQueueLimits
+  { concurrency, maxPendingCount, getRank = () => 0 }: TaskQueueOptions<Task>
 ): (task: Task) => Promise<Result> {
-  const queue = fastq.promise(worker, concurrency);
-  return async (task) => {
-    if (queue.length() >= maxPendingCount) {
-      throw new ApiError('server_busy', 'The server is busy. Try again in a moment.', {
-        retryAfterSeconds: BUSY_RETRY_SECONDS,
-      });
-    }
-    return queue.push(task);
-  };
+  const pendingTasks: PendingTask<Task, Result>[] = [];
+  // fastq cannot reorder its entries, so each entry runs whichever task is first by then.
+  const queue = fastq.promise<unknown, void, void>(async () => {
+    const next = pendingTasks.shift();
+    if (next) await worker(next.task).then(next.resolve, next.reject);
+  }, concurrency);
+
+  return (task) =>
+    new Promise((resolve, reject) => {
+      pendingTasks.push({ task, resolve, reject });
+      pendingTasks.sort((first, second) => getRank(first.task) - getRank(second.task));
+      if (pendingTasks.length > maxPendingCount) pendingTasks.pop()?.reject(createBusyError());
+      else void queue.push();
+    });
 }

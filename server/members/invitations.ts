@@ -99,10 +99,14 @@ function getUnregisteredEmail(context: ServerContext, token: string): string {
   return email;
 }
 
-export async function registerInvitee(context: ServerContext, { token, password }: SetPasswordInput): Promise<Session> {
+export async function registerInvitee(
+  context: ServerContext,
+  { token, password }: SetPasswordInput,
+  clientKey: string
+): Promise<Session> {
   // Checked before hashing so that an invalid token is cheap, and again afterwards so that it is used only once.
   getUnregisteredEmail(context, token);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, clientKey);
 
   return context.database.runTransaction(() => {
     const email = getUnregisteredEmail(context, token);

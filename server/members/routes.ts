@@ -6,6 +6,7 @@ import { invitationPreviewSchema, invitedMemberSchema, memberSchema } from '@dom
 
 import { attachSessionCookie } from '../accounts/session-cookie';
 import { getProfile } from '../accounts/store';
+import { getClientKey } from '../http/rate-limit';
 import { defineCommunityRoute, defineRoute, getPathParameter, type Route } from '../http/route';
 import { acceptInvitation, inviteMember, previewInvitation, registerInvitee } from './invitations';
 import { listMembers, removeMember, setMemberRole } from './store';
@@ -65,8 +66,8 @@ export const memberRoutes: Route[] = [
     body: setPasswordInputSchema,
     response: sessionSchema,
     status: 201,
-    handleRequest: async ({ context, response, body }) =>
-      attachSessionCookie(context.settings, response, await registerInvitee(context, body)),
+    handleRequest: async ({ context, request, response, body }) =>
+      attachSessionCookie(context.settings, response, await registerInvitee(context, body, getClientKey(request))),
   }),
   defineRoute({
     method: 'post',
