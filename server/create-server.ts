@@ -49,9 +49,10 @@ export function createServer(
   runMaintenance(context);
   const maintenanceTimer = setInterval(() => runMaintenance(context), MAINTENANCE_INTERVAL_MS);
 
+  const app = createApp(context);
   return {
-    app: createApp(context),
-    handleUpgrade: createUpgradeHandler(context.liveHub),
+    app,
+    handleUpgrade: createUpgradeHandler(context, app),
     context,
     close() {
       clearInterval(maintenanceTimer);

@@ -26,6 +26,7 @@ const environmentSchema = z.object({
     .safe()
     .min(0)
     .default(0),
+  LIVE_CONNECTIONS_PER_ADDRESS: z.coerce.number().int().safe().min(1).default(5000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   SENTRY_DSN: httpUrlSchema.optional(),
@@ -40,6 +41,7 @@ export interface Settings {
   /** An origin, with no trailing slash. */
   publicUrl: string;
   trustedProxyCount: number;
+  maxLiveConnectionsPerAddress: number;
   logLevel: string;
   isGoogleMapsEnabled: boolean;
   sentryOrigin: string | null;
@@ -63,6 +65,7 @@ export function loadSettings(environment: Record<string, string | undefined>): S
     webDirectory: path.resolve(variables.WEB_DIR),
     publicUrl: new URL(variables.PUBLIC_URL ?? `http://localhost:${variables.PORT}`).origin,
     trustedProxyCount: variables.TRUST_PROXY,
+    maxLiveConnectionsPerAddress: variables.LIVE_CONNECTIONS_PER_ADDRESS,
     logLevel: variables.LOG_LEVEL,
     isGoogleMapsEnabled: variables.GOOGLE_MAPS_API_KEY !== undefined,
     sentryOrigin: variables.SENTRY_DSN ? new URL(variables.SENTRY_DSN).origin : null,

@@ -14,6 +14,7 @@ type RevisionsLookup = (communityId: string) => SyncManifest['revisions'] | unde
 
 interface Connection {
   socket: WebSocket;
+  clientKey: string;
   /** Community IDs, and the hash of the subscription secret once the device has identified itself. */
   channels: string[];
   isIdentified: boolean;
@@ -48,6 +49,7 @@ export class LiveHub {
   private readonly findRevisions: RevisionsLookup;
   private readonly connections = new Set<Connection>();
   private readonly connectionsByChannel = new Map<string, Set<Connection>>();
+  private readonly connectionCountsByClient = new Map<string, number>();
   private readonly heartbeatTimer = setInterval(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
 
   constructor(clock: Clock, findRevisions: RevisionsLookup) {
@@ -59,9 +61,10 @@ export class LiveHub {
     return this.connections.size;
   }
 
-  addConnection(socket: WebSocket, communityIds: string[]): void {
-    const connection: Connection = { socket, channels: [], isIdentified: false, isAwaitingPong: false };
+  addConnection(socket: WebSocket, communityIds: string[], clientKey: string): void {
+    const connection: Connection = { socket, clientKey, channels: [], isIdentified: false, isAwaitingPong: false };
     this.connections.add(connection);
+    this.connectionCountsByClient.set(clientKey, this.countClientConnections(clientKey) + 1);
     for (const communityId of communityIds) {
       // A channel for an unknown ID would cost memory and never carry a message.
       const isKnown = this.connectionsByChannel.has(communityId) || this.findRevisions(communityId) !== undefined;
@@ -80,6 +83,10 @@ export class LiveHub {
 
   countConnections(channel: string): number {
     return this.connectionsByChannel.get(channel)?.size ?? 0;
+  }
+
+  countClientConnections(clientKey: string): number {
+    return this.connectionCountsByClient.get(clientKey) ?? 0;
   }
 
   broadcastMessage(channel: string, message: LiveMessage): void {
@@ -125,7 +132,13 @@ export class LiveHub {
   }
 
   private removeConnection(connection: Connection): void {
-    this.connections.delete(connection);
+    // A socket that fails emits both `error` and `close`.
+    if (!this.connections.delete(connection)) return;
+
+    const remainingCount = this.countClientConnections(connection.clientKey) - 1;
+    if (remainingCount > 0) this.connectionCountsByClient.set(connection.clientKey, remainingCount);
+    else this.connectionCountsByClient.delete(connection.clientKey);
+
     for (const channel of connection.channels) {
       const members = this.connectionsByChannel.get(channel);
       members?.delete(connection);

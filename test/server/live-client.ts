@@ -10,8 +10,13 @@ interface LiveClient {
   drainMessages: () => Promise<LiveMessage[]>;
 }
 
-export async function connectLiveClient(serverUrl: string, communityIds: string[]): Promise<LiveClient> {
-  const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}${LIVE_PATH}?communities=${communityIds.join(',')}`);
+export async function connectLiveClient(
+  serverUrl: string,
+  communityIds: string[],
+  headers: Record<string, string> = {}
+): Promise<LiveClient> {
+  const url = `${serverUrl.replace(/^http/, 'ws')}${LIVE_PATH}?communities=${communityIds.join(',')}`;
+  const socket = new WebSocket(url, { headers });
   const payloads: string[] = [];
   socket.on('message', (data) => payloads.push(data.toString()));
   await once(socket, 'open');
