@@ -1,21 +1,25 @@
 import { storage } from '@/lib/storage';
+import { getReservedStorage } from '@/lib/storage/reserved-storage';
 
-const setWithoutQuota = storage.set;
+const instances = [storage, getReservedStorage()].map((instance) => ({ instance, setWithoutQuota: instance.set }));
 
-function measureStoredSize(excludedKey?: string) {
-  const keys = storage.getAllKeys().filter((key) => key !== excludedKey);
-  return keys.reduce((total, key) => total + storage.getString(key).length, 0);
+function measureStoredSize() {
+  const values = instances.flatMap(({ instance }) => instance.getAllKeys().map((key) => instance.getString(key)));
+  return values.reduce((total, value) => total + value.length, 0);
 }
 
 /** Makes MMKV's in-memory mock throw, as the native one does on a full disk, once it grows by `freeSize` characters. */
 export function limitStorage(freeSize: number) {
   const quota = measureStoredSize() + freeSize;
-  storage.set = (key, value) => {
-    if (measureStoredSize(key) + String(value).length > quota) throw new Error(`Failed to set value for key "${key}"!`);
-    setWithoutQuota(key, value);
-  };
+  for (const { instance, setWithoutQuota } of instances) {
+    instance.set = (key, value) => {
+      const growth = String(value).length - (instance.getString(key)?.length ?? 0);
+      if (measureStoredSize() + growth > quota) throw new Error(`Failed to set value for key "${key}"!`);
+      setWithoutQuota(key, value);
+    };
+  }
 }
 
 export function removeStorageLimit() {
-  storage.set = setWithoutQuota;
+  for (const { instance, setWithoutQuota } of instances) instance.set = setWithoutQuota;
 }

@@ -1,3 +1,4 @@
+import { clearReservedStorage } from '@/lib/storage/reserved-storage';
 import { getPushService } from '@/services/app-services';
 import { reportError } from '@/services/crash-reporting';
 
@@ -17,4 +18,5 @@ export async function erasePushData(): Promise<void> {
     pushService.dismissAllNotifications().catch(reportError),
     flushNotifications(),
   ]);
+  clearReservedStorage();
 }

@@ -1,8 +1,4 @@
-import { z } from 'zod/v3';
-
-import { readStoredValue, removeStoredValues } from '@/lib/storage';
 import { getPushService } from '@/services/app-services';
-import { writeEssentialValue } from '@/services/content-cache';
 import { reportError } from '@/services/crash-reporting';
 import type { LocalNotification } from '@/services/push-service';
 import { readServerClock } from '@/services/server-clock';
@@ -12,18 +8,10 @@ import { isAlertActive } from '@domain/alerts/state';
 import { getContentEntry } from '../content/store';
 import { getFollow } from '../follows/store';
 import type { Announcement } from './announcements';
+import { getHistoryKey, readHistory, removeHistory, saveHistoryEntry } from './history';
 import { buildAlertNotification, buildAnnouncementNotification } from './notification-content';
 
 // Deduplicates notifications. Syncs and the live channel both save alerts to the content store, which this module reads.
-
-/** Exceeds the 70 alerts that one community can have active. */
-const MAX_HISTORY_LENGTH = 100;
-
-const historySchema = z.array(z.object({ id: z.string(), isShown: z.boolean() }));
-type History = z.infer<typeof historySchema>;
-
-/** Histories that exist only in memory, because storage was full. */
-const unsavedHistories = new Map<string, History>();
 
 let queueTail = Promise.resolve();
 
@@ -37,26 +25,12 @@ export function flushNotifications(): Promise<void> {
   return queueTail;
 }
 
-// Separate histories, so that a burst of news cannot evict an active alert.
-function getHistoryKey(communityId: string, category: 'alerts' | 'announcements'): string {
-  return `notified/${communityId}/${category}`;
-}
-
-function readHistory(historyKey: string): History {
-  return unsavedHistories.get(historyKey) ?? readStoredValue(historyKey, historySchema) ?? [];
-}
-
-function writeHistory(historyKey: string, history: History): void {
-  if (writeEssentialValue(historyKey, history)) unsavedHistories.delete(historyKey);
-  else unsavedHistories.set(historyKey, history);
-}
-
 /** A muted notification is recorded too, so turning a switch on does not replay it. */
 async function notifyOnce(historyKey: string, notification: LocalNotification, isEnabled: boolean): Promise<void> {
   const { id } = notification;
   if (readHistory(historyKey).some((entry) => entry.id === id)) return;
   if (isEnabled) await getPushService().showNotification(notification);
-  writeHistory(historyKey, [...readHistory(historyKey), { id, isShown: isEnabled }].slice(-MAX_HISTORY_LENGTH));
+  saveHistoryEntry(historyKey, { id, isShown: isEnabled });
 }
 
 async function dismissEndedAlerts(communityId: string, endedAlerts: Alert[]): Promise<void> {
@@ -64,8 +38,7 @@ async function dismissEndedAlerts(communityId: string, endedAlerts: Alert[]): Pr
   for (const { id, isShown } of readHistory(historyKey)) {
     if (!isShown || !endedAlerts.some((alert) => alert.id === id)) continue;
     await getPushService().dismissNotification(id);
-    const history = readHistory(historyKey).map((entry) => (entry.id === id ? { id, isShown: false } : entry));
-    writeHistory(historyKey, history);
+    saveHistoryEntry(historyKey, { id, isShown: false });
   }
 }
 
@@ -104,8 +77,7 @@ export function clearCommunityNotifications(communityId: string): void {
   enqueueTask(async () => {
     for (const historyKey of [getHistoryKey(communityId, 'alerts'), getHistoryKey(communityId, 'announcements')]) {
       const shownEntries = readHistory(historyKey).filter((entry) => entry.isShown);
-      removeStoredValues(historyKey);
-      unsavedHistories.delete(historyKey);
+      removeHistory(historyKey);
       await Promise.all(shownEntries.map(({ id }) => getPushService().dismissNotification(id)));
     }
   });

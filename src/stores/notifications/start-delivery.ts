@@ -1,4 +1,5 @@
 import { subscribeToResume } from '@/lib/app-state';
+import { reserveStorage } from '@/lib/storage/reserved-storage';
 import { getPushService } from '@/services/app-services';
 import { reportError } from '@/services/crash-reporting';
 import type { PushPreferences } from '@/services/push-service';
@@ -32,6 +33,8 @@ function handleFollowsChange(follows: FollowedCommunity[], previousFollows: Foll
   if (previousFollows.length === 0) getPushService().register(tags, preferences).catch(reportError);
   else getPushService().setTags(tags, preferences).catch(reportError);
 
+  // For the notification history, in case storage fills up later.
+  if (follows.length > 0) reserveStorage();
   for (const { communityId } of previousFollows) {
     if (!getFollow(communityId)) clearCommunityNotifications(communityId);
   }

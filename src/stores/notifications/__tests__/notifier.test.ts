@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { storage } from '@/lib/storage';
+import { clearReservedStorage, getReservedStorage } from '@/lib/storage/reserved-storage';
 import { setAppServices } from '@/services/app-services';
 import { reloadPersistedStores } from '@/stores/common/persisted-store';
 import { saveContent } from '@/stores/content/store';
@@ -21,6 +22,7 @@ import { limitStorage, removeStorageLimit } from '@test/phone/storage-quota';
 
 import { setCommunityAlerts, setNewsNotifications } from '../actions';
 import { computeBellState } from '../bell-state';
+import { erasePushData } from '../erase';
 import { flushNotifications, notifyAnnouncement } from '../notifier';
 import { startAlertDelivery } from '../start-delivery';
 
@@ -30,6 +32,7 @@ let stopAlertDelivery;
 function installApp() {
   stopAlertDelivery?.();
   storage.clearAll();
+  clearReservedStorage();
   reloadPersistedStores();
   pushService = new FakePushService();
   pushService.permission = 'on';
@@ -119,17 +122,6 @@ describe('alerts', () => {
     expect(listTitles()).toHaveLength(1);
   });
 
-  test('an alert notifies once while storage is full', async () => {
-    const showNotification = jest.spyOn(pushService, 'showNotification');
-    const alert = buildAlert({ id: randomUUID() });
-    limitStorage(0);
-
-    await saveItems('alerts', [alert]);
-    await saveItems('alerts', [alert]);
-
-    expect(showNotification).toHaveBeenCalledTimes(1);
-  });
-
   test('unfollowing clears the community’s notifications', async () => {
     await saveItems('alerts', [buildAlert()]);
 
@@ -164,6 +156,80 @@ describe('alerts', () => {
       }),
       { numRuns: 50 }
     );
+  });
+});
+
+describe('with storage full', () => {
+  let showNotification;
+
+  /** Syncs `alerts` in fresh copies of the modules, which share only storage and the push service with this file. */
+  async function syncInNewProcess(alerts) {
+    let completion;
+    const instances = [storage, getReservedStorage()];
+    jest.isolateModules(() => {
+      jest.doMock('react-native-mmkv', () => ({ createMMKV: ({ id }) => instances.find((mmkv) => mmkv.id === id) }));
+      jest.requireActual('@/services/app-services').setAppServices({ pushService });
+      const record = { data: alerts, revision: randomUUID(), syncedAt: buildTimestamp() };
+      jest.requireActual('@/stores/content/store').saveContent(COMMUNITY_ID, 'alerts', record);
+      const notifier = jest.requireActual('../notifier');
+      notifier.updateAlertNotifications(COMMUNITY_ID);
+      completion = notifier.flushNotifications();
+    });
+    await completion;
+  }
+
+  function listShownIds() {
+    return showNotification.mock.calls.map(([{ id }]) => id);
+  }
+
+  beforeEach(() => {
+    showNotification = jest.spyOn(pushService, 'showNotification');
+    limitStorage(0);
+  });
+
+  test('only a new alert notifies after a relaunch', async () => {
+    const alerts = [];
+    for (let count = 0; count < 69; count++) {
+      alerts.push(buildAlert());
+      // Other data takes any space that the previous alert released.
+      limitStorage(0);
+      await saveItems('alerts', [...alerts]);
+    }
+    alerts.push(buildAlert());
+
+    await syncInNewProcess(alerts);
+
+    expect(listShownIds()).toEqual(alerts.map(({ id }) => id));
+  });
+
+  test('an alert does not notify again once there is room', async () => {
+    const alerts = [buildAlert(), buildAlert()];
+    await saveItems('alerts', [alerts[0]]);
+    removeStorageLimit();
+    await saveItems('alerts', alerts);
+
+    await syncInNewProcess(alerts);
+
+    expect(listShownIds()).toEqual(alerts.map(({ id }) => id));
+  });
+
+  test('with no reserve, an alert notifies once per run', async () => {
+    const alert = buildAlert();
+    clearReservedStorage();
+    limitStorage(0);
+
+    await saveItems('alerts', [alert]);
+    await saveItems('alerts', [alert]);
+
+    expect(listShownIds()).toEqual([alert.id]);
+  });
+
+  test('erasing leaves nothing in the reserve', async () => {
+    await saveItems('alerts', [buildAlert()]);
+
+    await erasePushData();
+
+    expect(getReservedStorage().getAllKeys()).toEqual([]);
   });
 });
 
@@ -218,7 +284,7 @@ describe('news and events', () => {
     expect(listTitles()).toEqual(['New event in Test Village', 'Event cancelled in Test Village']);
   });
 
-  test('an edit that moves an old event back into the list does not notify', async () => {
+  test('an edited event from a server that omits announcedAt does not notify', async () => {
     await saveItems('events', [buildEvent({ version: 2 })]);
 
     expect(listTitles()).toEqual([]);
