@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
+import type { MemoryStore } from 'express-rate-limit';
 import type { Logger } from 'pino';
 
 import type { Database } from './database/database';
@@ -15,5 +16,7 @@ export interface ServerContext extends Clock {
   logger: Logger;
   liveHub: LiveHub;
   responseCache: ResponseCache;
+  /** Each runs an interval until the server closes. */
+  rateLimitStores: MemoryStore[];
   tokenSecret: KeyObject;
 }

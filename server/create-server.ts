@@ -44,6 +44,7 @@ export function createServer(
     tokenSecret: loadTokenSecret(database),
     liveHub: new LiveHub({ now }, (communityId) => findRevisions(database, communityId)),
     responseCache: createResponseCache({ now }),
+    rateLimitStores: [],
   };
 
   runMaintenance(context);
@@ -56,6 +57,7 @@ export function createServer(
     context,
     close() {
       clearInterval(maintenanceTimer);
+      context.rateLimitStores.forEach((store) => store.shutdown());
       context.liveHub.close();
       database.close();
     },

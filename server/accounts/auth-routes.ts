@@ -23,10 +23,10 @@ const FAILURES_PER_MINUTE_PER_EMAIL = 10;
 const FAILURES_PER_MINUTE_PER_CLIENT = 60;
 
 // Both keys include the client address, so failures from elsewhere cannot lock an account.
-function createSignInLimiters(): RequestHandler[] {
+function createSignInLimiters(context: ServerContext): RequestHandler[] {
   return [
-    createFailureLimiter({ limit: FAILURES_PER_MINUTE_PER_CLIENT }),
-    createFailureLimiter({
+    createFailureLimiter(context, { limit: FAILURES_PER_MINUTE_PER_CLIENT }),
+    createFailureLimiter(context, {
       limit: FAILURES_PER_MINUTE_PER_EMAIL,
       keyGenerator: (request) => `${getClientKey(request)} ${emailSchema.safeParse(request.body?.email).data}`,
     }),
@@ -84,7 +84,7 @@ export const authRoutes: Route[] = [
     summary: 'Change the password and sign out other devices',
     access: 'authenticated',
     body: changePasswordInputSchema,
-    createMiddleware: () => [createFailureLimiter({ limit: FAILURES_PER_MINUTE_PER_EMAIL })],
+    createMiddleware: (context) => [createFailureLimiter(context, { limit: FAILURES_PER_MINUTE_PER_EMAIL })],
     handleRequest: ({ context, request, caller, body }) => changePassword(context, caller, body, getClientKey(request)),
   }),
   defineRoute({

@@ -34,10 +34,10 @@ export const subscriptionRoutes: Route[] = [
     access: 'public',
     requiredHeader: SUBSCRIPTION_SECRET_HEADER,
     body: subscriptionInputSchema,
-    createMiddleware: ({ database }) => [
-      createRateLimiter({
+    createMiddleware: (context) => [
+      createRateLimiter(context, {
         limit: NEW_SUBSCRIPTIONS_PER_MINUTE,
-        skip: (request) => hasSubscription(database, getSecretHash(request)),
+        skip: (request) => hasSubscription(context.database, getSecretHash(request)),
       }),
     ],
     handleRequest: ({ context, request, body }) => saveSubscription(context, getSecretHash(request), body),
