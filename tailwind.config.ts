@@ -30,6 +30,8 @@ const config: Config = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [nativeWindPreset],
   future: { hoverOnlyWhenSupported: true },
+  // Otherwise a browser resolves 50 custom properties for every element that it styles.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     spacing,
