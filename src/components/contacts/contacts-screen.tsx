@@ -11,10 +11,10 @@ import { groupContacts } from '@domain/contacts/directory';
 import { getNationalNumbers } from '@domain/contacts/national-numbers';
 
 import { EmptyState } from '../common/empty-state';
-import { ListScreen } from '../common/list-screen';
-import { OptimisticControl } from '../common/optimistic-control';
+import { ItemList } from '../common/list-screen';
 import { PendingContent } from '../common/pending-content';
 import { RefreshButton } from '../common/refresh-button';
+import { ScreenFrame } from '../common/screen-frame';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { ChipGroup } from '../ui/chip-group';
@@ -71,27 +71,17 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
   }
 
   return (
-    <ListScreen
-      title={t('contacts.title')}
-      backHref="/"
-      showsCommunity
-      actions={<RefreshButton />}
+    <ItemList
       contentKinds={['contacts']}
       onRefresh={refreshContent}
-      isFilterable
+      filterKey={`${scope}/${query}`}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
       listHeader={
         <>
-          <OptimisticControl
-            value={searchText}
-            onChange={setSearchText}
-            renderControl={(value, onChange) => (
-              <SearchField label={t('contacts.search')} value={value} onChangeText={onChange} />
-            )}
-          />
+          <SearchField label={t('contacts.search')} value={searchText} onChangeText={setSearchText} />
           {renderListSummary()}
         </>
       }
@@ -105,10 +95,13 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
 }
 
 export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation();
   const follow = useCurrentFollow();
-  return follow ? (
-    <ContactDirectory key={follow.communityId} nation={follow.community.nation} />
-  ) : (
-    <Redirect href="/" />
+  if (!follow) return <Redirect href="/" />;
+
+  return (
+    <ScreenFrame title={t('contacts.title')} backHref="/" showsCommunity actions={<RefreshButton />}>
+      <ContactDirectory key={follow.communityId} nation={follow.community.nation} />
+    </ScreenFrame>
   );
 }

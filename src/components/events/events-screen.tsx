@@ -10,10 +10,10 @@ import { type EventDay, groupEventsByDay } from '@domain/events/schedule';
 import { type CommunityEvent, EVENT_CATEGORIES } from '@domain/events/schema';
 
 import { EmptyState } from '../common/empty-state';
-import { ListScreen } from '../common/list-screen';
-import { OptimisticControl } from '../common/optimistic-control';
+import { ItemList } from '../common/list-screen';
 import { PendingContent } from '../common/pending-content';
 import { RefreshButton } from '../common/refresh-button';
+import { ScreenFrame } from '../common/screen-frame';
 import { Button } from '../ui/button';
 import { CategoryFilter } from './category-filter';
 import type { CategoryChoice } from './category-filter-props';
@@ -33,7 +33,7 @@ function buildDayRows({ dateKey, events }: EventDay, category: CategoryChoice): 
   return rows.length > 0 ? [{ type: 'day', key: dateKey }, ...rows] : [];
 }
 
-export const EventsScreen = memo(function EventsScreen(): ReactElement {
+function EventList(): ReactElement {
   const { t } = useTranslation();
   const refreshContent = useRefresh();
   const events = useContent('events');
@@ -73,13 +73,10 @@ export const EventsScreen = memo(function EventsScreen(): ReactElement {
   }
 
   return (
-    <ListScreen
-      title={t('events.title')}
-      showsCommunity
-      actions={<RefreshButton />}
+    <ItemList
       contentKinds={events ? ['events', 'places'] : undefined}
       onRefresh={refreshContent}
-      isFilterable
+      filterKey={category}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}
@@ -92,16 +89,19 @@ export const EventsScreen = memo(function EventsScreen(): ReactElement {
       }
       listHeader={
         days.length > 0 ? (
-          <OptimisticControl
-            value={category}
-            onChange={setCategory}
-            renderControl={(value, onChange) => (
-              <CategoryFilter label={t('events.filter.label')} options={options} value={value} onChange={onChange} />
-            )}
-          />
+          <CategoryFilter label={t('events.filter.label')} options={options} value={category} onChange={setCategory} />
         ) : null
       }
       placeholder={renderPlaceholder()}
     />
+  );
+}
+
+export const EventsScreen = memo(function EventsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame title={t('events.title')} showsCommunity actions={<RefreshButton />}>
+      <EventList />
+    </ScreenFrame>
   );
 });

@@ -15,10 +15,13 @@ import { PlaceRow } from '../places/place-row';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
+import type { PlaceFilter } from './category-chips';
 
 interface PlaceListProps {
   community: Community;
+  /** The places that match `filter`. */
   places: Place[];
+  filter: PlaceFilter;
   userPosition: UserPosition;
   /** Scrolls with the list, from edge to edge. */
   header?: ReactNode;
@@ -26,7 +29,7 @@ interface PlaceListProps {
 }
 
 /** Nearest first: to the user if their position is known, and otherwise to the community's centre. */
-export function PlaceList({ community, places, userPosition, header, onSelect }: PlaceListProps): ReactElement {
+export function PlaceList({ community, places, filter, userPosition, header, onSelect }: PlaceListProps): ReactElement {
   const { t } = useTranslation();
   const refreshContent = useRefresh();
   const { position, status, requestPosition } = userPosition;
@@ -54,7 +57,7 @@ export function PlaceList({ community, places, userPosition, header, onSelect }:
 
   return (
     <ItemList
-      isFilterable
+      filterKey={filter}
       items={items}
       getKey={({ place }) => place.id}
       renderItem={(item) => (

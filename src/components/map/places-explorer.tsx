@@ -10,7 +10,6 @@ import { getCommunityCentre } from '@domain/places/geometry';
 import type { Place } from '@domain/places/schema';
 
 import { OfflineBanner } from '../common/offline-banner';
-import { OptimisticControl } from '../common/optimistic-control';
 import { Notice } from '../ui/notice';
 import { CategoryChips, type PlaceFilter } from './category-chips';
 import { LazyPlacesMap } from './lazy-maps';
@@ -55,11 +54,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
     <View className="border-b border-divider">
       <OfflineBanner kinds={['places']} width="full" />
       <View className="gap-2 px-4 py-2">
-        <OptimisticControl
-          value={filter}
-          onChange={handleFilterChange}
-          renderControl={(value, onChange) => <CategoryChips places={places} value={value} onChange={onChange} />}
-        />
+        <CategoryChips places={places} value={filter} onChange={handleFilterChange} />
         {isSelectionMissing ? <Notice isAlert message={t('map.placeMissing')} /> : null}
         {filteredPlaces.length === 0 ? (
           <Notice isAlert message={t('map.noMatches', { community: community.name })} />
@@ -71,10 +66,10 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
     </View>
   );
 
-  const sharedProps = { community, places: filteredPlaces, userPosition, onSelect };
+  const sharedProps = { community, places: filteredPlaces, filter, userPosition, onSelect };
   if (layout === 'list') return <PlaceList {...sharedProps} header={toolbar} />;
 
-  const map = <LazyPlacesMap {...sharedProps} outline={outline} filter={filter} selectedId={selectedId} />;
+  const map = <LazyPlacesMap {...sharedProps} outline={outline} selectedId={selectedId} />;
   const card = selectedPlace ? (
     <PlaceCard
       key={selectedPlace.id}

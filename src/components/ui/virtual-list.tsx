@@ -1,20 +1,52 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { Platform } from 'react-native';
 
-export interface VirtualListProps<Item>
-  extends
-    Omit<ScrollViewProps, 'maintainVisibleContentPosition' | 'style'>,
-    Pick<FlashListProps<Item>, 'data' | 'keyExtractor' | 'getItemType'> {
-  renderItem: (info: { item: Item; index: number }) => ReactElement;
-  ListHeaderComponent: ReactElement;
-  ListEmptyComponent: ReactElement;
-  ListFooterComponent: ReactElement;
-  /** Web only: how many screenfuls of rows stay mounted. FlashList always mounts little more than one. */
-  windowSize?: number;
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+
+export interface VirtualListProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  header: ReactElement;
+  /** Shown while `items` is empty. */
+  placeholder: ReactElement;
+  footer: ReactElement;
+  /** A phone recycles rows only among the same type, such as headings and cards. */
+  getItemType?: (item: Item) => string;
+  /** Identifies the current filter or search. When it changes, a browser starts again from one screenful of rows. */
+  filterKey?: string;
+  /** Pull to refresh, on a phone. */
+  onRefresh?: () => Promise<unknown>;
 }
 
-export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  // By default a newly published first item would be inserted above the visible area.
-  return <FlashList {...props} maintainVisibleContentPosition={{ disabled: true }} />;
+export function VirtualList<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  placeholder,
+  footer,
+  getItemType,
+  onRefresh,
+}: VirtualListProps<Item>): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={footer}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      // Only iOS adjusts the insets. On Android the keyboard would cover the last rows.
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
+      // By default a newly published first item would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
 }

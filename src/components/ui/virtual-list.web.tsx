@@ -1,12 +1,55 @@
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { Fragment, type ReactElement, startTransition, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { VirtualListProps } from './virtual-list';
 
-/** Fills a tall window in the first render. */
-const INITIAL_ROW_COUNT = 16;
+/** A low estimate of the mean, so that one batch of rows fills the window. */
+const ESTIMATED_ROW_HEIGHT = 100;
+/** Rows are mounted this far below the visible ones, ahead of a fast scroll or the Tab key. */
+const LOOKAHEAD_MARGIN = '300%';
 
-/** FlashList repositions recycled rows without reordering the DOM, which the Tab key and screen readers follow. */
-export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  return <FlatList {...props} initialNumToRender={INITIAL_ROW_COUNT} />;
+/**
+ * Mounts one screenful of rows, and more as the end comes near. FlashList recycles rows without reordering the DOM,
+ * which the Tab key and screen readers follow, and FlatList measures every row after every change.
+ */
+export function VirtualList<Item>({
+  items,
+  filterKey,
+  getKey,
+  renderItem,
+  header,
+  placeholder,
+  footer,
+}: VirtualListProps<Item>): ReactElement {
+  const scrollerRef = useRef<HTMLDivElement>(null);
+  const sentinelRef = useRef<HTMLDivElement>(null);
+  const batchSize = Math.ceil(useWindowDimensions().height / ESTIMATED_ROW_HEIGHT);
+  const [mounted, setMounted] = useState({ filterKey, rowCount: batchSize });
+  if (mounted.filterKey !== filterKey) setMounted({ filterKey, rowCount: batchSize });
+
+  const hasMoreRows = mounted.rowCount < items.length;
+  useEffect(() => {
+    if (!hasMoreRows || !sentinelRef.current) return;
+    const observer = new IntersectionObserver(
+      (entries) => {
+        if (!entries.some(({ isIntersecting }) => isIntersecting)) return;
+        startTransition(() => setMounted({ ...mounted, rowCount: mounted.rowCount + batchSize }));
+      },
+      { root: scrollerRef.current, rootMargin: LOOKAHEAD_MARGIN }
+    );
+    observer.observe(sentinelRef.current);
+    return () => observer.disconnect();
+  }, [mounted, batchSize, hasMoreRows]);
+
+  return (
+    <div ref={scrollerRef} tabIndex={0} className="base-box flex-1 overflow-y-auto overflow-x-hidden bg-page">
+      {header}
+      {items.slice(0, mounted.rowCount).map((item, index) => (
+        <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
+      ))}
+      {items.length === 0 ? placeholder : null}
+      <div ref={sentinelRef} />
+      {footer}
+    </div>
+  );
 }
