@@ -65,13 +65,11 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: insets.bottom }}>
           <View className="border-t border-divider bg-card" style={{ paddingBottom: insets.bottom }}>
-            <ContentColumn
-              width={frameProps.width}
-              className="py-3"
-              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            >
-              {footer}
-            </ContentColumn>
+            <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              <ContentColumn width={frameProps.width} className="py-3">
+                {footer}
+              </ContentColumn>
+            </View>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -1,12 +1,12 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { openLink } from '@/stores/device-actions';
 import type { Contact } from '@domain/contacts/schema';
 
 import { PhoneLinkedText } from '../common/phone-linked-text';
+import { Box } from '../ui/box';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Heading } from '../ui/text';
@@ -17,14 +17,14 @@ export const ContactCard = memo(function ContactCard({ contact }: { contact: Con
   const { name, description, phone, web } = contact;
   return (
     <Card className="flex-row flex-wrap items-center gap-3">
-      <View className="shrink grow basis-[20rem] gap-1">
+      <Box className="shrink grow basis-[20rem] gap-1">
         <Heading level={3} variant="cardTitle">
           {name}
         </Heading>
         {description ? <PhoneLinkedText>{description}</PhoneLinkedText> : null}
-      </View>
+      </Box>
       {phone || web ? (
-        <View className="shrink flex-row flex-wrap gap-2">
+        <Box className="shrink flex-row flex-wrap gap-2">
           {phone ? <CallButton name={name} phone={phone} /> : null}
           {web ? (
             <Button
@@ -35,7 +35,7 @@ export const ContactCard = memo(function ContactCard({ contact }: { contact: Con
               onPress={() => openLink(web)}
             />
           ) : null}
-        </View>
+        </Box>
       ) : null}
     </Card>
   );

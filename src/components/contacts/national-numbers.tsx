@@ -8,12 +8,12 @@ import Siren from 'lucide-react-native/icons/siren';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Tone } from '@domain/common/palette';
 import type { Nation } from '@domain/communities/schema';
 import { getNationalNumbers, type NationalNumber, type NationalNumberId } from '@domain/contacts/national-numbers';
 
+import { Box } from '../ui/box';
 import { RowContent, RowGroup } from '../ui/list-row';
 import { CallButton } from './call-button';
 
@@ -30,12 +30,12 @@ const APPEARANCES: Record<NationalNumberId, { icon: LucideIcon; tone: Tone }> = 
 
 export function NationalNumberRow({ id, name, phone, description }: NationalNumber): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-3 p-4">
-      <View className="shrink grow basis-[13rem] flex-row items-center gap-3">
+    <Box className="flex-row flex-wrap items-center justify-end gap-3 p-4">
+      <Box className="shrink grow basis-[13rem] flex-row items-center gap-3">
         <RowContent label={name} description={description} {...APPEARANCES[id]} />
-      </View>
+      </Box>
       {phone ? <CallButton name={name} phone={phone} variant={id === 'emergency' ? 'danger' : 'tinted'} /> : null}
-    </View>
+    </Box>
   );
 }
 

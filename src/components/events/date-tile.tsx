@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import { formatInTimeZone } from '@domain/common/date-format';
 import type { Tone } from '@domain/common/palette';
 
+import { Box } from '../ui/box';
 import { useIsCompactLayout } from '../ui/compact-layout';
 import { Text } from '../ui/text';
 
@@ -21,7 +21,7 @@ export const DateTile = memo(function DateTile({ timestamp, timeZone, tone }: Da
   const { fill, tint, ink } = TONE_CLASSES[tone];
   const [month, day] = formatInTimeZone(timestamp, timeZone, 'MMM d').split(' ');
   return (
-    <View aria-hidden className={`w-14 self-start overflow-hidden rounded-xl ${tint}`}>
+    <Box aria-hidden className={`w-14 self-start overflow-hidden rounded-xl ${tint}`}>
       <Text
         variant="caption"
         allowFontScaling={false}
@@ -32,6 +32,6 @@ export const DateTile = memo(function DateTile({ timestamp, timeZone, tone }: Da
       <Text variant="title" allowFontScaling={false} className={`text-center text-[24px] leading-[38px] ${ink}`}>
         {day}
       </Text>
-    </View>
+    </Box>
   );
 });

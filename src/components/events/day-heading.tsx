@@ -3,8 +3,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Box } from '../ui/box';
 import { Heading, Text } from '../ui/text';
 
 const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
@@ -27,11 +27,11 @@ export const DayHeading = memo(function DayHeading({
   const relativeDayKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(date, today)];
   const dateText = format(date, date.getFullYear() === today.getFullYear() ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
   return (
-    <View className="flex-row flex-wrap items-baseline gap-x-2 pt-3">
+    <Box className="flex-row flex-wrap items-baseline gap-x-2 pt-3">
       <Heading variant="cardTitle" className="shrink">
         {relativeDayKey ? t(`events.${relativeDayKey}`) : dateText}
       </Heading>
       {relativeDayKey ? <Text className="shrink text-meta">{dateText}</Text> : null}
-    </View>
+    </Box>
   );
 });

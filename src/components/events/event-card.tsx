@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 
 import { useTimeZone } from '@/hooks/use-content';
 import { useClockStore } from '@/stores/clock';
@@ -11,6 +10,7 @@ import { describeLocation, describeSchedule, getEventState } from '@domain/event
 import type { CommunityEvent } from '@domain/events/schema';
 
 import { MetaLine } from '../common/meta-line';
+import { Box } from '../ui/box';
 import { PressableCard } from '../ui/card';
 import { Text } from '../ui/text';
 import { DateTile } from './date-tile';
@@ -32,16 +32,16 @@ export const EventCard = memo(function EventCard({ event, hasDayHeading = false 
   return (
     <PressableCard onPress={() => router.navigate(`/events/${event.id}`)} className="flex-row gap-4">
       <DateTile timestamp={event.startsAt} timeZone={timeZone} tone={getDateTileTone(event.category, state)} />
-      <View className="flex-1 gap-2">
-        <View className="gap-1">
+      <Box className="flex-1 gap-2">
+        <Box className="gap-1">
           <Text variant="cardTitle" className={state === 'cancelled' ? 'text-meta line-through' : ''}>
             {event.title}
           </Text>
           <MetaLine icon={Clock} text={hasDayHeading && !schedule.isSeveralDays ? schedule.times : schedule.summary} />
           {location ? <MetaLine icon={MapPin} text={location} /> : null}
-        </View>
+        </Box>
         <EventPills category={event.category} state={state} />
-      </View>
+      </Box>
     </PressableCard>
   );
 });

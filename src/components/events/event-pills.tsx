@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EVENT_CATEGORY_TONES, EVENT_STATE_TONES } from '@domain/events/appearance';
 import type { EventState } from '@domain/events/schedule';
 import type { EventCategory } from '@domain/events/schema';
 
+import { Box } from '../ui/box';
 import { Pill } from '../ui/pill';
 
 export const EventPills = memo(function EventPills({
@@ -17,11 +17,11 @@ export const EventPills = memo(function EventPills({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <Box className="flex-row flex-wrap gap-1.5">
       {state === 'upcoming' ? null : (
         <Pill isFilled tone={EVENT_STATE_TONES[state]} label={t(`labels.eventState.${state}`)} />
       )}
       <Pill tone={EVENT_CATEGORY_TONES[category]} label={t(`labels.eventCategory.${category}`)} />
-    </View>
+    </Box>
   );
 });

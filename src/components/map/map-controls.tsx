@@ -3,11 +3,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { type Bounds, createBounds, type Size } from '@domain/map/bounds';
 import { MAX_SCALE, MIN_SCALE, ZOOM_STEP, zoomCamera } from '@domain/map/camera';
 
+import { Box } from '../ui/box';
 import { IconButton } from '../ui/icon-button';
 import type { MapScene } from './map-scene';
 
@@ -38,27 +38,27 @@ export function MapControls({ scene, actions }: { scene: MapScene; actions: MapA
   const { camera, onCameraChange } = scene;
   return (
     <>
-      <View className={`${GROUP_CLASSES} top-3 flex-row`}>
+      <Box className={`${GROUP_CLASSES} top-3 flex-row`}>
         {actions.map((action, index) => (
           <IconButton key={index} {...action} />
         ))}
-      </View>
+      </Box>
       {/* Raised above the links that Google draws along its bottom edge. */}
-      <View className={`${GROUP_CLASSES} bottom-6`}>
+      <Box className={`${GROUP_CLASSES} bottom-6`}>
         <IconButton
           icon={Plus}
           label={t('map.controls.zoomIn')}
           isDisabled={camera.scale >= MAX_SCALE}
           onPress={() => onCameraChange(zoomCamera(camera, ZOOM_STEP))}
         />
-        <View className="mx-3 h-px bg-divider" />
+        <Box className="mx-3 h-px bg-divider" />
         <IconButton
           icon={Minus}
           label={t('map.controls.zoomOut')}
           isDisabled={camera.scale <= MIN_SCALE}
           onPress={() => onCameraChange(zoomCamera(camera, 1 / ZOOM_STEP))}
         />
-      </View>
+      </Box>
     </>
   );
 }

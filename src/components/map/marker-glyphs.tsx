@@ -1,7 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 import { TONE_CLASSES } from '@/lib/theme/tones';
@@ -10,7 +8,9 @@ import { isPlaceUnavailable } from '@domain/places/nearest';
 import { type Place, PLACE_CATEGORIES } from '@domain/places/schema';
 
 import { PLACE_CATEGORY_APPEARANCE, PLACE_STATUS_APPEARANCE, type PlaceAppearance } from '../places/place-appearance';
+import { Box } from '../ui/box';
 import { Icon } from '../ui/icon';
+import { Circle, Path, Svg } from '../ui/svg';
 import { FixedText } from './fixed-text';
 
 export const GLYPH_SIZE = 42;
@@ -24,11 +24,11 @@ function StatusBadge({ place }: { place?: Place }): ReactElement | null {
   if (!place?.status) return null;
   const { icon, tone } = PLACE_STATUS_APPEARANCE[place.status];
   return (
-    <View
+    <Box
       className={`absolute right-0 top-0 h-5 w-5 items-center justify-center rounded-full border-2 border-on-fill ${TONE_CLASSES[tone].fill}`}
     >
       <Icon as={icon} color="on-fill" size={11} strokeWidth={3.5} />
-    </View>
+    </Box>
   );
 }
 
@@ -38,11 +38,11 @@ function PinGlyph({ place }: { place: Place }): ReactElement {
   const colorClasses = isUnavailable ? 'border-outline bg-card' : `border-on-fill ${TONE_CLASSES[tone].fill}`;
   return (
     <>
-      <View className="rounded-full bg-scrim/15 p-px">
-        <View className={`h-9 w-9 items-center justify-center rounded-full border-2 ${colorClasses}`}>
+      <Box className="rounded-full bg-scrim/15 p-px">
+        <Box className={`h-9 w-9 items-center justify-center rounded-full border-2 ${colorClasses}`}>
           <Icon as={icon} color={isUnavailable ? 'meta' : 'on-fill'} size={19} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <StatusBadge place={place} />
     </>
   );
@@ -75,7 +75,7 @@ function CountGlyph({ pins }: { pins: Pin[] }): ReactElement {
           />
         ))}
       </Svg>
-      <FixedText fontSize={pins.length < 100 ? 16 : 11} className="font-strong text-scrim">
+      <FixedText fontSize={pins.length < 100 ? 16 : 11} className="relative font-strong text-scrim">
         {pins.length}
       </FixedText>
     </>
@@ -85,9 +85,9 @@ function CountGlyph({ pins }: { pins: Pin[] }): ReactElement {
 /** Memoised, so that a pan only repositions the markers. */
 export const ClusterGlyph = memo(function ClusterGlyph({ cluster }: { cluster: Cluster }): ReactElement {
   return (
-    <View aria-hidden className="h-12 w-12 items-center justify-center">
+    <Box aria-hidden className="relative h-12 w-12 items-center justify-center">
       {cluster.pins.length > 1 ? <CountGlyph pins={cluster.pins} /> : <PinGlyph place={cluster.place} />}
-    </View>
+    </Box>
   );
 });
 
@@ -97,7 +97,7 @@ export function SelectionGlyph({ place }: { place?: Place }): ReactElement {
   const { icon, tone } = place ? PLACE_CATEGORY_APPEARANCE[place.category] : CHOSEN_POSITION_APPEARANCE;
   const isUnavailable = place !== undefined && isPlaceUnavailable(place);
   return (
-    <View aria-hidden style={SELECTION_SIZE}>
+    <Box aria-hidden className="relative" style={SELECTION_SIZE}>
       <Svg {...SELECTION_SIZE}>
         <Path
           d="M24 58.5C18 47 2.5 41 2.5 24a21.5 21.5 0 1 1 43 0C45.5 41 30 47 24 58.5z"
@@ -107,18 +107,18 @@ export function SelectionGlyph({ place }: { place?: Place }): ReactElement {
           strokeLinejoin="round"
         />
       </Svg>
-      <View className="absolute left-3 top-3">
+      <Box className="absolute left-3 top-3">
         <Icon as={icon} color={isUnavailable ? 'meta' : 'on-fill'} size={24} />
-      </View>
+      </Box>
       <StatusBadge place={place} />
-    </View>
+    </Box>
   );
 }
 
 export function UserGlyph(): ReactElement {
   return (
-    <View className="h-12 w-12 items-center justify-center rounded-full bg-info/25">
-      <View className="h-5 w-5 rounded-full border-[3px] border-on-fill bg-info" />
-    </View>
+    <Box className="h-12 w-12 items-center justify-center rounded-full bg-info/25">
+      <Box className="h-5 w-5 rounded-full border-[3px] border-on-fill bg-info" />
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 
 import type { Place } from '@domain/places/schema';
 
+import { BasePressable } from '../ui/base-pressable';
+import { Box } from '../ui/box';
 import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { IconTile } from '../ui/icon-tile';
@@ -24,20 +25,20 @@ export interface PlaceStatusRowProps {
 /** A row for a `RowGroup`: the place's name, then its status, note and age. */
 export function PlaceStatusRow({ place, description, onPress = openPlaceOnMap }: PlaceStatusRowProps): ReactElement {
   return (
-    <Pressable role="button" onPress={() => onPress(place.id)} className={PRESSABLE_ROW_CLASSES}>
+    <BasePressable role="button" onPress={() => onPress(place.id)} className={PRESSABLE_ROW_CLASSES}>
       <Decoration>
-        <View className="self-start pt-0.5">
+        <Box className="self-start pt-0.5">
           <IconTile size="small" {...PLACE_CATEGORY_APPEARANCE[place.category]} />
-        </View>
+        </Box>
       </Decoration>
-      <View className="flex-1 gap-1">
-        <View>
+      <Box className="flex-1 gap-1">
+        <Box>
           <Text variant="label">{place.name}</Text>
           {description ? <Text variant="secondary">{description}</Text> : null}
-        </View>
+        </Box>
         <PlaceStatusSummary place={place} />
-      </View>
+      </Box>
       <Icon as={ChevronRight} />
-    </Pressable>
+    </BasePressable>
   );
 }

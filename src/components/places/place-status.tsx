@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAgeFormatter } from '@/hooks/use-age-formatter';
 import type { Place } from '@domain/places/schema';
 
+import { Box } from '../ui/box';
 import { Pill } from '../ui/pill';
 import { Text } from '../ui/text';
 import { PLACE_STATUS_APPEARANCE } from './place-appearance';
@@ -16,14 +16,14 @@ export function PlaceStatusSummary({ place }: { place: Place }): ReactElement | 
   if (!place.status || !place.statusSetAt) return null;
 
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+    <Box className="gap-1">
+      <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
         <Pill label={t(`labels.placeStatus.${place.status}`)} {...PLACE_STATUS_APPEARANCE[place.status]} />
         <Text variant="secondary" className="shrink">
           {t('map.statusAge', { age: formatAge(place.statusSetAt) })}
         </Text>
-      </View>
+      </Box>
       {place.statusNote ? <Text>{place.statusNote}</Text> : null}
-    </View>
+    </Box>
   );
 }

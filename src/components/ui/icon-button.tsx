@@ -1,17 +1,21 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { usePalette } from '@/hooks/use-palette';
+import { cacheClasses } from '@/lib/theme/cache-classes';
 import type { ColorToken } from '@domain/common/palette';
 
+import { BasePressable } from './base-pressable';
 import { Icon } from './icon';
 
-const iconButtonStyle = tva({
-  base: 'h-12 w-12 items-center justify-center rounded-full active:opacity-60 web:hover:bg-outline/20',
-  variants: { isDisabled: { true: 'opacity-40' } },
-});
+const iconButtonStyle = cacheClasses(
+  tva({
+    base: 'h-12 w-12 items-center justify-center rounded-full active:opacity-60 web:hover:bg-outline/20',
+    variants: { isDisabled: { true: 'opacity-40' } },
+  })
+);
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -34,7 +38,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
   return (
-    <Pressable
+    <BasePressable
       role="button"
       aria-label={label}
       aria-busy={isLoading}
@@ -47,6 +51,6 @@ export function IconButton({
       ) : (
         <Icon as={icon} color={color} size={24} />
       )}
-    </Pressable>
+    </BasePressable>
   );
 }

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { TONE_CLASSES } from '@/lib/theme/tones';
 import type { Tone } from '@domain/common/palette';
 
+import { Box } from './box';
 import { useIsCompactLayout } from './compact-layout';
 import { Icon } from './icon';
 
@@ -25,8 +25,8 @@ export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTilePr
   const { className, iconSize, strokeWidth } = SIZES[size];
   if (useIsCompactLayout() && size !== 'large') return null;
   return (
-    <View className={`items-center justify-center ${className} ${TONE_CLASSES[tone].tint}`}>
+    <Box className={`items-center justify-center ${className} ${TONE_CLASSES[tone].tint}`}>
       <Icon as={icon} color={`${tone}-ink`} size={iconSize} strokeWidth={strokeWidth} />
-    </View>
+    </Box>
   );
 }

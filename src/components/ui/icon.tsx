@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { usePalette } from '@/hooks/use-palette';
 import type { ColorToken } from '@domain/common/palette';
+
+import { Box } from './box';
 
 interface IconProps {
   /** Import it from `lucide-react-native/icons/<name>`: the package index bundles every icon. */
@@ -17,8 +18,8 @@ interface IconProps {
 export const Icon = memo(function Icon({ as: Glyph, color = 'meta', size = 20, strokeWidth }: IconProps): ReactElement {
   const palette = usePalette();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
-    </View>
+    </Box>
   );
 });

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 
 import type { Tone } from '@domain/common/palette';
 
+import { BasePressable } from './base-pressable';
+import { Box } from './box';
 import { Card } from './card';
 import { Decoration } from './compact-layout';
 import { Icon } from './icon';
@@ -27,10 +28,10 @@ export function RowContent({ label, description, icon, tone, leading }: RowConte
   return (
     <>
       {icon ? <IconTile icon={icon} tone={tone} size="small" /> : <Decoration>{leading}</Decoration>}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="label">{label}</Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
-      </View>
+      </Box>
     </>
   );
 }
@@ -42,16 +43,16 @@ interface ListRowProps extends RowContentProps {
 export function ListRow({ onPress, ...contentProps }: ListRowProps): ReactElement {
   if (!onPress) {
     return (
-      <View className={ROW_CLASSES}>
+      <Box className={ROW_CLASSES}>
         <RowContent {...contentProps} />
-      </View>
+      </Box>
     );
   }
   return (
-    <Pressable role="button" onPress={() => onPress()} className={PRESSABLE_ROW_CLASSES}>
+    <BasePressable role="button" onPress={() => onPress()} className={PRESSABLE_ROW_CLASSES}>
       <RowContent {...contentProps} />
       <Icon as={ChevronRight} />
-    </Pressable>
+    </BasePressable>
   );
 }
 
@@ -61,9 +62,9 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card className="p-0">
       {rows.map((row, index) => (
-        <View key={row.key} className={`border-divider ${index > 0 ? 'border-t' : ''}`}>
+        <Box key={row.key} className={`border-divider ${index > 0 ? 'border-t' : ''}`}>
           {row}
-        </View>
+        </Box>
       ))}
     </Card>
   );

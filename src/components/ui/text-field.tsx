@@ -3,18 +3,21 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePalette } from '@/hooks/use-palette';
+import { cacheClasses } from '@/lib/theme/cache-classes';
 
 import { FormField, type FormFieldProps } from './form-field';
 
-export const inputStyle = tva({
-  base: 'min-h-12 w-full rounded-lg border border-outline bg-card px-3 py-2.5 font-regular text-[1rem] text-title focus:border-info-ink',
-  variants: {
-    isInvalid: { true: 'border-urgent-ink' },
-    isMultiline: { true: 'min-h-28' },
-    isReadOnly: { true: 'border-divider bg-page' },
-    hasTrailing: { true: 'pr-12' },
-  },
-});
+export const inputStyle = cacheClasses(
+  tva({
+    base: 'min-h-12 w-full rounded-lg border border-outline bg-card px-3 py-2.5 font-regular text-[1rem] text-title focus:border-info-ink',
+    variants: {
+      isInvalid: { true: 'border-urgent-ink' },
+      isMultiline: { true: 'min-h-28' },
+      isReadOnly: { true: 'border-divider bg-page' },
+      hasTrailing: { true: 'pr-12' },
+    },
+  })
+);
 
 export interface TextFieldProps extends Omit<FormFieldProps, 'counter'>, Omit<TextInputProps, 'maxLength'> {
   /** Shows a count. Longer text is flagged and never truncated, so a paste loses nothing. */

@@ -40,7 +40,7 @@ export function KindFields(): ReactElement {
               aria-label={t(`manageContent.guidance.icons.${option}`)}
               isChecked={option === icon}
               onPress={() => setIcon(option)}
-              className={`rounded-2xl border-2 p-0.5 active:opacity-70 ${option === icon ? 'border-primary' : 'border-transparent'}`}
+              className={`relative rounded-2xl border-2 p-0.5 active:opacity-70 ${option === icon ? 'border-primary' : 'border-transparent'}`}
             >
               <IconTile {...GUIDANCE_ICON_STYLES[option]} />
               {option === icon ? (

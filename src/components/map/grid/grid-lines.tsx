@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 import { createBounds, type Size } from '@domain/map/bounds';
 import { calculateGridMetres, type Camera, toScreenPoint } from '@domain/map/camera';
+
+import { Path } from '../../ui/svg';
 
 /** The values from `min` to `max` that are a whole number of steps from `anchor`. */
 function listSteps(min: number, max: number, anchor: number, step: number): string[] {

@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { useAgeFormatter } from '@/hooks/use-age-formatter';
 import { type Bounds, containsPoint, intersectsBounds } from '@domain/map/bounds';
@@ -9,6 +8,7 @@ import type { MapOutline } from '@domain/outline/schema';
 import { decodeShapes } from '@domain/outline/shapes';
 import type { Point } from '@domain/places/geometry';
 
+import { Svg } from '../../ui/svg';
 import type { MapScene } from '../map-scene';
 import { buildLabels } from './build-labels';
 import { calculateLayerSize, GestureSurface } from './gesture-surface';

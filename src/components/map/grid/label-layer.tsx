@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
-import { G, Text as SvgText } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 
+import { G, SvgText } from '../../ui/svg';
 import { LINE_HEIGHT_RATIO, type MapLabel } from './build-labels';
 
 /** From the middle of a line of Inter to its baseline, in ems. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 import { type Bounds, createBounds, type Size } from '@domain/map/bounds';
@@ -9,6 +8,7 @@ import { calculateGridMetres, MAX_GRID_PIXELS } from '@domain/map/camera';
 import { estimateTextWidth } from '@domain/map/label-text';
 
 import { formatDistance } from '../../places/place-text';
+import { Path, Svg } from '../../ui/svg';
 import { FixedText } from '../fixed-text';
 
 const CREDIT_FONT_SIZE = 11;

@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { useAgeFormatter } from '@/hooks/use-age-formatter';
 import { type Bounds, containsPoint, type Size } from '@domain/map/bounds';
@@ -8,6 +8,8 @@ import { isPointVisible, toScreenPoint } from '@domain/map/camera';
 import { type Cluster, MARKER_SIZE } from '@domain/map/clusters';
 import type { Point } from '@domain/places/geometry';
 
+import { BasePressable } from '../../ui/base-pressable';
+import type { BoxStyle } from '../../ui/box';
 import type { MapScene } from '../map-scene';
 import { ClusterGlyph, SELECTION_SIZE, SelectionGlyph, UserGlyph } from '../marker-glyphs';
 import { describeCluster } from '../marker-text';
@@ -28,7 +30,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
   const paddedViewport = { width: viewport.width + MARKER_SIZE, height: viewport.height + MARKER_SIZE };
   const renderedClusters = clusters.filter(({ point }) => !isScaleNew || isPointVisible(camera, paddedViewport, point));
 
-  function getMarkerStyle(point: Point, anchorY = MARKER_SIZE / 2): ViewStyle {
+  function getMarkerStyle(point: Point, anchorY = MARKER_SIZE / 2): BoxStyle {
     const { x, y } = toScreenPoint(camera, point);
     return { left: layerSize.width / 2 + x - MARKER_SIZE / 2, top: layerSize.height / 2 + y - anchorY };
   }
@@ -49,7 +51,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
       !isPointVisible(camera, viewport, point) ||
       controlBounds.some((bounds) => containsPoint(bounds, toScreenPoint(camera, point)));
     return (
-      <Pressable
+      <BasePressable
         key={place.id}
         role="button"
         aria-label={describeCluster(cluster, formatAge)}
@@ -60,7 +62,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
         style={getMarkerStyle(point)}
       >
         {isSelected ? null : <ClusterGlyph cluster={cluster} />}
-      </Pressable>
+      </BasePressable>
     );
   }
 

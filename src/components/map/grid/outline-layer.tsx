@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 import type { Bounds } from '@domain/map/bounds';
@@ -7,6 +6,7 @@ import type { Camera } from '@domain/map/camera';
 import { AREA_KINDS, type FeatureKind, LINE_KINDS } from '@domain/outline/schema';
 import { buildPathData, type OutlineShape } from '@domain/outline/shapes';
 
+import { G, Path } from '../../ui/svg';
 import { AREA_COLORS, calculateLineWidth, LINE_STYLES } from './outline-styles';
 
 const EDGE_WIDTH = 0.9;

@@ -1,0 +1,15 @@
+import type { JSXElementConstructor, ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** Lengths that a phone and a browser interpret alike. */
+export type BoxStyle = Partial<Record<'left' | 'top' | 'width' | 'height' | 'paddingBottom', number>>;
+
+export interface BoxProps {
+  'aria-hidden'?: boolean;
+  className?: string;
+  style?: BoxStyle;
+  children?: ReactNode;
+}
+
+/** A `View` that only lays out its children. Give it `relative` if it contains or covers an `absolute` element. */
+export const Box: JSXElementConstructor<BoxProps> = View;
