@@ -11,6 +11,7 @@ import {
 } from '@domain/accounts/input';
 import { profileSchema, resetPreviewSchema, sessionSchema } from '@domain/accounts/schema';
 
+import type { ServerContext } from '../context';
 import { createFailureLimiter, getClientKey } from '../http/rate-limit';
 import { defineRoute, type Route } from '../http/route';
 import { changePassword, signIn } from './credentials';

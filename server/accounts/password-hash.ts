@@ -15,19 +15,31 @@ const KEY_BYTES = 32;
 const SALT_BYTES = 16;
 /** For a hash that no request caused. */
 const INTERNAL_CLIENT_KEY = 'internal';
+/** Allows for mistyped passwords and retries before a client loses priority. */
+const ORDINARY_REQUEST_COUNT = 5;
 
 interface DerivationTask {
   password: string;
   salt: string;
   cost: ScryptOptions;
   clientKey: string;
+  requestedAtMs: number;
 }
 
 /** Hashes requested by each client, rejected ones included. A count expires `ttl` after the client's last request. */
 const requestCounts = new LRUCache<string, number>({ max: 10_000, ttl: 15 * MINUTE_MS });
 
-function getRequestCount({ clientKey }: DerivationTask): number {
+function getRequestCount(clientKey: string): number {
   return requestCounts.get(clientKey) ?? 0;
+}
+
+function countExcessRequests({ clientKey }: DerivationTask): number {
+  return Math.max(0, getRequestCount(clientKey) - ORDINARY_REQUEST_COUNT);
+}
+
+/** Flooding clients go last. Among the rest the newest goes first, because a backlog outlasts the app's timeout. */
+function compareTasks(first: DerivationTask, second: DerivationTask): number {
+  return countExcessRequests(first) - countExcessRequests(second) || second.requestedAtMs - first.requestedAtMs;
 }
 
 const enqueueDerivation = createTaskQueue(
@@ -39,13 +51,12 @@ const enqueueDerivation = createTaskQueue(
         error ? reject(error) : resolve(key)
       );
     }),
-  { concurrency: 2, maxPendingCount: 100, getRank: getRequestCount }
+  { concurrency: 2, maxPendingCount: 100, compareTasks }
 );
 
-/** The client with the fewest recent requests goes first, so a flood delays only its own senders. */
-function deriveKey(task: DerivationTask): Promise<Buffer> {
-  requestCounts.set(task.clientKey, getRequestCount(task) + 1);
-  return enqueueDerivation(task);
+function deriveKey(task: Omit<DerivationTask, 'requestedAtMs'>): Promise<Buffer> {
+  requestCounts.set(task.clientKey, getRequestCount(task.clientKey) + 1);
+  return enqueueDerivation({ ...task, requestedAtMs: performance.now() });
 }
 
 /** Returns `scrypt$N$r$p$salt$key`. The cost is stored so that it can be raised later. */

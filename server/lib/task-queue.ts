@@ -7,8 +7,8 @@ const BUSY_RETRY_SECONDS = 5;
 interface TaskQueueOptions<Task> {
   concurrency: number;
   maxPendingCount: number;
-  /** The lowest rank runs first, and a full queue rejects the highest. Equal ranks keep their order. */
-  getRank?: (task: Task) => number;
+  /** Sorts the pending tasks. The first runs next, and a full queue rejects the last. Defaults to arrival order. */
+  compareTasks?: (first: Task, second: Task) => number;
 }
 
 interface PendingTask<Task, Result> {
@@ -29,7 +29,7 @@ function createBusyError(): ApiError {
  */
 export function createTaskQueue<Task, Result>(
   worker: (task: Task) => Promise<Result>,
-  { concurrency, maxPendingCount, getRank = () => 0 }: TaskQueueOptions<Task>
+  { concurrency, maxPendingCount, compareTasks = () => 0 }: TaskQueueOptions<Task>
 ): (task: Task) => Promise<Result> {
   const pendingTasks: PendingTask<Task, Result>[] = [];
   // fastq cannot reorder its entries, so each entry runs whichever task is first by then.
@@ -41,7 +41,7 @@ export function createTaskQueue<Task, Result>(
   return (task) =>
     new Promise((resolve, reject) => {
       pendingTasks.push({ task, resolve, reject });
-      pendingTasks.sort((first, second) => getRank(first.task) - getRank(second.task));
+      pendingTasks.sort((first, second) => compareTasks(first.task, second.task));
       if (pendingTasks.length > maxPendingCount) pendingTasks.pop()?.reject(createBusyError());
       else void queue.push();
     });

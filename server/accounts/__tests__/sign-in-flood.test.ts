@@ -23,8 +23,8 @@ function pauseHashing() {
   return { resumeHashing, listHashedPasswords: () => spy.mock.calls.map(([password]) => password) };
 }
 
-/** Signs in from `managerAddress` once failing sign-ins from `addressCount` other addresses have filled the queue. */
-async function signInDuringFlood(managerAddress: string, addressCount: number) {
+/** Fills the queue from `floodAddresses`, signs in from `managerAddress`, then sends one more flood request. */
+async function signInDuringFlood(managerAddress: string, floodAddresses: string[]) {
   const { resumeHashing, listHashedPasswords } = pauseHashing();
   const pendingResponses = new Set();
 
@@ -37,12 +37,16 @@ async function signInDuringFlood(managerAddress: string, addressCount: number) {
     return response;
   }
 
-  for (let index = 0; index < FLOOD_REQUEST_COUNT; index++) {
-    void postLogin(`198.51.100.${index % addressCount}`, `guess${index}@example.org`, WRONG_PASSWORD);
+  function postFloodRequest(index: number) {
+    void postLogin(floodAddresses[index % floodAddresses.length], `guess${index}@example.org`, WRONG_PASSWORD);
   }
-  // While hashing is paused, the only responses are rejections by the full queue.
+
+  for (let index = 0; index < FLOOD_REQUEST_COUNT; index++) postFloodRequest(index);
+  // While hashing is paused, the only responses are rejections by the full queue, one for each arrival.
   await Promise.race(pendingResponses);
   const managerResponse = postLogin(managerAddress, fixture.admin.email, TEST_PASSWORD);
+  await Promise.race(pendingResponses);
+  postFloodRequest(FLOOD_REQUEST_COUNT);
   await Promise.race(pendingResponses);
 
   resumeHashing();
@@ -51,13 +55,21 @@ async function signInDuringFlood(managerAddress: string, addressCount: number) {
 }
 
 test('a manager signs in while two other addresses fill the hashing queue', async () => {
-  const { response } = await signInDuringFlood('192.0.2.1', 2);
+  const { response } = await signInDuringFlood('192.0.2.1', ['198.51.100.1', '198.51.100.2']);
 
   expect(response.body).toMatchObject({ account: { id: fixture.admin.id } });
 });
 
-test('during a flood from 50 addresses, a manager waits only for the two running hashes', async () => {
-  const { hashedPasswords } = await signInDuringFlood('192.0.2.2', 50);
+test('behind flooding addresses, a manager waits only for the two running hashes', async () => {
+  const { hashedPasswords } = await signInDuringFlood('192.0.2.2', ['198.51.100.3', '198.51.100.4']);
 
   expect(hashedPasswords.indexOf(TEST_PASSWORD)).toBe(2);
+});
+
+test('with one request from each of many addresses, a manager also waits for the one that came later', async () => {
+  const floodAddresses = Array.from({ length: FLOOD_REQUEST_COUNT + 1 }, (_item, index) => `203.0.113.${index}`);
+
+  const { hashedPasswords } = await signInDuringFlood('192.0.2.3', floodAddresses);
+
+  expect(hashedPasswords.indexOf(TEST_PASSWORD)).toBe(3);
 });
