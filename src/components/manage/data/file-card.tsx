@@ -18,7 +18,7 @@ import type { Importer } from './use-import';
 
 export function FileCard({ importer }: { importer: Importer }): ReactElement {
   const { t } = useTranslation();
-  const { kind, file, settings, selectKind, changeSettings, chooseFile, discardFile } = importer;
+  const { kind, file, settings, selectKind, changeSettings, chooseFile, cancelImport } = importer;
   return (
     <FormCard title={t('manageData.file.title')} description={file ? undefined : t('manageData.file.description')}>
       <ChipGroup
@@ -42,7 +42,7 @@ export function FileCard({ importer }: { importer: Importer }): ReactElement {
           </View>
           <View className="flex-row flex-wrap gap-2">
             <ActionButton variant="secondary" label={t('manageData.file.replace')} onPress={chooseFile} />
-            <Button variant="ghost" label={t('common.cancel')} onPress={discardFile} />
+            <Button variant="ghost" label={t('common.cancel')} onPress={cancelImport} />
           </View>
           <DefaultCategoryField
             kind={kind}

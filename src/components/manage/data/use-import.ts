@@ -1,4 +1,4 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hashKey, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +16,7 @@ import {
 } from '@domain/import/schema';
 
 import { DisplayError } from '../common/describe-error';
+import { confirmDiscard } from '../form/use-discard-guard';
 import { useManagedCommunity } from '../shell/managed-community';
 
 // Every preview uploads the file again, so typing a category must not send one for each keystroke.
@@ -45,7 +46,8 @@ export interface Importer extends ImportDraft {
   selectKind: (kind: ImportKind) => void;
   chooseFile: () => Promise<void>;
   changeSettings: (changes: Partial<ImportSettings>) => void;
-  discardFile: () => void;
+  /** Asks first if columns or other settings were chosen. */
+  cancelImport: () => Promise<void>;
   saveRows: () => Promise<void>;
 }
 
@@ -88,6 +90,11 @@ export function useImport(initialKind: ImportKind): Importer {
     setDraft({ kind, file: null, settings: DEFAULT_SETTINGS });
   }
 
+  async function cancelImport(): Promise<void> {
+    const hasChangedSettings = hashKey([settings]) !== hashKey([DEFAULT_SETTINGS]);
+    if (!hasChangedSettings || (await confirmDiscard('unsaved'))) discardFile();
+  }
+
   async function saveRows(): Promise<void> {
     if (!file) return;
     const result = await importFile(community.id, { kind, file, settings, isPreview: false });
@@ -105,7 +112,7 @@ export function useImport(initialKind: ImportKind): Importer {
     selectKind: (nextKind) => setDraft({ kind: nextKind, file, settings: DEFAULT_SETTINGS }),
     changeSettings: (changes) => setDraft({ ...draft, settings: { ...settings, ...changes } }),
     chooseFile,
-    discardFile,
+    cancelImport,
     saveRows,
   };
 }

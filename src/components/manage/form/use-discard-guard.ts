@@ -1,16 +1,22 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { i18n } from '@/lib/i18n';
 import { guardBrowserExit } from '@/services/browser-exit-guard';
 import { requestConfirmation } from '@/stores/manage/dialog';
 
 export type ExitWarning = 'unsaved' | 'checking' | 'notSent';
 
+export function confirmDiscard(warning: ExitWarning): Promise<boolean> {
+  return requestConfirmation({
+    ...i18n.t(`manage.form.exitWarnings.${warning}`, { returnObjects: true }),
+    isDestructive: true,
+  });
+}
+
 /** Shows `warning`, if any, before every exit. Returns a function that runs a navigation without asking. */
 export function useDiscardGuard(warning: ExitWarning | undefined): (navigate: () => void) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [approvedExit, setApprovedExit] = useState<{ navigate: () => void }>();
@@ -18,13 +24,9 @@ export function useDiscardGuard(warning: ExitWarning | undefined): (navigate: ()
 
   const confirmExit = useCallback(
     async (navigate: () => void): Promise<void> => {
-      const isConfirmed = await requestConfirmation({
-        ...t(`manage.form.exitWarnings.${warning ?? 'unsaved'}`, { returnObjects: true }),
-        isDestructive: true,
-      });
-      if (isConfirmed) setApprovedExit({ navigate });
+      if (await confirmDiscard(warning ?? 'unsaved')) setApprovedExit({ navigate });
     },
-    [t, warning]
+    [warning]
   );
 
   usePreventRemove(isGuarded, ({ data }) => void confirmExit(() => navigation.dispatch(data.action)));

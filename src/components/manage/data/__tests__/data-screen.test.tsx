@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -48,6 +48,18 @@ test('leaving an unsaved import asks first', async () => {
   await screen.findByRole('button', { name: 'Save 1 contact' });
 
   await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('cancelling an import with a typed category asks first', async () => {
+  mockPickedFile();
+  await launchAsManager(context, 'editor', '/data?kind=contacts');
+  await pressButton('Choose a file');
+  await screen.findByRole('button', { name: 'Save 1 contact' });
+  fireEvent.changeText(screen.getByLabelText(/^Category for/), 'Trades');
+
+  await pressButton('Cancel');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
