@@ -4,7 +4,7 @@
 
 /* React Native's default styles, for the plain elements that the web renders in components/ui. */
 @layer components {
-  .base-box {
+  .dom-box {
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
@@ -14,15 +14,15 @@
     min-height: 0;
   }
 
-  .base-pressable {
+  .dom-pressable {
     touch-action: manipulation;
   }
 
-  .base-pressable:disabled {
+  .dom-pressable:disabled {
     pointer-events: none;
   }
 
-  .base-text {
+  .dom-text {
     text-align: start;
     white-space: pre-wrap;
     overflow-wrap: break-word;

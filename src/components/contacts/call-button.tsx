@@ -1,10 +1,10 @@
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callPhoneNumber } from '@/stores/device-actions';
 
 import { Button, type ButtonProps } from '../ui/button';
+import { Phone } from '../ui/item-icons';
 
 interface CallButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
   name: string;

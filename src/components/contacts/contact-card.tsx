@@ -1,4 +1,3 @@
-import Globe from 'lucide-react-native/icons/globe';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { PhoneLinkedText } from '../common/phone-linked-text';
 import { Box } from '../ui/box';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { Globe } from '../ui/item-icons';
 import { Heading } from '../ui/text';
 import { CallButton } from './call-button';
 

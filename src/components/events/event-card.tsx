@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement, useMemo } from 'react';
 
 import { useTimeZone } from '@/hooks/use-content';
@@ -12,6 +10,7 @@ import type { CommunityEvent } from '@domain/events/schema';
 import { MetaLine } from '../common/meta-line';
 import { Box } from '../ui/box';
 import { PressableCard } from '../ui/card';
+import { Clock, MapPin } from '../ui/item-icons';
 import { Text } from '../ui/text';
 import { DateTile } from './date-tile';
 import { EventPills } from './event-pills';

@@ -1,17 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import BedDouble from 'lucide-react-native/icons/bed-double';
-import Check from 'lucide-react-native/icons/check';
-import Coffee from 'lucide-react-native/icons/coffee';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Minus from 'lucide-react-native/icons/minus';
-import Users from 'lucide-react-native/icons/users';
-import Wrench from 'lucide-react-native/icons/wrench';
-import X from 'lucide-react-native/icons/x';
 
 import type { Tone } from '@domain/common/palette';
 import { PLACE_CATEGORY_TONES, PLACE_STATUS_TONES } from '@domain/places/appearance';
 import type { PlaceCategory, PlaceStatus } from '@domain/places/schema';
+
+import { BedDouble, Check, Coffee, HeartPulse, MapPin, Minus, Users, Wrench, X } from '../ui/item-icons';
 
 export interface PlaceAppearance {
   icon: LucideIcon;

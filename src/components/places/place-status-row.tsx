@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import type { Place } from '@domain/places/schema';
@@ -8,6 +7,7 @@ import { Box } from '../ui/box';
 import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { IconTile } from '../ui/icon-tile';
+import { ChevronRight } from '../ui/item-icons';
 import { PRESSABLE_ROW_CLASSES } from '../ui/list-row';
 import { Text } from '../ui/text';
 import { openPlaceOnMap } from './open-place';

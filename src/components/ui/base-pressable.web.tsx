@@ -16,7 +16,7 @@ export function BasePressable({ onPress, className = '', ...props }: BasePressab
       type="button"
       tabIndex={0}
       onClick={handleClick}
-      className={`base-box base-pressable ${className}`}
+      className={`dom-box dom-pressable ${className}`}
       {...props}
     />
   );

@@ -22,7 +22,7 @@ export function BaseText(props: BaseTextProps): ReactElement {
       dir="auto"
       role={role}
       aria-level={level}
-      className={`base-text ${getTruncationClasses(numberOfLines)} ${className}`}
+      className={`dom-text ${getTruncationClasses(numberOfLines)} ${className}`}
       style={toCssStyle(props)}
     >
       {children}

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
 
 import { Checkable } from './checkable';
 import { Icon } from './icon';
+import { Check } from './item-icons';
 import { Text } from './text';
 
 export interface ChipOption<Value> {

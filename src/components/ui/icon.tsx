@@ -7,7 +7,7 @@ import type { ColorToken } from '@domain/common/palette';
 import { Box } from './box';
 
 interface IconProps {
-  /** Import it from `lucide-react-native/icons/<name>`: the package index bundles every icon. */
+  /** Import it from `item-icons` or `lucide-react-native/icons/<name>`: the package index bundles every icon. */
   as: LucideIcon;
   color?: ColorToken;
   size?: number;

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 
 import type { Tone } from '@domain/common/palette';
@@ -10,6 +9,7 @@ import { Card } from './card';
 import { Decoration } from './compact-layout';
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
+import { ChevronRight } from './item-icons';
 import { Text } from './text';
 
 export const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';

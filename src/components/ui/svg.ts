@@ -1,1 +1,1 @@
-export { Circle, G, Path, Svg, Text as SvgText } from 'react-native-svg';
+export { G, Path, Svg, Text as SvgText } from 'react-native-svg';
