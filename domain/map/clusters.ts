@@ -2,7 +2,7 @@ import RBush from 'rbush';
 
 import { type Coordinates, type Point, projectCoordinates } from '../places/geometry';
 import { isPlaceUnavailable } from '../places/nearest';
-import { type Place, PLACE_CATEGORIES } from '../places/schema';
+import { type Place, PLACE_CATEGORIES, type PlaceCategory } from '../places/schema';
 import { type Bounds, createSquareBounds, measureDistance, type Size } from './bounds';
 import { type Camera, clampScale, fitCamera, MAX_SCALE } from './camera';
 
@@ -17,6 +17,12 @@ export interface Pin {
 /** One marker. `place` and `point` are those of its first pin. */
 export interface Cluster extends Pin {
   pins: Pin[];
+}
+
+interface CategoryRange {
+  category: PlaceCategory;
+  start: number;
+  end: number;
 }
 
 /** The place with the lowest rank supplies a cluster's name, and is labelled first. */
@@ -52,6 +58,19 @@ export function clusterPins(pins: readonly Pin[], scale: number): Cluster[] {
     }
   }
   return clusters;
+}
+
+/** Divides the range from 0 to 1 among the categories of `pins`, in proportion to their counts. */
+export function calculateCategoryRanges(pins: readonly Pin[]): CategoryRange[] {
+  const ranges: CategoryRange[] = [];
+  let precedingCount = 0;
+  for (const category of PLACE_CATEGORIES) {
+    const count = pins.filter(({ place }) => place.category === category).length;
+    if (count === 0) continue;
+    ranges.push({ category, start: precedingCount / pins.length, end: (precedingCount + count) / pins.length });
+    precedingCount += count;
+  }
+  return ranges;
 }
 
 /** A closer camera on `cluster`, or null if no zoom would separate its pins. */

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { formatAge } from '@/lib/time-text';
 import { useClockStore } from '@/stores/clock';
 import { formatDateTime } from '@domain/common/date-format';
@@ -10,5 +12,8 @@ export type AgeFormatter = (timestamp: string) => string;
 export function useAgeFormatter(): AgeFormatter {
   const { nowMs, isReliable } = useClockStore();
   const timeZone = useTimeZone();
-  return (timestamp) => (isReliable ? formatAge(timestamp, nowMs) : formatDateTime(timestamp, timeZone));
+  return useCallback(
+    (timestamp) => (isReliable ? formatAge(timestamp, nowMs) : formatDateTime(timestamp, timeZone)),
+    [isReliable, nowMs, timeZone]
+  );
 }

@@ -58,6 +58,19 @@ test('Acceptance check 9: filtering by defibrillator leaves one pin, which shows
   await expect(page.getByRole('region', { name: 'Details of Phone box' })).toContainText(PHONE_BOX.accessNotes);
 });
 
+test('after a filter, the labels match the pins', async ({ page, village }) => {
+  await publishPlaces(village);
+  await openAsFollower(page, [village.community], '/map');
+  const getLabel = (name: string) => page.locator('svg').getByText(name).last();
+  await expect(getLabel('Hall')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Defibrillators (1)' }).click();
+
+  await expect(getLabel('Hall')).toBeHidden();
+  const { x, y } = await getCentre(getPhoneBoxPin(page));
+  expect(await getCentre(getLabel('Phone box'))).toEqual({ x: expect.closeTo(x, -1), y: expect.closeTo(y + 31, -1) });
+});
+
 test('offline, a map that was never opened shows streets, statuses and the user', async ({
   page,
   context,

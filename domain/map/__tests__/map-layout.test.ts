@@ -16,7 +16,7 @@ import {
   toWorldPoint,
   zoomCamera,
 } from '../camera';
-import { clusterPins, createPins, getExpansionCamera, MARKER_SIZE } from '../clusters';
+import { calculateCategoryRanges, clusterPins, createPins, getExpansionCamera, MARKER_SIZE } from '../clusters';
 import { LabelLayout } from '../label-layout';
 import { wrapLabelText } from '../label-text';
 
@@ -188,4 +188,13 @@ describe('labels', () => {
       'and Post Office…',
     ]);
   });
+});
+
+test('a cluster’s ring is divided among its categories by count', () => {
+  const places = ['shelter', 'defibrillator', 'shelter', 'shelter'].map((category) => buildPlace({ category }));
+
+  expect(calculateCategoryRanges(createPins(places, TEST_CENTRE))).toEqual([
+    { category: 'defibrillator', start: 0, end: 0.25 },
+    { category: 'shelter', start: 0.25, end: 1 },
+  ]);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Place, PLACE_CATEGORIES, type PlaceCategory } from '@domain/places/schema';
@@ -16,14 +16,17 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ places, value, onChange }: CategoryChipsProps): ReactElement {
   const { t } = useTranslation();
-  const options: ChipOption<PlaceFilter>[] = [
-    { value: 'all', label: t('map.filter.all'), count: places.length },
-    ...PLACE_CATEGORIES.map((category) => ({
-      value: category,
-      label: t(`map.filter.${category}`),
-      icon: PLACE_CATEGORY_APPEARANCE[category].icon,
-      count: places.filter((place) => place.category === category).length,
-    })),
-  ];
+  const options = useMemo(
+    (): ChipOption<PlaceFilter>[] => [
+      { value: 'all', label: t('map.filter.all'), count: places.length },
+      ...PLACE_CATEGORIES.map((category) => ({
+        value: category,
+        label: t(`map.filter.${category}`),
+        icon: PLACE_CATEGORY_APPEARANCE[category].icon,
+        count: places.filter((place) => place.category === category).length,
+      })),
+    ],
+    [places, t]
+  );
   return <ChipGroup label={t('map.filter.label')} options={options} value={value} onChange={onChange} />;
 }

@@ -3,21 +3,19 @@ import { memo, type ReactElement } from 'react';
 
 import { usePalette } from '@/hooks/use-palette';
 import { TONE_CLASSES } from '@/lib/theme/tones';
-import type { Cluster, Pin } from '@domain/map/clusters';
+import { calculateCategoryRanges, type Cluster, type Pin } from '@domain/map/clusters';
 import { isPlaceUnavailable } from '@domain/places/nearest';
-import { type Place, PLACE_CATEGORIES } from '@domain/places/schema';
+import type { Place } from '@domain/places/schema';
 
 import { PLACE_CATEGORY_APPEARANCE, PLACE_STATUS_APPEARANCE, type PlaceAppearance } from '../places/place-appearance';
 import { Box } from '../ui/box';
 import { Icon } from '../ui/icon';
-import { Circle, Path, Svg } from '../ui/svg';
-import { FixedText } from './fixed-text';
+import { Path, Svg } from '../ui/svg';
+import { CountRing } from './count-ring';
 
 export const GLYPH_SIZE = 42;
 export const SELECTION_SIZE = { width: 48, height: 60 };
 
-const RING_RADIUS = 17;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const CHOSEN_POSITION_APPEARANCE: PlaceAppearance = { icon: MapPin, tone: 'info' };
 
 function StatusBadge({ place }: { place?: Place }): ReactElement | null {
@@ -33,62 +31,36 @@ function StatusBadge({ place }: { place?: Place }): ReactElement | null {
 }
 
 function PinGlyph({ place }: { place: Place }): ReactElement {
-  const { icon, tone } = PLACE_CATEGORY_APPEARANCE[place.category];
+  const palette = usePalette();
+  const { icon: CategoryIcon, tone } = PLACE_CATEGORY_APPEARANCE[place.category];
   const isUnavailable = isPlaceUnavailable(place);
   const colorClasses = isUnavailable ? 'border-outline bg-card' : `border-on-fill ${TONE_CLASSES[tone].fill}`;
   return (
-    <>
+    <Box aria-hidden className="relative h-12 w-12 items-center justify-center">
       <Box className="rounded-full bg-scrim/15 p-px">
         <Box className={`h-9 w-9 items-center justify-center rounded-full border-2 ${colorClasses}`}>
-          <Icon as={icon} color={isUnavailable ? 'meta' : 'on-fill'} size={19} />
+          <CategoryIcon color={palette[isUnavailable ? 'meta' : 'on-fill']} size={19} />
         </Box>
       </Box>
       <StatusBadge place={place} />
-    </>
+    </Box>
   );
 }
 
 /** The count, inside a ring divided among the categories. */
 function CountGlyph({ pins }: { pins: Pin[] }): ReactElement {
   const palette = usePalette();
-  const categoryIndices = pins.map(({ place }) => PLACE_CATEGORIES.indexOf(place.category));
-  // Each arc starts at the top and is drawn over the longer ones. A dash offset is cheaper to pan than a rotation.
-  const arcs = PLACE_CATEGORIES.flatMap((category, index) => {
-    const fraction = categoryIndices.filter((categoryIndex) => categoryIndex >= index).length / pins.length;
-    return categoryIndices.includes(index) ? { tone: PLACE_CATEGORY_APPEARANCE[category].tone, fraction } : [];
-  });
-
-  return (
-    <>
-      <Svg width={44} height={44} viewBox="-22 -22 44 44" style={{ position: 'absolute', left: 2, top: 2 }}>
-        <Circle r={22} fill={palette.scrim} fillOpacity={0.15} />
-        <Circle r={21} fill={palette['on-fill']} />
-        {arcs.map(({ tone, fraction }) => (
-          <Circle
-            key={tone}
-            r={RING_RADIUS}
-            fill="none"
-            stroke={palette[tone]}
-            strokeWidth={4.5}
-            strokeDasharray={`${fraction * RING_LENGTH} ${(1 - fraction) * RING_LENGTH}`}
-            strokeDashoffset={RING_LENGTH / 4}
-          />
-        ))}
-      </Svg>
-      <FixedText fontSize={pins.length < 100 ? 16 : 11} className="relative font-strong text-scrim">
-        {pins.length}
-      </FixedText>
-    </>
-  );
+  const segments = calculateCategoryRanges(pins).map(({ category, start, end }) => ({
+    color: palette[PLACE_CATEGORY_APPEARANCE[category].tone],
+    start,
+    end,
+  }));
+  return <CountRing count={pins.length} fontSize={pins.length < 100 ? 16 : 11} segments={segments} />;
 }
 
 /** Memoised, so that a pan only repositions the markers. */
 export const ClusterGlyph = memo(function ClusterGlyph({ cluster }: { cluster: Cluster }): ReactElement {
-  return (
-    <Box aria-hidden className="relative h-12 w-12 items-center justify-center">
-      {cluster.pins.length > 1 ? <CountGlyph pins={cluster.pins} /> : <PinGlyph place={cluster.place} />}
-    </Box>
-  );
+  return cluster.pins.length > 1 ? <CountGlyph pins={cluster.pins} /> : <PinGlyph place={cluster.place} />;
 });
 
 /** A raised pin whose tip, at the bottom centre, marks the position. */

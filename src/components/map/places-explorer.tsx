@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { useContent } from '@/hooks/use-content';
 import { useUserPosition } from '@/hooks/use-user-position';
@@ -10,6 +10,7 @@ import { getCommunityCentre } from '@domain/places/geometry';
 import type { Place } from '@domain/places/schema';
 
 import { OfflineBanner } from '../common/offline-banner';
+import { Box } from '../ui/box';
 import { Notice } from '../ui/notice';
 import { CategoryChips, type PlaceFilter } from './category-chips';
 import { LazyPlacesMap } from './lazy-maps';
@@ -29,7 +30,10 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
   const { t } = useTranslation();
   const outline = useContent('outline');
   const userPosition = useUserPosition();
-  const [filter, setFilter] = useState<PlaceFilter>('all');
+  const [selectedFilter, setSelectedFilter] = useState<PlaceFilter>('all');
+  // A phone redraws its streets together with its pins, so there the chip responds first.
+  const deferredFilter = useDeferredValue(selectedFilter);
+  const filter = Platform.OS === 'web' ? selectedFilter : deferredFilter;
   const filteredPlaces = useMemo(
     () => places.filter(({ category }) => filter === 'all' || category === filter),
     [places, filter]
@@ -40,21 +44,21 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
   const [previousSelectedId, setPreviousSelectedId] = useState(selectedId);
   if (selectedId !== previousSelectedId) {
     setPreviousSelectedId(selectedId);
-    if (selectedId && !selectedPlace) setFilter('all');
+    if (selectedId && !selectedPlace) setSelectedFilter('all');
   }
 
   function handleFilterChange(nextFilter: PlaceFilter): void {
-    setFilter(nextFilter);
+    setSelectedFilter(nextFilter);
     onSelect(undefined);
   }
 
   const { status, position } = userPosition;
   const isSelectionMissing = Boolean(selectedId) && !places.some(({ id }) => id === selectedId);
   const toolbar = (
-    <View className="border-b border-divider">
+    <Box className="border-b border-divider">
       <OfflineBanner kinds={['places']} width="full" />
-      <View className="gap-2 px-4 py-2">
-        <CategoryChips places={places} value={filter} onChange={handleFilterChange} />
+      <Box className="gap-2 px-4 py-2">
+        <CategoryChips places={places} value={selectedFilter} onChange={handleFilterChange} />
         {isSelectionMissing ? <Notice isAlert message={t('map.placeMissing')} /> : null}
         {filteredPlaces.length === 0 ? (
           <Notice isAlert message={t('map.noMatches', { community: community.name })} />
@@ -62,8 +66,8 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
         {status === 'denied' || status === 'unavailable' ? (
           <Notice isAlert icon={LocateOff} message={t(`map.position.${status}`)} />
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 
   const sharedProps = { community, places: filteredPlaces, filter, userPosition, onSelect };
@@ -84,15 +88,16 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
     return (
       <>
         {toolbar}
-        <View className="flex-1 flex-row">
-          <View className="w-2/5 max-w-96 border-r border-divider">
-            <View className="flex-1">
-              <PlaceList {...sharedProps} />
-            </View>
+        <Box className="flex-1 flex-row">
+          <Box className="w-2/5 max-w-96 border-r border-divider">
+            <Box className="flex-1">
+              {/* The key scrolls the list to its start for each new filter. */}
+              <PlaceList key={filter} {...sharedProps} />
+            </Box>
             {card}
-          </View>
-          <View className="flex-1">{map}</View>
-        </View>
+          </Box>
+          <Box className="flex-1">{map}</Box>
+        </Box>
       </>
     );
   }
@@ -102,7 +107,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
     <>
       <ScrollView className="flex-1" contentContainerClassName="grow" alwaysBounceVertical={false}>
         {toolbar}
-        <View className="min-h-52 flex-1">{map}</View>
+        <Box className="min-h-52 flex-1">{map}</Box>
       </ScrollView>
       {card}
     </>

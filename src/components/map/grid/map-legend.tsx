@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ export function getLegendBounds(viewport: Size, credit = ''): Bounds[] {
 }
 
 /** North, the scale bar and the outline's credit. */
-export function MapLegend({ scale, credit }: { scale: number; credit?: string }): ReactElement {
+export const MapLegend = memo(function MapLegend({ scale, credit }: { scale: number; credit?: string }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const gridMetres = calculateGridMetres(scale);
@@ -63,4 +63,4 @@ export function MapLegend({ scale, credit }: { scale: number; credit?: string })
       </View>
     </View>
   );
-}
+});

@@ -28,7 +28,9 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
   // A new scale replaces most markers, so those outside the viewport wait for a later render.
   const isScaleNew = useDeferredValue(camera.scale, 0) !== camera.scale;
   const paddedViewport = { width: viewport.width + MARKER_SIZE, height: viewport.height + MARKER_SIZE };
-  const renderedClusters = clusters.filter(({ point }) => !isScaleNew || isPointVisible(camera, paddedViewport, point));
+  const renderedClusters = clusters.filter(({ point }) =>
+    isPointVisible(camera, isScaleNew ? paddedViewport : layerSize, point)
+  );
 
   function getMarkerStyle(point: Point, anchorY = MARKER_SIZE / 2): BoxStyle {
     const { x, y } = toScreenPoint(camera, point);
