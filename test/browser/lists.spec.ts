@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+
+import type { TestCommunity } from '@test/server/fixtures';
+import { publishItem } from '@test/server/publish-item';
+
+import { expect, test } from './support/fixtures';
+import { openAsFollower } from './support/resident';
+
+// Far more rows than a browser mounts before the list is scrolled.
+const NAMES = Array.from({ length: 60 }, (_, index) => `Volunteer ${index + 10}`);
+
+async function openLongContactList(page: Page, village: TestCommunity) {
+  for (const name of NAMES) await publishItem(village, 'contacts', { name });
+  await openAsFollower(page, [village.community], '/contacts');
+  await expect(getContactHeading(page, NAMES[0])).toBeVisible();
+}
+
+function getContactHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name });
+}
+
+async function scrollUntilMounted(page: Page, text: string) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await page.getByText(text).count()).toBe(1);
+  }).toPass({ intervals: [50] });
+}
+
+test('scrolling a long list reaches every row, in order', async ({ page, village }) => {
+  await openLongContactList(page, village);
+  await expect(getContactHeading(page, NAMES.at(-1))).not.toBeAttached();
+
+  await scrollUntilMounted(page, NAMES.at(-1));
+
+  await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
+});
+
+test('the Tab key visits the rows of a long list in order', async ({ page, village }) => {
+  await openLongContactList(page, village);
+  await page.getByRole('radio', { name: 'National numbers' }).focus();
+
+  for (const name of NAMES) {
+    await page.keyboard.press('Tab');
+    await expect(page.getByLabel(`Call ${name} `)).toBeFocused();
+  }
+});
+
+test('a search finds a row that was not mounted', async ({ page, village }) => {
+  await openLongContactList(page, village);
+
+  await page.getByRole('searchbox').fill(NAMES.at(-1));
+
+  await expect(getContactHeading(page, NAMES.at(-1))).toBeInViewport();
+});
+
+test('every match of a search can be scrolled to', async ({ page, village }) => {
+  await openLongContactList(page, village);
+
+  await page.getByRole('searchbox').pressSequentially('volunteer');
+  await scrollUntilMounted(page, NAMES.at(-1));
+
+  await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
+});
+
+test('Back returns to the same position in a long list', async ({ page, village }) => {
+  for (const title of NAMES.slice(0, 40)) await publishItem(village, 'news', { title });
+  await openAsFollower(page, [village.community], '/news');
+  await scrollUntilMounted(page, NAMES[0]);
+  const oldestCard = page.getByRole('button', { name: NAMES[0] });
+  await oldestCard.click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(oldestCard).toBeInViewport();
+});
+
+test('a new filter shows the start of a scrolled list', async ({ page, village }) => {
+  for (const name of NAMES) await publishItem(village, 'places', { name, category: 'shelter' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAsFollower(page, [village.community], '/map');
+  const rows = page.getByRole('button', { name: /^Volunteer.*Shelter$/ });
+  await rows.nth(20).scrollIntoViewIfNeeded();
+
+  await page.getByRole('radio', { name: /^Shelters/ }).click();
+
+  await expect(rows.first()).toBeInViewport({ ratio: 1 });
+});
