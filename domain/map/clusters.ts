@@ -4,10 +4,14 @@ import { type Coordinates, type Point, projectCoordinates } from '../places/geom
 import { isPlaceUnavailable } from '../places/nearest';
 import { type Place, PLACE_CATEGORIES, type PlaceCategory } from '../places/schema';
 import { type Bounds, createSquareBounds, measureDistance, type Size } from './bounds';
-import { type Camera, clampScale, fitCamera, MAX_SCALE } from './camera';
+import { type Camera, clampScale, fitCamera, MAX_SCALE, STREET_SCALE } from './camera';
 
 /** The diameter of a marker's touch target, and so the least distance between two markers. */
 export const MARKER_SIZE = 48;
+
+/** With more groups than this, and few single pins, the markers are spaced out so that the streets show between. */
+const CROWDED_GROUP_COUNT = 15;
+const CROWDED_MARKER_SPACING = 80;
 
 export interface Pin {
   place: Place;
@@ -39,9 +43,7 @@ export function createPins(places: readonly Place[], origin: Coordinates): Pin[]
     .sort((first, second) => rankPlace(first.place) - rankPlace(second.place));
 }
 
-/** Groups `pins` so that no two touch targets overlap at `scale`. Panning does not change the result. */
-export function clusterPins(pins: readonly Pin[], scale: number): Cluster[] {
-  const radius = MARKER_SIZE / scale;
+function groupPinsWithin(pins: readonly Pin[], radius: number): Cluster[] {
   const index = new RBush<Bounds & { cluster: Cluster }>();
   const clusters: Cluster[] = [];
 
@@ -58,6 +60,14 @@ export function clusterPins(pins: readonly Pin[], scale: number): Cluster[] {
     }
   }
   return clusters;
+}
+
+/** Groups `pins` so that no two touch targets overlap at `scale`. Panning does not change the result. */
+export function clusterPins(pins: readonly Pin[], scale: number): Cluster[] {
+  const clusters = groupPinsWithin(pins, MARKER_SIZE / scale);
+  const groupCount = clusters.filter((cluster) => cluster.pins.length > 1).length;
+  const isCrowded = scale < STREET_SCALE && groupCount > Math.max(CROWDED_GROUP_COUNT, clusters.length / 2);
+  return isCrowded ? groupPinsWithin(pins, CROWDED_MARKER_SPACING / scale) : clusters;
 }
 
 /** Divides the range from 0 to 1 among the categories of `pins`, in proportion to their counts. */

@@ -198,3 +198,17 @@ test('a cluster’s ring is divided among its categories by count', () => {
     { category: 'shelter', start: 0.25, end: 1 },
   ]);
 });
+
+test('a crowded map leaves space between its markers', () => {
+  const pins = Array.from({ length: 400 }, (_, index) => ({
+    place: buildPlace(),
+    point: { x: (index % 20) * 100, y: Math.floor(index / 20) * 100 },
+  }));
+  const scale = 0.2;
+
+  const distances = listPairs(clusterPins(pins, scale)).map(
+    ([first, second]) => measureDistance(first.point, second.point) * scale
+  );
+
+  expect(Math.min(...distances)).toBe(80);
+});
