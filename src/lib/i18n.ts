@@ -8,8 +8,8 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: residentTranslations } },
-  // There is one namespace, so no key needs to be searched for a prefix.
-  nsSeparator: false,
+  // The default, but stating it stops i18next from testing every key for natural language.
+  keySeparator: '.',
   initAsync: false,
   showSupportNotice: false,
   // React escapes text itself.

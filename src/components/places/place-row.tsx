@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NearbyPlace } from '@domain/places/nearest';
@@ -7,7 +7,7 @@ import { PlaceStatusRow, type PlaceStatusRowProps } from './place-status-row';
 import { formatDistanceAndDirection } from './place-text';
 
 /** A row for a `RowGroup`, with distance and direction. Spread an item from `sortPlacesByDistance` into it. */
-export function PlaceRow({
+export const PlaceRow = memo(function PlaceRow({
   place,
   onPress,
   ...measurement
@@ -18,4 +18,4 @@ export function PlaceRow({
     category: t(`labels.placeCategory.${place.category}`),
   });
   return <PlaceStatusRow place={place} description={description} onPress={onPress} />;
-}
+});

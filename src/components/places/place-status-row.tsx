@@ -36,7 +36,7 @@ export function PlaceStatusRow({ place, description, onPress = openPlaceOnMap }:
           <Text variant="label">{place.name}</Text>
           {description ? <Text variant="secondary">{description}</Text> : null}
         </Box>
-        <PlaceStatusSummary place={place} />
+        {place.status ? <PlaceStatusSummary place={place} /> : null}
       </Box>
       <Icon as={ChevronRight} />
     </BasePressable>

@@ -3,10 +3,10 @@ import { useWindowDimensions } from 'react-native';
 
 import type { VirtualListProps } from './virtual-list';
 
-/** A low estimate of the mean, so that one batch of rows fills the window. */
+/** Low enough that one batch of rows fills the window beneath the headers. */
 const ESTIMATED_ROW_HEIGHT = 100;
 /** Rows are mounted this far below the visible ones, ahead of a fast scroll or the Tab key. */
-const LOOKAHEAD_MARGIN = '300%';
+const LOOKAHEAD_MARGIN = '200%';
 
 /**
  * Mounts one screenful of rows, and more as the end comes near. FlashList recycles rows without reordering the DOM,
@@ -23,7 +23,8 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactElement {
   const scrollerRef = useRef<HTMLDivElement>(null);
   const sentinelRef = useRef<HTMLDivElement>(null);
-  const batchSize = Math.ceil(useWindowDimensions().height / ESTIMATED_ROW_HEIGHT);
+  const { height } = useWindowDimensions();
+  const batchSize = Math.max(1, Math.floor(height / ESTIMATED_ROW_HEIGHT));
   const [mounted, setMounted] = useState({ filterKey, rowCount: batchSize });
   if (mounted.filterKey !== filterKey) setMounted({ filterKey, rowCount: batchSize });
 
