@@ -50,10 +50,9 @@ export function createServer(
   runMaintenance(context);
   const maintenanceTimer = setInterval(() => runMaintenance(context), MAINTENANCE_INTERVAL_MS);
 
-  const app = createApp(context);
   return {
-    app,
-    handleUpgrade: createUpgradeHandler(context, app),
+    app: createApp(context),
+    handleUpgrade: createUpgradeHandler(context),
     context,
     close() {
       clearInterval(maintenanceTimer);

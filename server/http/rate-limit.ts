@@ -7,8 +7,8 @@ import type { ServerContext } from '../context';
 import { createRateLimitedError } from './api-error';
 
 /** The client's IPv4 address or IPv6 subnet. It is held in memory only. */
-export function getClientKey(request: Request): string {
-  return ipKeyGenerator(request.ip ?? '');
+export function getClientKey({ ip = '' }: Pick<Request, 'ip'>): string {
+  return ipKeyGenerator(ip);
 }
 
 /** A per-minute limit, keyed by client address unless `options` has a `keyGenerator`. */

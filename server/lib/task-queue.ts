@@ -1,5 +1,3 @@
-import fastq from 'fastq';
-
 import { ApiError } from '../http/api-error';
 
 const BUSY_RETRY_SECONDS = 5;
@@ -32,17 +30,25 @@ export function createTaskQueue<Task, Result>(
   { concurrency, maxPendingCount, compareTasks = () => 0 }: TaskQueueOptions<Task>
 ): (task: Task) => Promise<Result> {
   const pendingTasks: PendingTask<Task, Result>[] = [];
-  // fastq cannot reorder its entries, so each entry runs whichever task is first by then.
-  const queue = fastq.promise<unknown, void, void>(async () => {
-    const next = pendingTasks.shift();
-    if (next) await worker(next.task).then(next.resolve, next.reject);
-  }, concurrency);
+  let runningCount = 0;
+
+  async function runPendingTasks(): Promise<void> {
+    runningCount += 1;
+    for (let next = pendingTasks.shift(); next; next = pendingTasks.shift()) {
+      try {
+        next.resolve(await worker(next.task));
+      } catch (error) {
+        next.reject(error);
+      }
+    }
+    runningCount -= 1;
+  }
 
   return (task) =>
     new Promise((resolve, reject) => {
       pendingTasks.push({ task, resolve, reject });
       pendingTasks.sort((first, second) => compareTasks(first.task, second.task));
       if (pendingTasks.length > maxPendingCount) pendingTasks.pop()?.reject(createBusyError());
-      else void queue.push();
+      if (runningCount < concurrency) void runPendingTasks();
     });
 }

@@ -1,7 +1,7 @@
 import { type IncomingMessage, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 
-import type { Express, Request } from 'express';
+import proxyAddress from 'proxy-addr';
 import { WebSocketServer } from 'ws';
 import { z } from 'zod/v3';
 
@@ -31,7 +31,7 @@ function refuseUpgrade(socket: Duplex, code: ErrorCode, message: string): void {
   socket.end(`${headers.join('\r\n')}\r\n\r\n${JSON.stringify({ error: { code, message } })}`, () => socket.destroy());
 }
 
-export function createUpgradeHandler({ liveHub: hub, settings }: ServerContext, app: Express): UpgradeHandler {
+export function createUpgradeHandler({ liveHub: hub, settings }: ServerContext): UpgradeHandler {
   const addressLimit = settings.maxLiveConnectionsPerAddress;
   const server = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: MAX_PAYLOAD_BYTES });
 
@@ -43,12 +43,11 @@ export function createUpgradeHandler({ liveHub: hub, settings }: ServerContext, 
       return;
     }
 
-    // Express never sees an upgrade. Its request prototype supplies `ip`, which applies the trusted proxy count.
-    const expressRequest: Request = Object.setPrototypeOf(request, app.request);
-    const clientKey = getClientKey(expressRequest);
+    // Express never sees an upgrade, so `request` has no `ip`.
+    const ip = proxyAddress(request, (_address, hopIndex) => hopIndex < settings.trustedProxyCount);
+    const clientKey = getClientKey({ ip });
     // An internal address may be a proxy that carries every device.
-    const isAddressAtLimit =
-      hub.countClientConnections(clientKey) >= addressLimit && isPublicAddress(expressRequest.ip);
+    const isAddressAtLimit = hub.countClientConnections(clientKey) >= addressLimit && isPublicAddress(ip);
 
     const communities = new URLSearchParams(queryString).get('communities') ?? '';
     const { data: communityIds } = communityIdsSchema.safeParse(communities.split(',').filter(Boolean));
