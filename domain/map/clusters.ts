@@ -9,9 +9,9 @@ import { type Camera, clampScale, fitCamera, MAX_SCALE, STREET_SCALE } from './c
 /** The diameter of a marker's touch target, and so the least distance between two markers. */
 export const MARKER_SIZE = 48;
 
-/** With more groups than this, and few single pins, the markers are spaced out so that the streets show between. */
-const CROWDED_GROUP_COUNT = 15;
-const CROWDED_MARKER_SPACING = 80;
+/** Each pin beyond this count adds a pixel to the gap between markers, up to `MAX_MARKER_GAP`. */
+const UNCROWDED_PIN_COUNT = 40;
+const MAX_MARKER_GAP = 36;
 
 export interface Pin {
   place: Place;
@@ -43,7 +43,15 @@ export function createPins(places: readonly Place[], origin: Coordinates): Pin[]
     .sort((first, second) => rankPlace(first.place) - rankPlace(second.place));
 }
 
-function groupPinsWithin(pins: readonly Pin[], radius: number): Cluster[] {
+/** Lets the streets show between the markers of a crowded map. The gap closes gradually towards street level. */
+function calculateMarkerGap(pinCount: number, scale: number): number {
+  const gap = Math.max(0, Math.min(MAX_MARKER_GAP, pinCount - UNCROWDED_PIN_COUNT));
+  return gap * Math.max(0, 1 - scale / STREET_SCALE);
+}
+
+/** Groups `pins` so that no two touch targets overlap at `scale`. Panning does not change the result. */
+export function clusterPins(pins: readonly Pin[], scale: number): Cluster[] {
+  const radius = (MARKER_SIZE + calculateMarkerGap(pins.length, scale)) / scale;
   const index = new RBush<Bounds & { cluster: Cluster }>();
   const clusters: Cluster[] = [];
 
@@ -60,14 +68,6 @@ function groupPinsWithin(pins: readonly Pin[], radius: number): Cluster[] {
     }
   }
   return clusters;
-}
-
-/** Groups `pins` so that no two touch targets overlap at `scale`. Panning does not change the result. */
-export function clusterPins(pins: readonly Pin[], scale: number): Cluster[] {
-  const clusters = groupPinsWithin(pins, MARKER_SIZE / scale);
-  const groupCount = clusters.filter((cluster) => cluster.pins.length > 1).length;
-  const isCrowded = scale < STREET_SCALE && groupCount > Math.max(CROWDED_GROUP_COUNT, clusters.length / 2);
-  return isCrowded ? groupPinsWithin(pins, CROWDED_MARKER_SPACING / scale) : clusters;
 }
 
 /** Divides the range from 0 to 1 among the categories of `pins`, in proportion to their counts. */
