@@ -1,29 +1,33 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { type Camera, getWorldBounds, toScreenPoint } from '@domain/map/camera';
+import { getWorldBounds, toScreenPoint } from '@domain/map/camera';
 
-import { Svg } from '../../ui/svg';
+import { G, Svg } from '../../ui/svg';
+import type { MapScene } from '../map-scene';
 import { GridLines } from './grid-lines';
 import { LabelLayer } from './label-layer';
 import { OutlineLayer } from './outline-layer';
 import type { MapDrawing } from './use-map-drawing';
 
-const DrawingSvg = memo(function DrawingSvg({ camera, layerSize, shapes, labels }: MapDrawing): ReactElement {
-  const { width, height } = layerSize;
+const BackgroundLayer = memo(function BackgroundLayer({ drawing }: { drawing: MapDrawing }): ReactElement {
+  const { camera, layerSize, shapes } = drawing;
   return (
-    <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+    <G>
       <GridLines camera={camera} layerSize={layerSize} isFaint={shapes.length > 0} />
       {shapes.length > 0 ? (
         <OutlineLayer shapes={shapes} camera={camera} worldBounds={getWorldBounds(camera, layerSize)} />
       ) : null}
-      <LabelLayer labels={labels} />
-    </Svg>
+    </G>
   );
 });
 
-/** Shows `drawing` as `camera` sees it. One that was laid out for an earlier camera is moved and scaled to match. */
-export function DrawingLayer({ drawing, camera }: { drawing: MapDrawing; camera: Camera }): ReactElement {
+/** A drawing that was laid out for an earlier scene is moved and scaled to match, without the labels of removed pins. */
+export function DrawingLayer({ drawing, scene }: { drawing: MapDrawing; scene: MapScene }): ReactElement {
+  const { camera, clusters } = scene;
+  const placeIds = new Set(clusters.flatMap(({ pins }) => pins.map(({ place }) => place.id)));
+  const labels = drawing.labels.filter(({ cluster }) => !cluster || placeIds.has(cluster.place.id));
+
   const { x, y } = toScreenPoint(camera, drawing.camera);
   const { width, height } = drawing.layerSize;
   const transform = [
@@ -33,7 +37,10 @@ export function DrawingLayer({ drawing, camera }: { drawing: MapDrawing; camera:
   ];
   return (
     <View aria-hidden className="pointer-events-none absolute left-1/2 top-1/2" style={{ width, height, transform }}>
-      <DrawingSvg {...drawing} />
+      <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+        <BackgroundLayer drawing={drawing} />
+        <LabelLayer labels={labels} />
+      </Svg>
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function GridMap({ scene, outline, controlBounds, isEmbedded = false }: G
         onCameraChange={scene.onCameraChange}
         onPress={handlePress}
       >
-        <DrawingLayer drawing={drawing} camera={camera} />
+        <DrawingLayer drawing={drawing} scene={scene} />
         <MarkerLayer scene={scene} layerSize={layerSize} controlBounds={controlBounds} />
       </GestureSurface>
       <MapLegend scale={drawing.camera.scale} credit={outline?.credit} />

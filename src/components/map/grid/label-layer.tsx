@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 
 import { usePalette } from '@/hooks/use-palette';
 
@@ -9,7 +9,7 @@ import { LINE_HEIGHT_RATIO, type MapLabel } from './build-labels';
 const BASELINE_OFFSET = 0.35;
 const HALO_WIDTH = 3.5;
 
-function Label({ label }: { label: MapLabel }): ReactElement {
+const Label = memo(function Label({ label }: { label: MapLabel }): ReactElement {
   const { lines, fontSize, centre, angleDegrees, alignment } = label;
   const palette = usePalette();
   return (
@@ -42,7 +42,7 @@ function Label({ label }: { label: MapLabel }): ReactElement {
       })}
     </G>
   );
-}
+});
 
 export function LabelLayer({ labels }: { labels: MapLabel[] }): ReactElement {
   return (
