@@ -15,6 +15,15 @@ async function openLongContactList(page: Page, village: TestCommunity) {
   await expect(getContactHeading(page, NAMES[0])).toBeVisible();
 }
 
+/** Returns the last card. */
+async function openLongNewsList(page: Page, village: TestCommunity) {
+  for (const title of NAMES.slice(0, 40)) await publishItem(village, 'news', { title });
+  await openAsFollower(page, [village.community], '/news');
+  const oldestCard = page.getByRole('button', { name: NAMES[0] });
+  await expect(oldestCard).toBeAttached();
+  return oldestCard;
+}
+
 function getContactHeading(page: Page, name: string) {
   return page.getByRole('heading', { name });
 }
@@ -63,11 +72,16 @@ test('every match of a search can be scrolled to', async ({ page, village }) => 
   await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
 });
 
+test('the End key reaches the last row of a paged list', async ({ page, village }) => {
+  const oldestCard = await openLongNewsList(page, village);
+
+  await page.getByRole('button', { name: 'Volunteer' }).first().press('End');
+
+  await expect(oldestCard).toBeInViewport();
+});
+
 test('Back returns to the same position in a long list', async ({ page, village }) => {
-  for (const title of NAMES.slice(0, 40)) await publishItem(village, 'news', { title });
-  await openAsFollower(page, [village.community], '/news');
-  await scrollUntilMounted(page, NAMES[0]);
-  const oldestCard = page.getByRole('button', { name: NAMES[0] });
+  const oldestCard = await openLongNewsList(page, village);
   await oldestCard.click();
 
   await page.getByRole('button', { name: 'Back' }).click();

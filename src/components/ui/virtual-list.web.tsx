@@ -31,10 +31,12 @@ export function VirtualList<Item>({
   const hasMoreRows = mounted.rowCount < items.length;
   useEffect(() => {
     if (!hasMoreRows || !sentinelRef.current) return;
+    // A list with no filter is paged and its rows are never replaced, so the End key and Find can have them all.
+    const rowCount = mounted.filterKey === undefined ? Infinity : mounted.rowCount + batchSize;
     const observer = new IntersectionObserver(
       (entries) => {
-        if (!entries.some(({ isIntersecting }) => isIntersecting)) return;
-        startTransition(() => setMounted({ ...mounted, rowCount: mounted.rowCount + batchSize }));
+        if (entries.some(({ isIntersecting }) => isIntersecting))
+          startTransition(() => setMounted({ ...mounted, rowCount }));
       },
       { root: scrollerRef.current, rootMargin: LOOKAHEAD_MARGIN }
     );
