@@ -25,8 +25,13 @@ export function ScreenFrame({
   // Inactive tabs stay in the document, where a keyboard could otherwise reach their controls.
   // Unlike `visibility`, `content-visibility` restyles no descendant.
   const isHidden = !isFocused && Platform.OS === 'web';
+  // With `contain`, a browser does not lay out the navigators again for a change within the screen.
   return (
-    <View ref={frameRef} role="main" className={`flex-1 bg-page ${isHidden ? 'web:[content-visibility:hidden]' : ''}`}>
+    <View
+      ref={frameRef}
+      role="main"
+      className={`flex-1 bg-page web:[contain:strict] ${isHidden ? 'web:[content-visibility:hidden]' : ''}`}
+    >
       {header === undefined ? <ScreenHeader {...headerProps} /> : header}
       {children}
     </View>

@@ -30,16 +30,17 @@ function StatusBadge({ place }: { place?: Place }): ReactElement | null {
   );
 }
 
+/** Centred by padding, because a browser lays out blocks faster than nested flex boxes. */
 function PinGlyph({ place }: { place: Place }): ReactElement {
   const palette = usePalette();
   const { icon: CategoryIcon, tone } = PLACE_CATEGORY_APPEARANCE[place.category];
   const isUnavailable = isPlaceUnavailable(place);
   const colorClasses = isUnavailable ? 'border-outline bg-card' : `border-on-fill ${TONE_CLASSES[tone].fill}`;
   return (
-    <Box aria-hidden className="relative h-12 w-12 items-center justify-center">
-      <Box className="rounded-full bg-scrim/15 p-px">
-        <Box className={`h-9 w-9 items-center justify-center rounded-full border-2 ${colorClasses}`}>
-          <CategoryIcon color={palette[isUnavailable ? 'meta' : 'on-fill']} size={19} />
+    <Box aria-hidden className="relative h-12 w-12 p-[5px] web:block">
+      <Box className="rounded-full bg-scrim/15 p-px web:block">
+        <Box className={`rounded-full border-2 p-1.5 web:block ${colorClasses}`}>
+          <CategoryIcon color={palette[isUnavailable ? 'meta' : 'on-fill']} size={20} />
         </Box>
       </Box>
       <StatusBadge place={place} />

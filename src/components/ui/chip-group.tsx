@@ -46,8 +46,11 @@ export function ChipGroup<Value extends string | number>({
         role="radio"
         isChecked={isSelected}
         onPress={() => onChange(option.value)}
-        className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full border px-4 py-1 active:opacity-70 ${
-          isSelected ? 'border-primary bg-primary' : 'border-divider bg-card web:hover:border-outline'
+        // A change of opacity would make a browser rebuild its layers before it shows the filter's results.
+        className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full border px-4 py-1 ${
+          isSelected
+            ? 'border-primary bg-primary active:bg-primary-hover'
+            : 'border-divider bg-card active:bg-divider web:hover:border-outline'
         }`}
       >
         {icon ? <Icon as={icon} color={isSelected ? 'on-primary' : 'body'} size={18} /> : null}
@@ -69,7 +72,7 @@ export function ChipGroup<Value extends string | number>({
     );
   }
   return (
-    <View role="radiogroup" aria-label={label} className="-mx-4">
+    <View role="radiogroup" aria-label={label} className="-mx-4 web:[contain:content]">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

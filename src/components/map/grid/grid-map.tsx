@@ -36,7 +36,7 @@ export function GridMap({ scene, outline, controlBounds, isEmbedded = false }: G
   }
 
   return (
-    <Box className="absolute inset-0 bg-map-land">
+    <Box className="absolute inset-0 bg-map-land web:[contain:strict]">
       <GestureSurface
         label={scene.label}
         camera={camera}

@@ -60,7 +60,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
         aria-hidden={isHidden}
         tabIndex={isHidden ? -1 : 0}
         onPress={() => onPressCluster(cluster)}
-        className="absolute h-12 w-12 rounded-full active:opacity-70"
+        className="absolute h-12 w-12 rounded-full active:opacity-70 web:block"
         style={getMarkerStyle(point)}
       >
         {isSelected ? null : <ClusterGlyph cluster={cluster} />}
