@@ -9,7 +9,7 @@ export type ColumnWidth = 'narrow' | 'reading' | 'wide' | 'full';
 
 const columnStyle = cacheClasses(
   tva({
-    base: 'w-full self-center px-4',
+    base: 'w-full self-center px-4 web:mx-auto',
     variants: { width: { narrow: 'max-w-dialog', reading: 'max-w-reading', wide: 'max-w-wide', full: '' } },
   })
 );

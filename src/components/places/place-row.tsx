@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { i18n } from '@/lib/i18n';
 import type { NearbyPlace } from '@domain/places/nearest';
 
 import { PlaceStatusRow, type PlaceStatusRowProps } from './place-status-row';
@@ -12,10 +12,9 @@ export const PlaceRow = memo(function PlaceRow({
   onPress,
   ...measurement
 }: NearbyPlace & Pick<PlaceStatusRowProps, 'onPress'>): ReactElement {
-  const { t } = useTranslation();
-  const description = t('map.placeSummary', {
+  const description = i18n.t('map.placeSummary', {
     distance: formatDistanceAndDirection(measurement),
-    category: t(`labels.placeCategory.${place.category}`),
+    category: i18n.t(`labels.placeCategory.${place.category}`),
   });
   return <PlaceStatusRow place={place} description={description} onPress={onPress} />;
 });

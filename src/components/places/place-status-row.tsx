@@ -27,12 +27,12 @@ export function PlaceStatusRow({ place, description, onPress = openPlaceOnMap }:
   return (
     <BasePressable role="button" onPress={() => onPress(place.id)} className={PRESSABLE_ROW_CLASSES}>
       <Decoration>
-        <Box className="self-start pt-0.5">
+        <Box className="self-start pt-0.5 web:block">
           <IconTile size="small" {...PLACE_CATEGORY_APPEARANCE[place.category]} />
         </Box>
       </Decoration>
       <Box className="flex-1 gap-1">
-        <Box>
+        <Box className="web:block">
           <Text variant="label">{place.name}</Text>
           {description ? <Text variant="secondary">{description}</Text> : null}
         </Box>

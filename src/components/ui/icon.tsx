@@ -18,7 +18,7 @@ interface IconProps {
 export const Icon = memo(function Icon({ as: Glyph, color = 'meta', size = 20, strokeWidth }: IconProps): ReactElement {
   const palette = usePalette();
   return (
-    <Box aria-hidden>
+    <Box aria-hidden className="web:block">
       <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
     </Box>
   );

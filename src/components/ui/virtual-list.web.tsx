@@ -45,7 +45,7 @@ export function VirtualList<Item>({
   }, [mounted, batchSize, hasMoreRows]);
 
   return (
-    <div ref={scrollerRef} tabIndex={0} className="dom-box flex-1 overflow-y-auto overflow-x-hidden bg-page">
+    <div ref={scrollerRef} tabIndex={0} className="flex-1 overflow-y-auto overflow-x-hidden bg-page [contain:strict]">
       {header}
       {items.slice(0, mounted.rowCount).map((item, index) => (
         <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
