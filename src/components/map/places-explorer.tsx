@@ -1,9 +1,10 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView } from 'react-native';
 
 import { useContent } from '@/hooks/use-content';
+import { useDeferredValueWhen } from '@/hooks/use-deferred-value-when';
 import { useUserPosition } from '@/hooks/use-user-position';
 import type { Community } from '@domain/communities/schema';
 import { getCommunityCentre } from '@domain/places/geometry';
@@ -32,8 +33,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
   const userPosition = useUserPosition();
   const [selectedFilter, setSelectedFilter] = useState<PlaceFilter>('all');
   // A phone redraws its streets together with its pins, so there the chip responds first.
-  const deferredFilter = useDeferredValue(selectedFilter);
-  const filter = Platform.OS === 'web' ? selectedFilter : deferredFilter;
+  const filter = useDeferredValueWhen(Platform.OS !== 'web', selectedFilter);
   const filteredPlaces = useMemo(
     () => places.filter(({ category }) => filter === 'all' || category === filter),
     [places, filter]

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Platform } from 'react-native';
 
 import { useAgeFormatter } from '@/hooks/use-age-formatter';
+import { useDeferredValueWhen } from '@/hooks/use-deferred-value-when';
 import { type Bounds, containsPoint, intersectsBounds, type Size } from '@domain/map/bounds';
 import { type Camera, getWorldBounds } from '@domain/map/camera';
 import type { MapOutline } from '@domain/outline/schema';
@@ -31,12 +32,8 @@ export function useMapDrawing(
   outline: MapOutline | null | undefined,
   latestControlBounds: Bounds[]
 ): MapDrawing {
-  const latest = useMemo(
-    () => ({ scene: latestScene, controlBounds: latestControlBounds }),
-    [latestScene, latestControlBounds]
-  );
-  const deferred = useDeferredValue(latest);
-  const { scene, controlBounds } = Platform.OS === 'web' ? deferred : latest;
+  const scene = useDeferredValueWhen(Platform.OS === 'web', latestScene);
+  const controlBounds = useDeferredValueWhen(Platform.OS === 'web', latestControlBounds);
   const formatAge = useAgeFormatter();
   const labelScale = useLabelScale();
   const allShapes = useMemo(() => (outline ? decodeShapes(outline, scene.origin) : []), [outline, scene.origin]);
