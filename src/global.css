@@ -22,6 +22,10 @@
     pointer-events: none;
   }
 
+  svg {
+    flex-shrink: 0;
+  }
+
   .dom-text {
     text-align: start;
     white-space: pre-wrap;

@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 
+import { usePalette } from '@/hooks/use-palette';
+
 import type { CountRingProps } from './count-ring';
 
-/** A gradient beneath a disc takes far fewer elements than SVG arcs, and a crowded map draws dozens of rings. */
+/** Two gradients on one element are much faster to draw than SVG arcs, and a crowded map has dozens of rings. */
 export function CountRing({ count, fontSize, segments }: CountRingProps): ReactElement {
-  const colorStops = segments.map(({ color, start, end }) => `${color} ${start}turn ${end}turn`);
+  const discColor = usePalette()['on-fill'];
+  // The stops are a little apart, which antialiases the edges of the gap that shows the segments.
+  const disc = `radial-gradient(${discColor} 14.7px, transparent 15.3px 18.7px, ${discColor} 19.3px)`;
+  const segmentStops = segments.map(({ color, start, end }) => `${color} ${start}turn ${end}turn`);
   return (
     <div
       aria-hidden
-      className="m-[3px] h-[42px] w-[42px] rounded-full border-2 border-on-fill p-1 outline outline-1 outline-scrim/15"
-      style={{
-        backgroundImage: `conic-gradient(${colorStops.join()})`,
-        backgroundClip: 'padding-box',
-        forcedColorAdjust: 'none',
-      }}
+      className="m-0.5 h-11 w-11 rounded-full border border-scrim/15 bg-clip-padding text-center font-strong leading-[42px] text-scrim forced-color-adjust-none"
+      style={{ fontSize, backgroundImage: `${disc}, conic-gradient(${segmentStops.join()})` }}
     >
-      <div className="rounded-full bg-on-fill text-center font-strong leading-[30px] text-scrim" style={{ fontSize }}>
-        {count}
-      </div>
+      {count}
     </div>
   );
 }

@@ -4,7 +4,6 @@ import type { Place } from '@domain/places/schema';
 
 import { BasePressable } from '../ui/base-pressable';
 import { Box } from '../ui/box';
-import { Decoration } from '../ui/compact-layout';
 import { Icon } from '../ui/icon';
 import { IconTile } from '../ui/icon-tile';
 import { ChevronRight } from '../ui/item-icons';
@@ -26,17 +25,11 @@ export interface PlaceStatusRowProps {
 export function PlaceStatusRow({ place, description, onPress = openPlaceOnMap }: PlaceStatusRowProps): ReactElement {
   return (
     <BasePressable role="button" onPress={() => onPress(place.id)} className={PRESSABLE_ROW_CLASSES}>
-      <Decoration>
-        <Box className="self-start pt-0.5 web:block">
-          <IconTile size="small" {...PLACE_CATEGORY_APPEARANCE[place.category]} />
-        </Box>
-      </Decoration>
-      <Box className="flex-1 gap-1">
-        <Box className="web:block">
-          <Text variant="label">{place.name}</Text>
-          {description ? <Text variant="secondary">{description}</Text> : null}
-        </Box>
-        {place.status ? <PlaceStatusSummary place={place} /> : null}
+      <IconTile size="small" className="mt-0.5 self-start" {...PLACE_CATEGORY_APPEARANCE[place.category]} />
+      <Box className="flex-1 web:block">
+        <Text variant="label">{place.name}</Text>
+        {description ? <Text variant="secondary">{description}</Text> : null}
+        {place.status ? <PlaceStatusSummary place={place} className="mt-1" /> : null}
       </Box>
       <Icon as={ChevronRight} />
     </BasePressable>

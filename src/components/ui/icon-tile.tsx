@@ -9,23 +9,29 @@ import { useIsCompactLayout } from './compact-layout';
 import { Icon } from './icon';
 
 const SIZES = {
-  small: { className: 'h-10 w-10 rounded-lg', iconSize: 20, strokeWidth: 2 },
-  medium: { className: 'h-12 w-12 rounded-xl', iconSize: 24, strokeWidth: 2 },
-  large: { className: 'h-20 w-20 rounded-3xl', iconSize: 40, strokeWidth: 1.5 },
+  small: { shapeClasses: 'h-10 w-10 rounded-lg', iconSize: 20, strokeWidth: 2 },
+  medium: { shapeClasses: 'h-12 w-12 rounded-xl', iconSize: 24, strokeWidth: 2 },
+  large: { shapeClasses: 'h-20 w-20 rounded-3xl', iconSize: 40, strokeWidth: 1.5 },
 };
 
 interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
   size?: keyof typeof SIZES;
+  className?: string;
 }
 
 /** Only the large tile sits above its text, so only it remains in the compact layout. */
-export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTileProps): ReactElement | null {
-  const { className, iconSize, strokeWidth } = SIZES[size];
+export function IconTile({
+  icon,
+  tone = 'neutral',
+  size = 'medium',
+  className = '',
+}: IconTileProps): ReactElement | null {
+  const { shapeClasses, iconSize, strokeWidth } = SIZES[size];
   if (useIsCompactLayout() && size !== 'large') return null;
   return (
-    <Box className={`items-center justify-center ${className} ${TONE_CLASSES[tone].tint}`}>
+    <Box className={`items-center justify-center ${shapeClasses} ${TONE_CLASSES[tone].tint} ${className}`}>
       <Icon as={icon} color={`${tone}-ink`} size={iconSize} strokeWidth={strokeWidth} />
     </Box>
   );

@@ -4,8 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { usePalette } from '@/hooks/use-palette';
 import type { ColorToken } from '@domain/common/palette';
 
-import { Box } from './box';
-
 interface IconProps {
   /** Import it from `item-icons` or `lucide-react-native/icons/<name>`: the package index bundles every icon. */
   as: LucideIcon;
@@ -14,12 +12,8 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-/** Decorative: the text or control around it carries the meaning. */
+/** Decorative: the text or control around it carries the meaning. Screen readers skip an icon that has no label. */
 export const Icon = memo(function Icon({ as: Glyph, color = 'meta', size = 20, strokeWidth }: IconProps): ReactElement {
   const palette = usePalette();
-  return (
-    <Box aria-hidden className="web:block">
-      <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />
-    </Box>
-  );
+  return <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />;
 });
