@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { TestCommunity } from '@test/server/fixtures';
 import { publishItem } from '@test/server/publish-item';
@@ -28,11 +28,11 @@ function getContactHeading(page: Page, name: string) {
   return page.getByRole('heading', { name });
 }
 
-async function scrollUntilMounted(page: Page, text: string) {
+async function scrollUntilMounted(page: Page, row: Locator) {
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    expect(await page.getByText(text).count()).toBe(1);
+    expect(await row.count()).toBe(1);
   }).toPass({ intervals: [50] });
 }
 
@@ -40,7 +40,27 @@ test('scrolling a long list reaches every row, in order', async ({ page, village
   await openLongContactList(page, village);
   await expect(getContactHeading(page, NAMES.at(-1))).not.toBeAttached();
 
-  await scrollUntilMounted(page, NAMES.at(-1));
+  await scrollUntilMounted(page, getContactHeading(page, NAMES.at(-1)));
+
+  await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
+});
+
+test('returning to the search field unmounts the distant rows', async ({ page, village }) => {
+  await openLongContactList(page, village);
+  await scrollUntilMounted(page, getContactHeading(page, NAMES.at(-1)));
+
+  await page.getByRole('searchbox').click();
+
+  await expect(getContactHeading(page, NAMES.at(-1))).not.toBeAttached();
+});
+
+test('a long list can be scrolled to its end a second time', async ({ page, village }) => {
+  await openLongContactList(page, village);
+  await scrollUntilMounted(page, getContactHeading(page, NAMES.at(-1)));
+  await page.getByRole('searchbox').click();
+  await getContactHeading(page, NAMES.at(-1)).waitFor({ state: 'detached' });
+
+  await scrollUntilMounted(page, getContactHeading(page, NAMES.at(-1)));
 
   await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
 });
@@ -67,7 +87,7 @@ test('every match of a search can be scrolled to', async ({ page, village }) => 
   await openLongContactList(page, village);
 
   await page.getByRole('searchbox').pressSequentially('volunteer');
-  await scrollUntilMounted(page, NAMES.at(-1));
+  await scrollUntilMounted(page, getContactHeading(page, NAMES.at(-1)));
 
   await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
 });
@@ -89,12 +109,24 @@ test('Back returns to the same position in a long list', async ({ page, village 
   await expect(oldestCard).toBeInViewport();
 });
 
+test('Back returns to the same position in a list that has a filter', async ({ page, village }) => {
+  for (const title of NAMES) await publishItem(village, 'events', { title });
+  await openAsFollower(page, [village.community], '/events');
+  const lastCard = page.getByRole('button', { name: 'Volunteer' }).nth(NAMES.length - 1);
+  await scrollUntilMounted(page, lastCard);
+  await lastCard.click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(lastCard).toBeInViewport();
+});
+
 test('a new filter shows the start of a scrolled list', async ({ page, village }) => {
   for (const name of NAMES) await publishItem(village, 'places', { name, category: 'shelter' });
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAsFollower(page, [village.community], '/map');
   const rows = page.getByRole('button', { name: /^Volunteer.*Shelter$/ });
-  await rows.nth(20).scrollIntoViewIfNeeded();
+  await rows.nth(12).scrollIntoViewIfNeeded();
 
   await page.getByRole('radio', { name: /^Shelters/ }).click();
 

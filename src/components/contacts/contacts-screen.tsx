@@ -27,6 +27,8 @@ import { buildLocalRows, buildNationalRows, type ContactRow } from './contact-ro
 import { NationalNumberRow } from './national-numbers';
 
 const SCOPES = ['all', 'national'] as const;
+/** With a one-line description and a button. */
+const CONTACT_CARD_HEIGHT = 160;
 
 function renderRow(row: ContactRow): ReactElement {
   if (row.type === 'heading') return <Heading className="pt-3">{row.title}</Heading>;
@@ -75,6 +77,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
       contentKinds={['contacts']}
       onRefresh={refreshContent}
       filterKey={`${scope}/${query}`}
+      estimatedRowHeight={CONTACT_CARD_HEIGHT}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}
