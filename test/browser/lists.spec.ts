@@ -65,6 +65,18 @@ test('a long list can be scrolled to its end a second time', async ({ page, vill
   await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
 });
 
+test('a shorter window keeps the rows that were scrolled to', async ({ page, village }) => {
+  await openLongContactList(page, village);
+  await scrollUntilMounted(page, getContactHeading(page, NAMES.at(-1)));
+  const lastButton = page.getByLabel(`Call ${NAMES.at(-1)} `);
+  await lastButton.focus();
+
+  await page.setViewportSize({ width: 390, height: 400 });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+
+  await expect(lastButton).toBeFocused();
+});
+
 test('the Tab key visits the rows of a long list in order', async ({ page, village }) => {
   await openLongContactList(page, village);
   await page.getByRole('radio', { name: 'National numbers' }).focus();

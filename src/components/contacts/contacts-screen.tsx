@@ -27,8 +27,7 @@ import { buildLocalRows, buildNationalRows, type ContactRow } from './contact-ro
 import { NationalNumberRow } from './national-numbers';
 
 const SCOPES = ['all', 'national'] as const;
-/** With a one-line description and a button. */
-const CONTACT_CARD_HEIGHT = 160;
+const ESTIMATED_ROW_HEIGHTS: Record<ContactRow['type'], number> = { heading: 52, contact: 160, national: 100 };
 
 function renderRow(row: ContactRow): ReactElement {
   if (row.type === 'heading') return <Heading className="pt-3">{row.title}</Heading>;
@@ -77,7 +76,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
       contentKinds={['contacts']}
       onRefresh={refreshContent}
       filterKey={`${scope}/${query}`}
-      estimatedRowHeight={CONTACT_CARD_HEIGHT}
+      estimateRowHeight={(row) => ESTIMATED_ROW_HEIGHTS[row.type]}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

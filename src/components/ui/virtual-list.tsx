@@ -16,8 +16,8 @@ export interface VirtualListProps<Item> {
   getItemType?: (item: Item) => string;
   /** Identifies the current filter or search. When it changes, a browser starts again from one screenful of rows. */
   filterKey?: string;
-  /** A browser divides the window's height by this to get one screenful of rows. */
-  estimatedRowHeight?: number;
+  /** Tells a browser how many rows make one screenful. */
+  estimateRowHeight?: (item: Item) => number;
   /** Pull to refresh, on a phone. */
   onRefresh?: () => Promise<unknown>;
 }

@@ -9,6 +9,18 @@ const DEFAULT_ROW_HEIGHT = 100;
 const LOOKAHEAD_MARGIN = '100%';
 /** Enough for the window and the lookahead at the start of a list. */
 const START_BATCH_COUNT = 3;
+/** At a lower scroll offset, the filter in the header is in view. */
+const FILTER_SCROLL_OFFSET = 100;
+
+/** How many leading `items` fit in `height`, and at least one. */
+function countFittingRows<Item>(items: Item[], height: number, estimateRowHeight: (item: Item) => number): number {
+  let totalHeight = 0;
+  for (const [index, item] of items.entries()) {
+    totalHeight += estimateRowHeight(item);
+    if (totalHeight > height) return Math.max(1, index);
+  }
+  return items.length;
+}
 
 /**
  * Mounts one screenful of rows, and more as the end comes near. FlashList recycles rows without reordering the DOM,
@@ -17,7 +29,7 @@ const START_BATCH_COUNT = 3;
 export function VirtualList<Item>({
   items,
   filterKey,
-  estimatedRowHeight = DEFAULT_ROW_HEIGHT,
+  estimateRowHeight = () => DEFAULT_ROW_HEIGHT,
   getKey,
   renderItem,
   header,
@@ -26,32 +38,33 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactElement {
   const scrollerRef = useRef<HTMLDivElement>(null);
   const sentinelRef = useRef<HTMLDivElement>(null);
-  const { height } = useWindowDimensions();
-  const batchSize = Math.max(1, Math.floor(height / estimatedRowHeight));
-  const [mounted, setMounted] = useState({ filterKey, rowCount: batchSize });
-  if (mounted.filterKey !== filterKey) setMounted({ filterKey, rowCount: batchSize });
+  const { height: windowHeight } = useWindowDimensions();
+  // A height and not a count of screens, so that rotating the device unmounts no row.
+  const [mounted, setMounted] = useState({ filterKey, height: windowHeight });
+  if (mounted.filterKey !== filterKey) setMounted({ filterKey, height: windowHeight });
 
-  const hasMoreRows = mounted.rowCount < items.length;
+  const rowCount = countFittingRows(items, mounted.height, estimateRowHeight);
+  const hasMoreRows = rowCount < items.length;
   useEffect(() => {
     if (!hasMoreRows || !sentinelRef.current) return;
     // A list with no filter is paged and its rows are never replaced, so the End key and Find can have them all.
-    const rowCount = mounted.filterKey === undefined ? Infinity : mounted.rowCount + batchSize;
+    const height = mounted.filterKey === undefined ? Infinity : mounted.height + windowHeight;
     const observer = new IntersectionObserver(
       (entries) => {
         if (entries.some(({ isIntersecting }) => isIntersecting))
-          startTransition(() => setMounted({ ...mounted, rowCount }));
+          startTransition(() => setMounted({ ...mounted, height }));
       },
       { root: scrollerRef.current, rootMargin: LOOKAHEAD_MARGIN }
     );
     observer.observe(sentinelRef.current);
     return () => observer.disconnect();
-  }, [mounted, batchSize, hasMoreRows]);
+  }, [mounted, windowHeight, hasMoreRows]);
 
-  // The filter is in the header. Distant rows are unmounted on the way back to it, so that it does not wait for that.
+  // Distant rows are unmounted on the way back to the filter, so that the next keystroke does not have to do it.
   function handleScroll({ currentTarget: { scrollTop } }: UIEvent): void {
-    const rowCount = START_BATCH_COUNT * batchSize;
-    const isAtFilter = filterKey !== undefined && scrollTop < estimatedRowHeight;
-    if (isAtFilter && mounted.rowCount > rowCount) setMounted({ filterKey, rowCount });
+    const isFilterVisible = filterKey !== undefined && scrollTop < FILTER_SCROLL_OFFSET;
+    const height = START_BATCH_COUNT * windowHeight;
+    if (isFilterVisible && mounted.height > height) setMounted({ filterKey, height });
   }
 
   return (
@@ -64,7 +77,7 @@ export function VirtualList<Item>({
       {header}
       {/* In their own stacking context, the rows are not repainted when a chip in the header is pressed. */}
       <div className="isolate">
-        {items.slice(0, mounted.rowCount).map((item, index) => (
+        {items.slice(0, rowCount).map((item, index) => (
           <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
         ))}
       </div>
