@@ -12,8 +12,8 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-/** Decorative: the text or control around it carries the meaning. Screen readers skip an icon that has no label. */
+/** Decorative: the text or control around it carries the meaning. */
 export const Icon = memo(function Icon({ as: Glyph, color = 'meta', size = 20, strokeWidth }: IconProps): ReactElement {
   const palette = usePalette();
-  return <Glyph color={palette[color]} size={size} strokeWidth={strokeWidth} />;
+  return <Glyph aria-hidden color={palette[color]} size={size} strokeWidth={strokeWidth} />;
 });

@@ -25,6 +25,15 @@ async function findAxeViolations(page: Page) {
   );
 }
 
+/** Drawings that a screen reader would announce as an unnamed image. Axe does not report these. */
+function findUnnamedDrawings(page: Page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('svg')]
+      .filter((svg) => !svg.closest('[aria-hidden=true], [role=img][aria-label]'))
+      .map((svg) => svg.parentElement.outerHTML.slice(0, 160))
+  );
+}
+
 /** Text that runs off the screen or out of a clipping box, other than in a sideways scroller or behind an ellipsis. */
 function findClippedText(page: Page) {
   return page.evaluate(() => {
@@ -77,6 +86,7 @@ export async function expectAccessibleScreen(page: Page) {
     await setColorScheme(page, colorScheme);
     expect(await findAxeViolations(page), `axe violations in the ${colorScheme} theme`).toEqual([]);
   }
+  expect(await findUnnamedDrawings(page), 'SVG elements with no accessible name').toEqual([]);
 
   const viewport = page.viewportSize();
   await page.setViewportSize({ width: 320, height: 640 });
