@@ -44,6 +44,12 @@
         outline: none;
         box-shadow: none;
       }
+      /* Forced colours replace the fill behind an icon, but not the icon's own stroke. */
+      @media (forced-colors: active) {
+        svg[viewBox='0 0 24 24'] * {
+          stroke: CanvasText;
+        }
+      }
       /* Shown until React replaces the content of #root. The colours are the palette's page, title and hero-raised. */
       #splash {
         display: flex;

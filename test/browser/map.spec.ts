@@ -58,6 +58,15 @@ test('Acceptance check 9: filtering by defibrillator leaves one pin, which shows
   await expect(page.getByRole('region', { name: 'Details of Phone box' })).toContainText(PHONE_BOX.accessNotes);
 });
 
+test('with forced colours, a pin’s glyph takes the text colour', async ({ page, village }) => {
+  await publishPlaces(village);
+  await page.emulateMedia({ forcedColors: 'active', colorScheme: 'light' });
+
+  await openAsFollower(page, [village.community], '/map');
+
+  await expect(getHallPin(page).locator('path').first()).toHaveCSS('stroke', 'rgb(0, 0, 0)');
+});
+
 test('after a filter, the labels match the pins', async ({ page, village }) => {
   await publishPlaces(village);
   await openAsFollower(page, [village.community], '/map');
