@@ -8,9 +8,10 @@ import { openAsFollower } from './support/resident';
 
 // Far more rows than a browser mounts before the list is scrolled.
 const NAMES = Array.from({ length: 60 }, (_, index) => `Volunteer ${index + 10}`);
+const NAME_ONLY_FIELDS = { phone: null, web: null, description: null };
 
-async function openLongContactList(page: Page, village: TestCommunity) {
-  for (const name of NAMES) await publishItem(village, 'contacts', { name });
+async function openLongContactList(page: Page, village: TestCommunity, fields = {}) {
+  for (const name of NAMES) await publishItem(village, 'contacts', { name, ...fields });
   await openAsFollower(page, [village.community], '/contacts');
   await expect(getContactHeading(page, NAMES[0])).toBeVisible();
 }
@@ -63,6 +64,50 @@ test('a long list can be scrolled to its end a second time', async ({ page, vill
   await scrollUntilMounted(page, getContactHeading(page, NAMES.at(-1)));
 
   await expect(getContactHeading(page, 'Volunteer')).toHaveText(NAMES);
+});
+
+test('scrolling near the start of a list unmounts no row', async ({ page, village }) => {
+  await openLongContactList(page, village, NAME_ONLY_FIELDS);
+  const removedNodes = await page.evaluateHandle(() => {
+    const nodes = [];
+    const observer = new MutationObserver((records) =>
+      nodes.push(...records.flatMap((record) => [...record.removedNodes]))
+    );
+    observer.observe(document.querySelector('.isolate'), { childList: true });
+    return nodes;
+  });
+
+  await page.mouse.move(200, 400);
+  for (let stepIndex = 0; stepIndex < 8; stepIndex += 1) await page.mouse.wheel(0, 12);
+
+  expect(await removedNodes.evaluate((nodes) => nodes.length)).toBe(0);
+});
+
+test('a distant row keeps the focus when the list returns to its start', async ({ page, village }) => {
+  await openLongContactList(page, village);
+  const lastButton = page.getByLabel(`Call ${NAMES.at(-1)} `);
+  await scrollUntilMounted(page, lastButton);
+
+  await lastButton.press('Home');
+  await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
+
+  await expect(lastButton).toBeFocused();
+});
+
+test('the Tab key reaches a control beyond a long run of rows that have none', async ({ page, village }) => {
+  await openLongContactList(page, village, NAME_ONLY_FIELDS);
+
+  await page.getByRole('radio', { name: 'National numbers' }).press('Tab');
+
+  await expect(page.getByLabel('Call Emergency services on 999')).toBeFocused();
+});
+
+test('the End key reaches the last row of a list that has a filter', async ({ page, village }) => {
+  await openLongContactList(page, village);
+
+  await page.getByLabel(`Call ${NAMES[0]} `).press('End');
+
+  await expect(page.getByLabel('Call Samaritans')).toBeInViewport();
 });
 
 test('a shorter window keeps the rows that were scrolled to', async ({ page, village }) => {

@@ -3,6 +3,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useContent, useRefresh } from '@/hooks/use-content';
 import { useCurrentFollow } from '@/stores/follows/store';
@@ -23,11 +24,10 @@ import { SearchField } from '../ui/search-field';
 import { StatusText } from '../ui/status-text';
 import { Heading } from '../ui/text';
 import { ContactCard } from './contact-card';
-import { buildLocalRows, buildNationalRows, type ContactRow } from './contact-rows';
+import { buildLocalRows, buildNationalRows, type ContactRow, estimateRowHeight } from './contact-rows';
 import { NationalNumberRow } from './national-numbers';
 
 const SCOPES = ['all', 'national'] as const;
-const ESTIMATED_ROW_HEIGHTS: Record<ContactRow['type'], number> = { heading: 52, contact: 160, national: 100 };
 
 function renderRow(row: ContactRow): ReactElement {
   if (row.type === 'heading') return <Heading className="pt-3">{row.title}</Heading>;
@@ -43,6 +43,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
   const { t } = useTranslation();
   const refreshContent = useRefresh();
   const contacts = useContent('contacts');
+  const { width: windowWidth } = useWindowDimensions();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('all');
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
@@ -76,7 +77,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
       contentKinds={['contacts']}
       onRefresh={refreshContent}
       filterKey={`${scope}/${query}`}
-      estimateRowHeight={(row) => ESTIMATED_ROW_HEIGHTS[row.type]}
+      estimateRowHeight={(row) => estimateRowHeight(row, windowWidth)}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

@@ -1,4 +1,13 @@
-import { Fragment, type ReactElement, startTransition, type UIEvent, useEffect, useRef, useState } from 'react';
+import {
+  Fragment,
+  type KeyboardEvent,
+  type ReactElement,
+  startTransition,
+  type UIEvent,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { VirtualListProps } from './virtual-list';
@@ -22,6 +31,12 @@ function countFittingRows<Item>(items: Item[], height: number, estimateRowHeight
   return items.length;
 }
 
+/** True for End outside a text field, and for Tab on the list's last control. */
+function isMovingToEnd({ key, shiftKey, target, currentTarget }: KeyboardEvent): boolean {
+  if (key === 'End') return !(target instanceof HTMLInputElement);
+  return key === 'Tab' && !shiftKey && target === [...currentTarget.querySelectorAll('a, button, input')].at(-1);
+}
+
 /**
  * Mounts one screenful of rows, and more as the end comes near. FlashList recycles rows without reordering the DOM,
  * which the Tab key and screen readers follow, and FlatList measures every row after every change.
@@ -37,6 +52,7 @@ export function VirtualList<Item>({
   footer,
 }: VirtualListProps<Item>): ReactElement {
   const scrollerRef = useRef<HTMLDivElement>(null);
+  const rowsRef = useRef<HTMLDivElement>(null);
   const sentinelRef = useRef<HTMLDivElement>(null);
   const { height: windowHeight } = useWindowDimensions();
   // A height and not a count of screens, so that rotating the device unmounts no row.
@@ -61,10 +77,18 @@ export function VirtualList<Item>({
   }, [mounted, windowHeight, hasMoreRows]);
 
   // Distant rows are unmounted on the way back to the filter, so that the next keystroke does not have to do it.
-  function handleScroll({ currentTarget: { scrollTop } }: UIEvent): void {
+  function handleScroll({ currentTarget: { scrollTop, scrollHeight } }: UIEvent): void {
     const isFilterVisible = filterKey !== undefined && scrollTop < FILTER_SCROLL_OFFSET;
+    const hasFocusedRow = rowsRef.current?.contains(document.activeElement);
     const height = START_BATCH_COUNT * windowHeight;
-    if (isFilterVisible && mounted.height > height) setMounted({ filterKey, height });
+    // With less than twice as much, the observer might mount the same rows again.
+    const hasDistantRows = Math.min(mounted.height, scrollHeight) > 2 * height;
+    if (isFilterVisible && hasDistantRows && !hasFocusedRow) setMounted({ filterKey, height });
+  }
+
+  // React mounts the rows before the browser acts on the key.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (hasMoreRows && isMovingToEnd(event)) setMounted({ filterKey, height: Infinity });
   }
 
   return (
@@ -72,11 +96,12 @@ export function VirtualList<Item>({
       ref={scrollerRef}
       tabIndex={0}
       onScroll={handleScroll}
+      onKeyDown={handleKeyDown}
       className="flex-1 overflow-y-auto overflow-x-hidden bg-page [contain:strict]"
     >
       {header}
       {/* In their own stacking context, the rows are not repainted when a chip in the header is pressed. */}
-      <div className="isolate">
+      <div ref={rowsRef} className="isolate">
         {items.slice(0, rowCount).map((item, index) => (
           <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
         ))}
