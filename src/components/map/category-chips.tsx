@@ -1,12 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Place, PLACE_CATEGORIES, type PlaceCategory } from '@domain/places/schema';
+import { type Place, PLACE_CATEGORIES } from '@domain/places/schema';
 
 import { PLACE_CATEGORY_APPEARANCE } from '../places/place-appearance';
 import { ChipGroup, type ChipOption } from '../ui/chip-group';
-
-export type PlaceFilter = PlaceCategory | 'all';
+import type { PlaceFilter } from './place-filter';
 
 interface CategoryChipsProps {
   places: Place[];

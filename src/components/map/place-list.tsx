@@ -1,7 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useRefresh } from '@/hooks/use-content';
 import type { UserPosition } from '@/hooks/use-user-position';
@@ -12,14 +11,15 @@ import type { Place } from '@domain/places/schema';
 
 import { ItemList } from '../common/list-screen';
 import { PlaceRow } from '../places/place-row';
+import { Box } from '../ui/box';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
-import type { PlaceFilter } from './category-chips';
+import { matchesFilter, type PlaceFilter } from './place-filter';
 
 interface PlaceListProps {
   community: Community;
-  /** The places that match `filter`. */
+  /** Unfiltered, so that a new filter does not sort them again. */
   places: Place[];
   filter: PlaceFilter;
   userPosition: UserPosition;
@@ -28,17 +28,13 @@ interface PlaceListProps {
   onSelect: (placeId: string) => void;
 }
 
-/** Nearest first: to the user if their position is known, and otherwise to the community's centre. */
-export function PlaceList({ community, places, filter, userPosition, header, onSelect }: PlaceListProps): ReactElement {
+const SortSummary = memo(function SortSummary({
+  community,
+  userPosition,
+}: Pick<PlaceListProps, 'community' | 'userPosition'>): ReactElement {
   const { t } = useTranslation();
-  const refreshContent = useRefresh();
   const { position, status, requestPosition } = userPosition;
-  const items = useMemo(
-    () => sortPlacesByDistance(places, position ?? getCommunityCentre(community)),
-    [places, position, community]
-  );
-
-  const sortSummary = (
+  return (
     <>
       <Text variant="secondary">
         {position ? t('map.list.fromUser') : t('map.list.fromCentre', { community: community.name })}
@@ -54,6 +50,17 @@ export function PlaceList({ community, places, filter, userPosition, header, onS
       )}
     </>
   );
+});
+
+/** Nearest first: to the user if their position is known, and otherwise to the community's centre. */
+export function PlaceList({ community, places, filter, userPosition, header, onSelect }: PlaceListProps): ReactElement {
+  const refreshContent = useRefresh();
+  const { position } = userPosition;
+  const sortedItems = useMemo(
+    () => sortPlacesByDistance(places, position ?? getCommunityCentre(community)),
+    [places, position, community]
+  );
+  const items = useMemo(() => sortedItems.filter(({ place }) => matchesFilter(place, filter)), [sortedItems, filter]);
 
   return (
     <ItemList
@@ -67,8 +74,8 @@ export function PlaceList({ community, places, filter, userPosition, header, onS
       )}
       listHeader={
         <>
-          {header ? <View className="-mx-4 -mt-4">{header}</View> : null}
-          {items.length > 0 ? sortSummary : null}
+          {header ? <Box className="-mx-4 -mt-4">{header}</Box> : null}
+          {items.length > 0 ? <SortSummary community={community} userPosition={userPosition} /> : null}
         </>
       }
       placeholder={null}

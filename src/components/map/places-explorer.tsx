@@ -13,9 +13,10 @@ import type { Place } from '@domain/places/schema';
 import { OfflineBanner } from '../common/offline-banner';
 import { Box } from '../ui/box';
 import { Notice } from '../ui/notice';
-import { CategoryChips, type PlaceFilter } from './category-chips';
+import { CategoryChips } from './category-chips';
 import { LazyPlacesMap } from './lazy-maps';
 import { PlaceCard } from './place-card';
+import { matchesFilter, type PlaceFilter } from './place-filter';
 import { PlaceList } from './place-list';
 
 interface PlacesExplorerProps {
@@ -34,10 +35,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
   const [selectedFilter, setSelectedFilter] = useState<PlaceFilter>('all');
   // A phone redraws its streets together with its pins, so there the chip responds first.
   const filter = useDeferredValueWhen(Platform.OS !== 'web', selectedFilter);
-  const filteredPlaces = useMemo(
-    () => places.filter(({ category }) => filter === 'all' || category === filter),
-    [places, filter]
-  );
+  const filteredPlaces = useMemo(() => places.filter((place) => matchesFilter(place, filter)), [places, filter]);
   const selectedPlace = filteredPlaces.find(({ id }) => id === selectedId);
 
   // A link may select a place that the filter hides.
@@ -70,10 +68,10 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
     </Box>
   );
 
-  const sharedProps = { community, places: filteredPlaces, filter, userPosition, onSelect };
-  if (layout === 'list') return <PlaceList {...sharedProps} header={toolbar} />;
+  const sharedProps = { community, filter, userPosition, onSelect };
+  if (layout === 'list') return <PlaceList {...sharedProps} places={places} header={toolbar} />;
 
-  const map = <LazyPlacesMap {...sharedProps} outline={outline} selectedId={selectedId} />;
+  const map = <LazyPlacesMap {...sharedProps} places={filteredPlaces} outline={outline} selectedId={selectedId} />;
   const card = selectedPlace ? (
     <PlaceCard
       key={selectedPlace.id}
@@ -92,7 +90,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
           <Box className="w-2/5 max-w-96 border-r border-divider">
             <Box className="flex-1">
               {/* The key scrolls the list to its start for each new filter. */}
-              <PlaceList key={filter} {...sharedProps} />
+              <PlaceList key={filter} {...sharedProps} places={places} />
             </Box>
             {card}
           </Box>

@@ -13,7 +13,6 @@ import type { MapOutline } from '@domain/outline/schema';
 import { projectCoordinates } from '@domain/places/geometry';
 import type { Place } from '@domain/places/schema';
 
-import type { PlaceFilter } from './category-chips';
 import { ClusterSheet } from './cluster-sheet';
 import { GoogleScene } from './google/google-scene';
 import { useGoogleMapState } from './google/use-google-map-state';
@@ -21,6 +20,7 @@ import { GridMap } from './grid/grid-map';
 import { getControlBounds, type MapAction, MapControls } from './map-controls';
 import type { MapScene } from './map-scene';
 import { MapViewport } from './map-viewport';
+import type { PlaceFilter } from './place-filter';
 import { type MapCommunity, usePins } from './use-pins';
 import { usePlacesCamera } from './use-places-camera';
 

@@ -5,7 +5,7 @@ import { type Camera, createOverviewCamera, fitCommunityPoints, focusCamera, rev
 import type { Pin } from '@domain/map/clusters';
 import type { Point } from '@domain/places/geometry';
 
-import type { PlaceFilter } from './category-chips';
+import type { PlaceFilter } from './place-filter';
 
 interface PlacesCameraOptions {
   viewport: Size;
