@@ -83,6 +83,7 @@ test('a paste from Word keeps its structure and drops its styling', async ({ pag
 test('the toolbar formats and links text from the keyboard', async ({ page, village }) => {
   await openAsEditor(page, village, 'news/new');
   await fillFields(page, { Title: 'Gala' });
+  await getTextbox(page, 'Story').waitFor();
   await getButton(page, 'Publish').press('Enter');
   await expect(page.getByText('Write the story')).toBeVisible();
   await expect(getTextbox(page, 'Story')).toBeFocused();
