@@ -64,6 +64,8 @@ export function PlaceList({ community, places, filter, userPosition, header, onS
 
   return (
     <ItemList
+      // With no `header` the chips are outside the list, and the key scrolls it to its start for each new filter.
+      key={header ? undefined : filter}
       filterKey={filter}
       items={items}
       getKey={({ place }) => place.id}

@@ -89,8 +89,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
         <Box className="flex-1 flex-row">
           <Box className="w-2/5 max-w-96 border-r border-divider">
             <Box className="flex-1">
-              {/* The key scrolls the list to its start for each new filter. */}
-              <PlaceList key={filter} {...sharedProps} places={places} />
+              <PlaceList {...sharedProps} places={places} />
             </Box>
             {card}
           </Box>
