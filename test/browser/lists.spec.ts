@@ -183,7 +183,9 @@ test('a new filter shows the start of a scrolled list', async ({ page, village }
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAsFollower(page, [village.community], '/map');
   const rows = page.getByRole('button', { name: /^Volunteer.*Shelter$/ });
+  // The first scroll mounts the later row.
   await rows.nth(12).scrollIntoViewIfNeeded();
+  await rows.nth(20).scrollIntoViewIfNeeded();
 
   await page.getByRole('radio', { name: /^Shelters/ }).click();
 
