@@ -26,6 +26,12 @@
     flex-shrink: 0;
   }
 
+  .dom-icon {
+    fill: none;
+    stroke-linecap: round;
+    stroke-linejoin: round;
+  }
+
   .dom-text {
     text-align: start;
     white-space: pre-wrap;

@@ -67,6 +67,20 @@ test('with forced colours, a pin’s glyph takes the text colour', async ({ page
   await expect(getHallPin(page).locator('path').first()).toHaveCSS('stroke', 'rgb(0, 0, 0)');
 });
 
+test('an icon of several paths draws each at its own position', async ({ page, village }) => {
+  const { hall } = await publishPlaces(village);
+  await village.admin.client.put(`${village.path}/places/${hall.id}/status`).send({ status: 'closed' }).expect(200);
+
+  await openAsFollower(page, [village.community], '/map');
+
+  // The second line of the badge's cross starts with a relative move.
+  const cross = getHallPin(page).locator('path').last();
+  const paintedCorners = await cross.evaluate((path: SVGPathElement) =>
+    [0, 6, 18].flatMap((x) => [0, 6, 18].filter((y) => path.isPointInStroke({ x, y })).map((y) => `${x},${y}`))
+  );
+  expect(paintedCorners).toEqual(['6,6', '6,18', '18,6', '18,18']);
+});
+
 test('after a filter, the labels match the pins', async ({ page, village }) => {
   await publishPlaces(village);
   await openAsFollower(page, [village.community], '/map');

@@ -1,14 +1,30 @@
 // The same icons as plain SVG elements, without react-native-svg's wrappers.
-export { default as BedDouble } from 'lucide-react/icons/bed-double';
-export { default as Check } from 'lucide-react/icons/check';
-export { default as ChevronRight } from 'lucide-react/icons/chevron-right';
-export { default as Clock } from 'lucide-react/icons/clock';
-export { default as Coffee } from 'lucide-react/icons/coffee';
-export { default as Globe } from 'lucide-react/icons/globe';
-export { default as HeartPulse } from 'lucide-react/icons/heart-pulse';
-export { default as MapPin } from 'lucide-react/icons/map-pin';
-export { default as Minus } from 'lucide-react/icons/minus';
-export { default as Phone } from 'lucide-react/icons/phone';
-export { default as Users } from 'lucide-react/icons/users';
-export { default as Wrench } from 'lucide-react/icons/wrench';
-export { default as X } from 'lucide-react/icons/x';
+import bedDouble from '@lucide/icons/icons/bed-double';
+import check from '@lucide/icons/icons/check';
+import chevronRight from '@lucide/icons/icons/chevron-right';
+import clock from '@lucide/icons/icons/clock';
+import coffee from '@lucide/icons/icons/coffee';
+import globe from '@lucide/icons/icons/globe';
+import heartPulse from '@lucide/icons/icons/heart-pulse';
+import mapPin from '@lucide/icons/icons/map-pin';
+import minus from '@lucide/icons/icons/minus';
+import phone from '@lucide/icons/icons/phone';
+import users from '@lucide/icons/icons/users';
+import wrench from '@lucide/icons/icons/wrench';
+import x from '@lucide/icons/icons/x';
+
+import { createDomIcon } from './create-dom-icon';
+
+export const BedDouble = createDomIcon(bedDouble);
+export const Check = createDomIcon(check);
+export const ChevronRight = createDomIcon(chevronRight);
+export const Clock = createDomIcon(clock);
+export const Coffee = createDomIcon(coffee);
+export const Globe = createDomIcon(globe);
+export const HeartPulse = createDomIcon(heartPulse);
+export const MapPin = createDomIcon(mapPin);
+export const Minus = createDomIcon(minus);
+export const Phone = createDomIcon(phone);
+export const Users = createDomIcon(users);
+export const Wrench = createDomIcon(wrench);
+export const X = createDomIcon(x);
