@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,12 @@ interface OfflineBannerProps {
 }
 
 /** Scrolls with the content: with large text, a fixed banner would leave no room to read. */
-export function OfflineBanner({ kinds, communityId, width, className = '' }: OfflineBannerProps): ReactElement | null {
+export const OfflineBanner = memo(function OfflineBanner({
+  kinds,
+  communityId,
+  width,
+  className = '',
+}: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { failure, isSyncing, refreshContent } = useSync(communityId);
   const syncedAt = useOldestSyncTime(kinds, communityId);
@@ -59,4 +64,4 @@ export function OfflineBanner({ kinds, communityId, width, className = '' }: Off
       </ContentColumn>
     </View>
   );
-}
+});

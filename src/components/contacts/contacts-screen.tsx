@@ -27,6 +27,7 @@ import { ContactCard } from './contact-card';
 import { buildLocalRows, buildNationalRows, type ContactRow, estimateRowHeight } from './contact-rows';
 import { NationalNumberRow } from './national-numbers';
 
+const CONTENT_KINDS = ['contacts'] as const;
 const SCOPES = ['all', 'national'] as const;
 
 function renderRow(row: ContactRow): ReactElement {
@@ -74,7 +75,7 @@ function ContactDirectory({ nation }: { nation: Nation }): ReactElement {
 
   return (
     <ItemList
-      contentKinds={['contacts']}
+      contentKinds={CONTENT_KINDS}
       onRefresh={refreshContent}
       filterKey={`${scope}/${query}`}
       estimateRowHeight={(row) => estimateRowHeight(row, windowWidth)}

@@ -2,7 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { i18n } from '@/lib/i18n';
 
 import { Box } from '../ui/box';
 import { Heading, Text } from '../ui/text';
@@ -21,7 +22,6 @@ export const DayHeading = memo(function DayHeading({
   dateKey: string;
   todayKey: string;
 }): ReactElement {
-  const { t } = useTranslation();
   const date = parseISO(dateKey);
   const today = parseISO(todayKey);
   const relativeDayKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(date, today)];
@@ -29,7 +29,7 @@ export const DayHeading = memo(function DayHeading({
   return (
     <Box className="flex-row flex-wrap items-baseline gap-x-2 pt-3">
       <Heading variant="cardTitle" className="shrink">
-        {relativeDayKey ? t(`events.${relativeDayKey}`) : dateText}
+        {relativeDayKey ? i18n.t(`events.${relativeDayKey}`) : dateText}
       </Heading>
       {relativeDayKey ? <Text className="shrink text-meta">{dateText}</Text> : null}
     </Box>

@@ -20,6 +20,7 @@ import type { CategoryChoice } from './category-filter-props';
 import { DayHeading } from './day-heading';
 import { EventCard } from './event-card';
 
+const CONTENT_KINDS = ['events', 'places'] as const;
 const CATEGORY_CHOICES: CategoryChoice[] = ['all', ...EVENT_CATEGORIES];
 
 type EventRow = { type: 'day'; key: string } | { type: 'event'; key: string; event: CommunityEvent };
@@ -41,7 +42,7 @@ function EventList(): ReactElement {
   const nowMs = useNow();
   const [category, setCategory] = useState<CategoryChoice>('all');
 
-  const todayKey = formatDateKey(nowMs, timeZone);
+  const todayKey = useMemo(() => formatDateKey(nowMs, timeZone), [nowMs, timeZone]);
   const days = useMemo(() => groupEventsByDay(events ?? [], nowMs, timeZone), [events, nowMs, timeZone]);
   const rows = useMemo(() => days.flatMap((day) => buildDayRows(day, category)), [days, category]);
   const options = useMemo(() => {
@@ -74,7 +75,7 @@ function EventList(): ReactElement {
 
   return (
     <ItemList
-      contentKinds={events ? ['events', 'places'] : undefined}
+      contentKinds={events ? CONTENT_KINDS : undefined}
       onRefresh={refreshContent}
       filterKey={category}
       items={rows}
@@ -92,7 +93,7 @@ function EventList(): ReactElement {
           <CategoryFilter label={t('events.filter.label')} options={options} value={category} onChange={setCategory} />
         ) : null
       }
-      placeholder={renderPlaceholder()}
+      placeholder={rows.length === 0 ? renderPlaceholder() : null}
     />
   );
 }

@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useContent } from '@/hooks/use-content';
 import { useDeferredValueWhen } from '@/hooks/use-deferred-value-when';
@@ -13,11 +13,14 @@ import type { Place } from '@domain/places/schema';
 import { OfflineBanner } from '../common/offline-banner';
 import { Box } from '../ui/box';
 import { Notice } from '../ui/notice';
+import { ScrollBox } from '../ui/scroll-box';
 import { CategoryChips } from './category-chips';
 import { LazyPlacesMap } from './lazy-maps';
 import { PlaceCard } from './place-card';
 import { matchesFilter, type PlaceFilter } from './place-filter';
 import { PlaceList } from './place-list';
+
+const CONTENT_KINDS = ['places'] as const;
 
 interface PlacesExplorerProps {
   community: Community;
@@ -54,7 +57,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
   const isSelectionMissing = Boolean(selectedId) && !places.some(({ id }) => id === selectedId);
   const toolbar = (
     <Box className="border-b border-divider">
-      <OfflineBanner kinds={['places']} width="full" />
+      <OfflineBanner kinds={CONTENT_KINDS} width="full" />
       <Box className="gap-2 px-4 py-2">
         <CategoryChips places={places} value={selectedFilter} onChange={handleFilterChange} />
         {isSelectionMissing ? <Notice isAlert message={t('map.placeMissing')} /> : null}
@@ -102,10 +105,10 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
   // It scrolls only when large text or a short screen would leave the map too little height.
   return (
     <>
-      <ScrollView className="flex-1" contentContainerClassName="grow" alwaysBounceVertical={false}>
+      <ScrollBox contentClassName="grow">
         {toolbar}
         <Box className="min-h-52 flex-1">{map}</Box>
-      </ScrollView>
+      </ScrollBox>
       {card}
     </>
   );

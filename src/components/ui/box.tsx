@@ -1,11 +1,15 @@
 import type { JSXElementConstructor, ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** Lengths that a phone and a browser interpret alike. */
-export type BoxStyle = Partial<Record<'left' | 'top' | 'width' | 'height' | 'paddingBottom', number>>;
+/** Styles that a phone and a browser interpret alike. */
+export type BoxStyle = Partial<
+  Record<'left' | 'top' | 'width' | 'height' | 'paddingBottom', number> & { transform: string }
+>;
 
 export interface BoxProps {
+  role?: 'radiogroup';
   'aria-hidden'?: boolean;
+  'aria-label'?: string;
   className?: string;
   style?: BoxStyle;
   children?: ReactNode;

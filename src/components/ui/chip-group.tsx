@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
 
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
 
+import { Box } from './box';
 import { Chip, type ChipContent } from './chip';
+import { ScrollBox } from './scroll-box';
 
 export interface ChipOption<Value> extends ChipContent {
   value: Value;
@@ -40,21 +41,16 @@ export function ChipGroup<Value extends string | number>({
   // A mouse cannot easily scroll sideways.
   if (layout === 'wrap' || isWideScreen) {
     return (
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {chips}
-      </View>
+      </Box>
     );
   }
   return (
-    <View role="radiogroup" aria-label={label} className="-mx-4 web:[contain:content]">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
-      >
+    <Box role="radiogroup" aria-label={label} className="-mx-4 web:[contain:content]">
+      <ScrollBox isHorizontal contentClassName="gap-2 px-4">
         {chips}
-      </ScrollView>
-    </View>
+      </ScrollBox>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Checkable } from './checkable';
@@ -24,12 +24,16 @@ interface ChipLabelProps extends ChipContent {
 /** Memoised, because a new selection changes only two of a group's chips. */
 const ChipLabel = memo(function ChipLabel({ label, count, icon, isSelected }: ChipLabelProps): ReactElement {
   const { t } = useTranslation();
+  const text = useMemo(
+    () => (count === undefined ? label : t('common.chipWithCount', { label, total: count })),
+    [label, count, t]
+  );
   const leadingIcon = isSelected ? Check : icon;
   return (
     <>
       {leadingIcon ? <Icon as={leadingIcon} color={isSelected ? 'on-primary' : 'body'} size={18} /> : null}
       <Text variant="caption" className={`shrink ${isSelected ? 'text-on-primary' : 'text-body'}`}>
-        {count === undefined ? label : t('common.chipWithCount', { label, total: count })}
+        {text}
       </Text>
     </>
   );

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getWorldBounds, toScreenPoint } from '@domain/map/camera';
 
+import { Box } from '../../ui/box';
 import { G, Svg } from '../../ui/svg';
 import type { MapScene } from '../map-scene';
 import { GridLines } from './grid-lines';
@@ -30,17 +30,14 @@ export function DrawingLayer({ drawing, scene }: { drawing: MapDrawing; scene: M
 
   const { x, y } = toScreenPoint(camera, drawing.camera);
   const { width, height } = drawing.layerSize;
-  const transform = [
-    { translateX: x - width / 2 },
-    { translateY: y - height / 2 },
-    { scale: camera.scale / drawing.camera.scale },
-  ];
+  const scale = camera.scale / drawing.camera.scale;
+  const transform = `translateX(${x - width / 2}px) translateY(${y - height / 2}px) scale(${scale})`;
   return (
-    <View aria-hidden className="pointer-events-none absolute left-1/2 top-1/2" style={{ width, height, transform }}>
+    <Box aria-hidden className="pointer-events-none absolute left-1/2 top-1/2" style={{ width, height, transform }}>
       <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
         <BackgroundLayer drawing={drawing} />
         <LabelLayer labels={labels} />
       </Svg>
-    </View>
+    </Box>
   );
 }
