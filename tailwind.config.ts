@@ -32,6 +32,8 @@ const config: Config = {
   future: { hoverOnlyWhenSupported: true },
   // Otherwise a browser resolves 50 custom properties for every element that it styles.
   experimental: { optimizeUniversalDefaults: true },
+  // These serve only `bg-opacity-*` and the like, and would set a custom property on every coloured element.
+  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     spacing,
