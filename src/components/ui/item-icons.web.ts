@@ -13,7 +13,7 @@ import users from '@lucide/icons/icons/users';
 import wrench from '@lucide/icons/icons/wrench';
 import x from '@lucide/icons/icons/x';
 
-import { createDomIcon } from './create-dom-icon';
+import { createDomIcon } from './create-dom-icon.web';
 
 export const BedDouble = createDomIcon(bedDouble);
 export const Check = createDomIcon(check);
