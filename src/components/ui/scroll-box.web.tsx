@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { FocusEvent, ReactElement } from 'react';
 
 import { Box } from './box';
 import type { ScrollBoxProps } from './scroll-box';
@@ -6,11 +6,19 @@ import type { ScrollBoxProps } from './scroll-box';
 const HORIZONTAL_CLASSES = 'flex-row overflow-x-auto overflow-y-hidden [scrollbar-width:none]';
 const VERTICAL_CLASSES = 'flex-1 overflow-y-auto overflow-x-hidden';
 
+/** A browser does not scroll sideways to a focused control that is partly visible. */
+function revealKeyboardFocus({ target }: FocusEvent): void {
+  if (target.matches(':focus-visible')) target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+}
+
 /** react-native-web's `ScrollView` handles every touch in JavaScript, and renders three components of its own. */
 export function ScrollBox({ isHorizontal, contentClassName, children }: ScrollBoxProps): ReactElement {
   return (
-    <Box className={`relative ${isHorizontal ? HORIZONTAL_CLASSES : VERTICAL_CLASSES}`}>
+    <div
+      onFocus={isHorizontal ? revealKeyboardFocus : undefined}
+      className={`dom-box relative ${isHorizontal ? HORIZONTAL_CLASSES : VERTICAL_CLASSES}`}
+    >
       <Box className={`${isHorizontal ? 'flex-row' : ''} ${contentClassName}`}>{children}</Box>
-    </Box>
+    </div>
   );
 }
