@@ -31,7 +31,9 @@ export function DrawingLayer({ drawing, scene }: { drawing: MapDrawing; scene: M
   const { x, y } = toScreenPoint(camera, drawing.camera);
   const { width, height } = drawing.layerSize;
   const scale = camera.scale / drawing.camera.scale;
-  const transform = `translateX(${x - width / 2}px) translateY(${y - height / 2}px) scale(${scale})`;
+  // React Native misreads a length in exponent notation.
+  const [offsetX, offsetY] = [x - width / 2, y - height / 2].map((offset) => offset.toFixed(2));
+  const transform = `translateX(${offsetX}px) translateY(${offsetY}px) scale(${scale})`;
   return (
     <Box aria-hidden className="pointer-events-none absolute left-1/2 top-1/2" style={{ width, height, transform }}>
       <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
