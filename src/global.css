@@ -32,6 +32,18 @@
     stroke-linejoin: round;
   }
 
+  .dom-retained {
+    display: none;
+  }
+
+  /* Unlike `display`, this keeps the styles and layout of the hidden content. */
+  @supports (content-visibility: hidden) {
+    .dom-retained {
+      display: block;
+      content-visibility: hidden;
+    }
+  }
+
   .dom-text {
     text-align: start;
     white-space: pre-wrap;

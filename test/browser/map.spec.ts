@@ -30,7 +30,7 @@ function getHallPin(page: Page) {
 }
 
 function getPhoneBoxPin(page: Page) {
-  return page.getByLabel(/^Phone box, Defibrillator/);
+  return page.getByLabel(/^Phone box, Defibrillator/).filter({ visible: true });
 }
 
 async function getCentre(locator: Locator) {
@@ -56,6 +56,42 @@ test('Acceptance check 9: filtering by defibrillator leaves one pin, which shows
   await getPhoneBoxPin(page).click();
 
   await expect(page.getByRole('region', { name: 'Details of Phone box' })).toContainText(PHONE_BOX.accessNotes);
+});
+
+test('after a filter, All shows a status that changed in the meantime', async ({ page, village }) => {
+  const { hall } = await publishPlaces(village);
+  await openAsFollower(page, [village.community], '/map');
+  await page.getByRole('radio', { name: 'Defibrillators (1)' }).click();
+  await village.admin.client.put(`${village.path}/places/${hall.id}/status`).send({ status: 'full' }).expect(200);
+  await publishItem(village, 'places', { ...PHONE_BOX, name: 'Shop' });
+  await expect(page.getByRole('radio', { name: 'All (3)' })).toBeVisible();
+  await expect(getHallPin(page)).toBeHidden();
+
+  await page.getByRole('radio', { name: 'All (3)' }).click();
+
+  await expect(getHallPin(page)).toHaveAccessibleName(/Full/);
+});
+
+test('the Tab key skips a pin that the filter hides', async ({ page, village }) => {
+  await publishPlaces(village);
+  await openAsFollower(page, [village.community], '/map');
+  await expect(getHallPin(page)).toBeVisible();
+  await page.getByRole('radio', { name: 'Defibrillators (1)' }).click();
+  await page.getByRole('group', { name: 'Map of Test Village' }).focus();
+
+  await page.keyboard.press('Tab');
+
+  await expect(getPhoneBoxPin(page)).toBeFocused();
+});
+
+test('the Tab key scrolls a partly visible chip into view', async ({ page, village }) => {
+  await publishPlaces(village);
+  await openAsFollower(page, [village.community], '/map');
+  await page.getByRole('radio', { name: 'Defibrillators (1)' }).focus();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('radio', { name: 'Meeting points (0)' })).toBeInViewport({ ratio: 0.99 });
 });
 
 test('with forced colours, a pin’s glyph takes the text colour', async ({ page, village }) => {

@@ -78,6 +78,7 @@ function EventList(): ReactElement {
       contentKinds={events ? CONTENT_KINDS : undefined}
       onRefresh={refreshContent}
       filterKey={category}
+      isFiltered={category !== 'all'}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

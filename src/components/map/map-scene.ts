@@ -17,6 +17,8 @@ export interface MapScene {
   viewport: Size;
   camera: Camera;
   clusters: Cluster[];
+  /** Whether a filter has removed pins from `clusters`. */
+  isFiltered?: boolean;
   selection?: MapSelection;
   userPoint?: Point;
   onCameraChange: (camera: Camera) => void;

@@ -85,6 +85,7 @@ function MeasuredPlacesMap({
     viewport,
     camera,
     clusters,
+    isFiltered: filter !== 'all',
     selection,
     userPoint,
     onCameraChange: setCamera,

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { FilterResults } from './filter-results';
 import type { VirtualListProps } from './virtual-list';
 
 /** Low enough that one batch of rows fills the window beneath the headers. */
@@ -44,6 +45,7 @@ function isMovingToEnd({ key, shiftKey, target, currentTarget }: KeyboardEvent):
 export function VirtualList<Item>({
   items,
   filterKey,
+  isFiltered = false,
   estimateRowHeight = () => DEFAULT_ROW_HEIGHT,
   getKey,
   renderItem,
@@ -102,9 +104,11 @@ export function VirtualList<Item>({
       {header}
       {/* In their own stacking context, the rows are not repainted when a chip in the header is pressed. */}
       <div ref={rowsRef} className="isolate">
-        {items.slice(0, rowCount).map((item, index) => (
-          <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
-        ))}
+        <FilterResults isFiltered={isFiltered}>
+          {items.slice(0, rowCount).map((item, index) => (
+            <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
+          ))}
+        </FilterResults>
       </div>
       {items.length === 0 ? placeholder : null}
       <div ref={sentinelRef} />

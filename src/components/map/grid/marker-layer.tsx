@@ -10,6 +10,7 @@ import type { Point } from '@domain/places/geometry';
 
 import { BasePressable } from '../../ui/base-pressable';
 import type { BoxStyle } from '../../ui/box';
+import { FilterResults } from '../../ui/filter-results';
 import type { MapScene } from '../map-scene';
 import { ClusterGlyph, SELECTION_SIZE, SelectionGlyph, UserGlyph } from '../marker-glyphs';
 import { describeCluster } from '../marker-text';
@@ -21,7 +22,7 @@ interface MarkerLayerProps {
 }
 
 export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProps): ReactElement {
-  const { camera, viewport, clusters, selection, userPoint, onPressCluster } = scene;
+  const { camera, viewport, clusters, isFiltered = false, selection, userPoint, onPressCluster } = scene;
   const { t } = useTranslation();
   const formatAge = useAgeFormatter();
 
@@ -70,7 +71,9 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
 
   return (
     <>
-      {renderedClusters.map(renderCluster)}
+      <FilterResults isFiltered={isFiltered} className="absolute">
+        {renderedClusters.map(renderCluster)}
+      </FilterResults>
       {userPoint ? (
         <View
           accessible
