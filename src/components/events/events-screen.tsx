@@ -78,7 +78,6 @@ function EventList(): ReactElement {
       contentKinds={events ? CONTENT_KINDS : undefined}
       onRefresh={refreshContent}
       filterKey={category}
-      isFiltered={category !== 'all'}
       items={rows}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}

@@ -67,7 +67,6 @@ export function PlaceList({ community, places, filter, userPosition, header, onS
       // With no `header` the chips are outside the list, and the key scrolls it to its start for each new filter.
       key={header ? undefined : filter}
       filterKey={filter}
-      isFiltered={filter !== 'all'}
       items={items}
       getKey={({ place }) => place.id}
       renderItem={(item) => (

@@ -16,8 +16,6 @@ export interface VirtualListProps<Item> {
   getItemType?: (item: Item) => string;
   /** Identifies the current filter or search. When it changes, a browser starts again from one screenful of rows. */
   filterKey?: string;
-  /** While it is true, a browser keeps the unfiltered rows mounted and hidden. */
-  isFiltered?: boolean;
   /** Tells a browser how many rows make one screenful. */
   estimateRowHeight?: (item: Item) => number;
   /** Pull to refresh, on a phone. */

@@ -10,7 +10,6 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { FilterResults } from './filter-results';
 import type { VirtualListProps } from './virtual-list';
 
 /** Low enough that one batch of rows fills the window beneath the headers. */
@@ -45,7 +44,6 @@ function isMovingToEnd({ key, shiftKey, target, currentTarget }: KeyboardEvent):
 export function VirtualList<Item>({
   items,
   filterKey,
-  isFiltered = false,
   estimateRowHeight = () => DEFAULT_ROW_HEIGHT,
   getKey,
   renderItem,
@@ -104,11 +102,9 @@ export function VirtualList<Item>({
       {header}
       {/* In their own stacking context, the rows are not repainted when a chip in the header is pressed. */}
       <div ref={rowsRef} className="isolate">
-        <FilterResults isFiltered={isFiltered}>
-          {items.slice(0, rowCount).map((item, index) => (
-            <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
-          ))}
-        </FilterResults>
+        {items.slice(0, rowCount).map((item, index) => (
+          <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
+        ))}
       </div>
       {items.length === 0 ? placeholder : null}
       <div ref={sentinelRef} />

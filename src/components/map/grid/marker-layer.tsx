@@ -10,10 +10,10 @@ import type { Point } from '@domain/places/geometry';
 
 import { BasePressable } from '../../ui/base-pressable';
 import type { BoxStyle } from '../../ui/box';
-import { FilterResults } from '../../ui/filter-results';
 import type { MapScene } from '../map-scene';
 import { ClusterGlyph, SELECTION_SIZE, SelectionGlyph, UserGlyph } from '../marker-glyphs';
 import { describeCluster } from '../marker-text';
+import { MarkerGroup } from './marker-group';
 
 interface MarkerLayerProps {
   scene: MapScene;
@@ -71,9 +71,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
 
   return (
     <>
-      <FilterResults isFiltered={isFiltered} className="absolute">
-        {renderedClusters.map(renderCluster)}
-      </FilterResults>
+      <MarkerGroup isFiltered={isFiltered}>{renderedClusters.map(renderCluster)}</MarkerGroup>
       {userPoint ? (
         <View
           accessible
