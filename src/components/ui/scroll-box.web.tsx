@@ -6,9 +6,13 @@ import type { ScrollBoxProps } from './scroll-box';
 const HORIZONTAL_CLASSES = 'flex-row overflow-x-auto overflow-y-hidden [scrollbar-width:none]';
 const VERTICAL_CLASSES = 'flex-1 overflow-y-auto overflow-x-hidden';
 
-/** A browser does not scroll sideways to a focused control that is partly visible. */
-function revealKeyboardFocus({ target }: FocusEvent): void {
-  if (target.matches(':focus-visible')) target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+/** A browser does not scroll sideways to a partly visible control. `scrollIntoView` would scroll the page too. */
+function revealKeyboardFocus({ target, currentTarget }: FocusEvent): void {
+  if (!target.matches(':focus-visible')) return;
+  const control = target.getBoundingClientRect();
+  const box = currentTarget.getBoundingClientRect();
+  if (control.left < box.left) currentTarget.scrollBy({ left: control.left - box.left });
+  else if (control.right > box.right) currentTarget.scrollBy({ left: control.right - box.right });
 }
 
 /** react-native-web's `ScrollView` handles every touch in JavaScript, and renders three components of its own. */
