@@ -23,8 +23,10 @@ export const MAX_GRID_PIXELS = 120;
 export const STREET_SCALE = 0.9;
 
 const EMPTY_MAP_SCALE = 0.3;
-/** Keeps a fitted pin clear of the edges and of the controls. */
+/** Keeps a fitted pin clear of the edges, and of the controls along the top. */
 const FIT_PADDING = { x: 40, y: 84 };
+/** This much more padding, on either axis alone, keeps it clear of the zoom buttons in the bottom corner. */
+const CORNER_PADDING = { x: 48, y: 64 };
 /** A point beyond this is not framed, since the view would show nothing useful. */
 const MAX_FIT_METRES = 100_000;
 /** The opening view omits outlying places, so that the village itself is legible. */
@@ -75,16 +77,22 @@ export function focusCamera(camera: Camera, point: Point): Camera {
   return { ...point, scale: Math.max(camera.scale, STREET_SCALE) };
 }
 
-function calculateFitScale(extent: Size, viewport: Size): number {
-  const width = Math.max(viewport.width - 2 * FIT_PADDING.x, viewport.width / 2);
-  const height = Math.max(viewport.height - 2 * FIT_PADDING.y, viewport.height / 2);
+function calculateFitScale(extent: Size, viewport: Size, extraPadding = { x: 0, y: 0 }): number {
+  const width = Math.max(viewport.width - 2 * FIT_PADDING.x, viewport.width / 2) - 2 * extraPadding.x;
+  const height = Math.max(viewport.height - 2 * FIT_PADDING.y, viewport.height / 2) - 2 * extraPadding.y;
+  if (width <= 0 || height <= 0) return MIN_SCALE;
   return clampScale(Math.min(width / extent.width, height / extent.height));
 }
 
 /** `points` must not be empty. */
 export function fitCamera(points: readonly Point[], viewport: Size, maxScale = STREET_SCALE): Camera {
   const bounds = calculateBounds(points);
-  return { ...getBoundsCentre(bounds), scale: Math.min(maxScale, calculateFitScale(getBoundsSize(bounds), viewport)) };
+  const extent = getBoundsSize(bounds);
+  const scale = Math.max(
+    calculateFitScale(extent, viewport, { ...CORNER_PADDING, y: 0 }),
+    calculateFitScale(extent, viewport, { ...CORNER_PADDING, x: 0 })
+  );
+  return { ...getBoundsCentre(bounds), scale: Math.min(maxScale, scale) };
 }
 
 function isNearCommunity({ x, y }: Point): boolean {
