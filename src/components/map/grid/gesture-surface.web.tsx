@@ -100,9 +100,10 @@ export function GestureSurface({
       {...gestureHandlers}
       style={{ position: 'absolute', inset: 0, overflow: 'clip', touchAction: 'none', cursor: 'grab' }}
     >
+      {/* Clipped and filled, for a constant size: a resize would fix Chromium's raster scale partway through a zoom. */}
       <div
         ref={layerRef}
-        className="select-none"
+        className="select-none overflow-clip bg-map-land"
         style={{
           position: 'absolute',
           left: (viewport.width - layerSize.width) / 2,
