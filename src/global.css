@@ -32,13 +32,18 @@
     stroke-linejoin: round;
   }
 
-  .dom-retained {
+  /* Hiding implies this containment, and a change of containment would restyle the content. */
+  .dom-panel {
+    contain: layout style;
+  }
+
+  .dom-panel-hidden {
     display: none;
   }
 
   /* Unlike `display`, this keeps the styles and layout of the hidden content. */
   @supports (content-visibility: hidden) {
-    .dom-retained {
+    .dom-panel-hidden {
       display: block;
       content-visibility: hidden;
     }

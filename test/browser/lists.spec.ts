@@ -25,6 +25,11 @@ async function openLongNewsList(page: Page, village: TestCommunity) {
   return oldestCard;
 }
 
+async function openPlaceList(page: Page, village: TestCommunity) {
+  await openAsFollower(page, [village.community], '/map');
+  await page.getByRole('button', { name: 'List', exact: true }).click();
+}
+
 function getContactHeading(page: Page, name: string) {
   return page.getByRole('heading', { name });
 }
@@ -176,6 +181,43 @@ test('Back returns to the same position in a list that has a filter', async ({ p
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(lastCard).toBeInViewport();
+});
+
+test('a category shows only its own rows, and every one can be scrolled to', async ({ page, village }) => {
+  await publishItem(village, 'places', { name: 'Volunteer base', category: 'other' });
+  for (const name of NAMES) await publishItem(village, 'places', { name, category: 'shelter' });
+  await openPlaceList(page, village);
+  const rows = page.getByRole('button', { name: 'Volunteer' });
+
+  await page.getByRole('radio', { name: /^Shelters/ }).click();
+  await scrollUntilMounted(page, rows.nth(NAMES.length - 1));
+
+  await expect(rows).toHaveCount(NAMES.length);
+  await expect(page.getByRole('button', { name: 'Volunteer base' })).toBeHidden();
+});
+
+test('a category shows rows that were created before it was chosen', async ({ page, village }) => {
+  await publishItem(village, 'places', { name: 'Volunteer base', category: 'shelter' });
+  await openPlaceList(page, village);
+  const hiddenRow = await page.locator('.dom-panel-hidden button').elementHandle();
+
+  await page.getByRole('radio', { name: /^Shelters/ }).click();
+
+  expect(await hiddenRow.isVisible()).toBe(true);
+});
+
+test('Tab on the last visible row mounts the rest, despite the hidden rows after it', async ({ page, village }) => {
+  for (const name of NAMES) await publishItem(village, 'places', { name, category: 'shelter' });
+  await openPlaceList(page, village);
+  const rows = page.getByRole('button', { name: 'Volunteer' });
+  await page.locator('.dom-panel-hidden button').first().waitFor({ state: 'attached' });
+
+  // Retried, because the list may mount its lookahead between the focus and the key.
+  await expect(async () => {
+    await rows.last().evaluate((row) => row.focus({ preventScroll: true }));
+    await page.keyboard.press('Tab');
+    expect(await rows.count()).toBe(NAMES.length);
+  }).toPass();
 });
 
 test('a new filter shows the start of a scrolled list', async ({ page, village }) => {

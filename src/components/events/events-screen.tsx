@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useContent, useRefresh, useTimeZone } from '@/hooks/use-content';
 import { useNow } from '@/stores/clock';
 import { formatDateKey } from '@domain/common/date-format';
+import { createRecord } from '@domain/common/records';
 import { type EventDay, groupEventsByDay } from '@domain/events/schedule';
 import { type CommunityEvent, EVENT_CATEGORIES } from '@domain/events/schema';
 
@@ -44,7 +45,11 @@ function EventList(): ReactElement {
 
   const todayKey = useMemo(() => formatDateKey(nowMs, timeZone), [nowMs, timeZone]);
   const days = useMemo(() => groupEventsByDay(events ?? [], nowMs, timeZone), [events, nowMs, timeZone]);
-  const rows = useMemo(() => days.flatMap((day) => buildDayRows(day, category)), [days, category]);
+  const rowsByCategory = useMemo(
+    () => createRecord(CATEGORY_CHOICES, (choice) => days.flatMap((day) => buildDayRows(day, choice))),
+    [days]
+  );
+  const rows = rowsByCategory[category];
   const options = useMemo(() => {
     const listedEvents = days.flatMap((day) => day.events);
     return CATEGORY_CHOICES.map((value) => ({
@@ -79,6 +84,7 @@ function EventList(): ReactElement {
       onRefresh={refreshContent}
       filterKey={category}
       items={rows}
+      itemsByFilter={rowsByCategory}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={(row) =>

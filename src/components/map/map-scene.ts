@@ -10,15 +10,19 @@ export interface MapSelection {
   place?: Place;
 }
 
+/** A camera, and the markers at its scale. */
+export interface MapView {
+  camera: Camera;
+  clusters: Cluster[];
+}
+
 /** What the grid and the Google map both display. Points are world points, projected around `origin`. */
-export interface MapScene {
+export interface MapScene extends MapView {
   label: string;
   origin: Coordinates;
   viewport: Size;
-  camera: Camera;
-  clusters: Cluster[];
-  /** Whether a filter has removed pins from `clusters`. */
-  isFiltered?: boolean;
+  /** The selected filter, and the view that each filter opens with. */
+  filters?: { selectedKey: string; views: Record<string, MapView> };
   selection?: MapSelection;
   userPoint?: Point;
   onCameraChange: (camera: Camera) => void;

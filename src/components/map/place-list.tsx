@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRefresh } from '@/hooks/use-content';
 import type { UserPosition } from '@/hooks/use-user-position';
+import { createRecord } from '@domain/common/records';
 import type { Community } from '@domain/communities/schema';
 import { getCommunityCentre } from '@domain/places/geometry';
 import { sortPlacesByDistance } from '@domain/places/nearest';
@@ -15,11 +16,10 @@ import { Box } from '../ui/box';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
-import { matchesFilter, type PlaceFilter } from './place-filter';
+import { matchesFilter, PLACE_FILTERS, type PlaceFilter } from './place-filter';
 
 interface PlaceListProps {
   community: Community;
-  /** Unfiltered, so that a new filter does not sort them again. */
   places: Place[];
   filter: PlaceFilter;
   userPosition: UserPosition;
@@ -56,18 +56,19 @@ const SortSummary = memo(function SortSummary({
 export function PlaceList({ community, places, filter, userPosition, header, onSelect }: PlaceListProps): ReactElement {
   const refreshContent = useRefresh();
   const { position } = userPosition;
-  const sortedItems = useMemo(
-    () => sortPlacesByDistance(places, position ?? getCommunityCentre(community)),
-    [places, position, community]
-  );
-  const items = useMemo(() => sortedItems.filter(({ place }) => matchesFilter(place, filter)), [sortedItems, filter]);
+  const itemsByFilter = useMemo(() => {
+    const sortedItems = sortPlacesByDistance(places, position ?? getCommunityCentre(community));
+    return createRecord(PLACE_FILTERS, (key) => sortedItems.filter(({ place }) => matchesFilter(place, key)));
+  }, [places, position, community]);
+  const items = itemsByFilter[filter];
 
   return (
     <ItemList
-      // With no `header` the chips are outside the list, and the key scrolls it to its start for each new filter.
-      key={header ? undefined : filter}
+      // With no `header` the chips are outside the list.
+      resetsScroll={!header}
       filterKey={filter}
       items={items}
+      itemsByFilter={itemsByFilter}
       getKey={({ place }) => place.id}
       renderItem={(item) => (
         <Card className="p-0">

@@ -1,5 +1,5 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -38,8 +38,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
   const [selectedFilter, setSelectedFilter] = useState<PlaceFilter>('all');
   // A phone redraws its streets together with its pins, so there the chip responds first.
   const filter = useDeferredValueWhen(Platform.OS !== 'web', selectedFilter);
-  const filteredPlaces = useMemo(() => places.filter((place) => matchesFilter(place, filter)), [places, filter]);
-  const selectedPlace = filteredPlaces.find(({ id }) => id === selectedId);
+  const selectedPlace = places.find((place) => place.id === selectedId && matchesFilter(place, filter));
 
   // A link may select a place that the filter hides.
   const [previousSelectedId, setPreviousSelectedId] = useState(selectedId);
@@ -55,15 +54,14 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
 
   const { status, position } = userPosition;
   const isSelectionMissing = Boolean(selectedId) && !places.some(({ id }) => id === selectedId);
+  const hasMatches = places.some((place) => matchesFilter(place, filter));
   const toolbar = (
     <Box className="border-b border-divider">
       <OfflineBanner kinds={CONTENT_KINDS} width="full" />
       <Box className="gap-2 px-4 py-2">
         <CategoryChips places={places} value={selectedFilter} onChange={handleFilterChange} />
         {isSelectionMissing ? <Notice isAlert message={t('map.placeMissing')} /> : null}
-        {filteredPlaces.length === 0 ? (
-          <Notice isAlert message={t('map.noMatches', { community: community.name })} />
-        ) : null}
+        {hasMatches ? null : <Notice isAlert message={t('map.noMatches', { community: community.name })} />}
         {status === 'denied' || status === 'unavailable' ? (
           <Notice isAlert icon={LocateOff} message={t(`map.position.${status}`)} />
         ) : null}
@@ -71,10 +69,10 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
     </Box>
   );
 
-  const sharedProps = { community, filter, userPosition, onSelect };
-  if (layout === 'list') return <PlaceList {...sharedProps} places={places} header={toolbar} />;
+  const sharedProps = { community, places, filter, userPosition, onSelect };
+  if (layout === 'list') return <PlaceList {...sharedProps} header={toolbar} />;
 
-  const map = <LazyPlacesMap {...sharedProps} places={filteredPlaces} outline={outline} selectedId={selectedId} />;
+  const map = <LazyPlacesMap {...sharedProps} outline={outline} selectedId={selectedId} />;
   const card = selectedPlace ? (
     <PlaceCard
       key={selectedPlace.id}
@@ -92,7 +90,7 @@ export function PlacesExplorer({ community, places, layout, selectedId, onSelect
         <Box className="flex-1 flex-row">
           <Box className="w-2/5 max-w-96 border-r border-divider">
             <Box className="flex-1">
-              <PlaceList {...sharedProps} places={places} />
+              <PlaceList {...sharedProps} />
             </Box>
             {card}
           </Box>

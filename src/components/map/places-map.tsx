@@ -14,6 +14,7 @@ import { projectCoordinates } from '@domain/places/geometry';
 import type { Place } from '@domain/places/schema';
 
 import { ClusterSheet } from './cluster-sheet';
+import { createFilterViews } from './filter-views';
 import { GoogleScene } from './google/google-scene';
 import { useGoogleMapState } from './google/use-google-map-state';
 import { GridMap } from './grid/grid-map';
@@ -27,7 +28,6 @@ import { usePlacesCamera } from './use-places-camera';
 interface PlacesMapProps {
   community: MapCommunity;
   outline: MapOutline | null | undefined;
-  /** The places that match `filter`. */
   places: Place[];
   filter: PlaceFilter;
   selectedId: string | undefined;
@@ -47,11 +47,16 @@ function MeasuredPlacesMap({
 }: PlacesMapProps & { viewport: Size }): ReactElement {
   const { t } = useTranslation();
   const google = useGoogleMapState();
-  const { origin, pins, points } = usePins(community, places);
-  const selection = pins.find(({ place }) => place.id === selectedId);
+  const { origin, pins: allPins } = usePins(community, places);
   const userPoint = useMemo(() => (position ? projectCoordinates(origin, position) : undefined), [origin, position]);
-  const [camera, setCamera] = usePlacesCamera({ viewport, points, filter, selection, userPoint });
-  const clusters = useMemo(() => clusterPins(pins, camera.scale), [pins, camera.scale]);
+  const views = useMemo(() => createFilterViews(allPins, viewport, userPoint), [allPins, viewport, userPoint]);
+  const view = views[filter];
+  const selection = view.pins.find(({ place }) => place.id === selectedId);
+  const [camera, setCamera] = usePlacesCamera(view.camera, filter, selection);
+  const clusters = useMemo(
+    () => (camera.scale === view.camera.scale ? view.clusters : clusterPins(view.pins, camera.scale)),
+    [view, camera.scale]
+  );
   const [listedCluster, setListedCluster] = useState<Cluster | null>(null);
 
   function handlePressCluster(cluster: Cluster): void {
@@ -67,7 +72,11 @@ function MeasuredPlacesMap({
   }
 
   const actions: MapAction[] = [
-    { icon: Maximize, label: t('map.controls.fit'), onPress: () => setCamera(fitCommunityPoints(points, viewport)) },
+    {
+      icon: Maximize,
+      label: t('map.controls.fit'),
+      onPress: () => setCamera(fitCommunityPoints(view.points, viewport)),
+    },
     { icon: LocateFixed, label: t('map.controls.locate'), isLoading: status === 'locating', onPress: centreOnUser },
   ];
   if (google.apiKey) {
@@ -85,7 +94,7 @@ function MeasuredPlacesMap({
     viewport,
     camera,
     clusters,
-    isFiltered: filter !== 'all',
+    filters: { selectedKey: filter, views },
     selection,
     userPoint,
     onCameraChange: setCamera,

@@ -16,6 +16,10 @@ export interface VirtualListProps<Item> {
   getItemType?: (item: Item) => string;
   /** Identifies the current filter or search. When it changes, a browser starts again from one screenful of rows. */
   filterKey?: string;
+  /** The items for every `filterKey`, if the filters are a fixed few. A browser renders each one's first rows ahead. */
+  itemsByFilter?: Record<string, Item[]>;
+  /** Whether a new `filterKey` scrolls the list to its start, for a filter that is outside the list. */
+  resetsScroll?: boolean;
   /** Tells a browser how many rows make one screenful. */
   estimateRowHeight?: (item: Item) => number;
   /** Pull to refresh, on a phone. */
@@ -30,11 +34,14 @@ export function VirtualList<Item>({
   placeholder,
   footer,
   getItemType,
+  filterKey,
+  resetsScroll = false,
   onRefresh,
 }: VirtualListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
+      key={resetsScroll ? filterKey : undefined}
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}

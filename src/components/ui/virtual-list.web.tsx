@@ -5,11 +5,13 @@ import {
   startTransition,
   type UIEvent,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { FilterPanel } from './filter-panel';
 import type { VirtualListProps } from './virtual-list';
 
 /** Low enough that one batch of rows fills the window beneath the headers. */
@@ -34,7 +36,17 @@ function countFittingRows<Item>(items: Item[], height: number, estimateRowHeight
 /** True for End outside a text field, and for Tab on the list's last control. */
 function isMovingToEnd({ key, shiftKey, target, currentTarget }: KeyboardEvent): boolean {
   if (key === 'End') return !(target instanceof HTMLInputElement);
-  return key === 'Tab' && !shiftKey && target === [...currentTarget.querySelectorAll('a, button, input')].at(-1);
+  if (key !== 'Tab' || shiftKey) return false;
+  return target === [...currentTarget.querySelectorAll(':is(a, button, input):not(.dom-panel-hidden *)')].at(-1);
+}
+
+/** A component, so that the rows of an unselected filter are created in a background render. */
+function Rows<Item>({
+  items,
+  getKey,
+  renderItem,
+}: Pick<VirtualListProps<Item>, 'items' | 'getKey' | 'renderItem'>): ReactElement[] {
+  return items.map((item, index) => <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>);
 }
 
 /**
@@ -44,6 +56,8 @@ function isMovingToEnd({ key, shiftKey, target, currentTarget }: KeyboardEvent):
 export function VirtualList<Item>({
   items,
   filterKey,
+  itemsByFilter,
+  resetsScroll = false,
   estimateRowHeight = () => DEFAULT_ROW_HEIGHT,
   getKey,
   renderItem,
@@ -59,8 +73,7 @@ export function VirtualList<Item>({
   const [mounted, setMounted] = useState({ filterKey, height: windowHeight });
   if (mounted.filterKey !== filterKey) setMounted({ filterKey, height: windowHeight });
 
-  const rowCount = countFittingRows(items, mounted.height, estimateRowHeight);
-  const hasMoreRows = rowCount < items.length;
+  const hasMoreRows = countFittingRows(items, mounted.height, estimateRowHeight) < items.length;
   useEffect(() => {
     if (!hasMoreRows || !sentinelRef.current) return;
     // A list with no filter is paged and its rows are never replaced, so the End key and Find can have them all.
@@ -75,6 +88,10 @@ export function VirtualList<Item>({
     observer.observe(sentinelRef.current);
     return () => observer.disconnect();
   }, [mounted, windowHeight, hasMoreRows]);
+
+  useLayoutEffect(() => {
+    if (resetsScroll) scrollerRef.current?.scrollTo({ top: 0 });
+  }, [filterKey, resetsScroll]);
 
   // Distant rows are unmounted on the way back to the filter, so that the next keystroke does not have to do it.
   function handleScroll({ currentTarget: { scrollTop, scrollHeight } }: UIEvent): void {
@@ -91,6 +108,11 @@ export function VirtualList<Item>({
     if (hasMoreRows && isMovingToEnd(event)) setMounted({ filterKey, height: Infinity });
   }
 
+  function renderRows(rowItems: Item[], height: number): ReactElement {
+    const fittingItems = rowItems.slice(0, countFittingRows(rowItems, height, estimateRowHeight));
+    return <Rows items={fittingItems} getKey={getKey} renderItem={renderItem} />;
+  }
+
   return (
     <div
       ref={scrollerRef}
@@ -102,9 +124,13 @@ export function VirtualList<Item>({
       {header}
       {/* In their own stacking context, the rows are not repainted when a chip in the header is pressed. */}
       <div ref={rowsRef} className="isolate">
-        {items.slice(0, rowCount).map((item, index) => (
-          <Fragment key={getKey(item)}>{renderItem(item, index)}</Fragment>
-        ))}
+        {itemsByFilter
+          ? Object.entries(itemsByFilter).map(([key, filterItems]) => (
+              <FilterPanel key={key} isSelected={key === filterKey}>
+                {renderRows(filterItems, key === filterKey ? mounted.height : windowHeight)}
+              </FilterPanel>
+            ))
+          : renderRows(items, mounted.height)}
       </div>
       {items.length === 0 ? placeholder : null}
       <div ref={sentinelRef} />
