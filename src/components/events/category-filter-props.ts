@@ -1,6 +1,6 @@
 import type { EventCategory } from '@domain/events/schema';
 
-import type { ChipOption } from '../ui/chip-group';
+import type { ChipOption } from '../ui/chip';
 
 export type CategoryChoice = EventCategory | 'all';
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { type Place, PLACE_CATEGORIES } from '@domain/places/schema';
 
 import { PLACE_CATEGORY_APPEARANCE } from '../places/place-appearance';
-import { ChipGroup, type ChipOption } from '../ui/chip-group';
+import type { ChipOption } from '../ui/chip';
+import { ChipGroup } from '../ui/chip-group';
 import type { PlaceFilter } from './place-filter';
 
 interface CategoryChipsProps {

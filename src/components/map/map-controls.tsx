@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { type Bounds, createBounds, type Size } from '@domain/map/bounds';
 import { MAX_SCALE, MIN_SCALE, ZOOM_STEP, zoomCamera } from '@domain/map/camera';
@@ -33,32 +34,52 @@ export function getControlBounds(viewport: Size, actionCount: number): Bounds[] 
   ];
 }
 
-export function MapControls({ scene, actions }: { scene: MapScene; actions: MapAction[] }): ReactElement {
+const ActionButtons = memo(function ActionButtons({ actions }: { actions: MapAction[] }): ReactElement {
+  return (
+    <Box className={`${GROUP_CLASSES} top-3 flex-row`}>
+      {actions.map((action, index) => (
+        <IconButton key={index} {...action} />
+      ))}
+    </Box>
+  );
+});
+
+interface ZoomButtonsProps {
+  canZoomIn: boolean;
+  canZoomOut: boolean;
+  onZoom: (factor: number) => void;
+}
+
+/** Raised above the links that Google draws along its bottom edge. */
+const ZoomButtons = memo(function ZoomButtons({ canZoomIn, canZoomOut, onZoom }: ZoomButtonsProps): ReactElement {
   const { t } = useTranslation();
+  return (
+    <Box className={`${GROUP_CLASSES} bottom-6`}>
+      <IconButton
+        icon={Plus}
+        label={t('map.controls.zoomIn')}
+        isDisabled={!canZoomIn}
+        onPress={() => onZoom(ZOOM_STEP)}
+      />
+      <Box className="mx-3 h-px bg-divider" />
+      <IconButton
+        icon={Minus}
+        label={t('map.controls.zoomOut')}
+        isDisabled={!canZoomOut}
+        onPress={() => onZoom(1 / ZOOM_STEP)}
+      />
+    </Box>
+  );
+});
+
+/** The buttons are memoised, because a new filter or camera seldom changes them. */
+export function MapControls({ scene, actions }: { scene: MapScene; actions: MapAction[] }): ReactElement {
   const { camera, onCameraChange } = scene;
+  const handleZoom = useLatestCallback((factor: number) => onCameraChange(zoomCamera(camera, factor)));
   return (
     <>
-      <Box className={`${GROUP_CLASSES} top-3 flex-row`}>
-        {actions.map((action, index) => (
-          <IconButton key={index} {...action} />
-        ))}
-      </Box>
-      {/* Raised above the links that Google draws along its bottom edge. */}
-      <Box className={`${GROUP_CLASSES} bottom-6`}>
-        <IconButton
-          icon={Plus}
-          label={t('map.controls.zoomIn')}
-          isDisabled={camera.scale >= MAX_SCALE}
-          onPress={() => onCameraChange(zoomCamera(camera, ZOOM_STEP))}
-        />
-        <Box className="mx-3 h-px bg-divider" />
-        <IconButton
-          icon={Minus}
-          label={t('map.controls.zoomOut')}
-          isDisabled={camera.scale <= MIN_SCALE}
-          onPress={() => onCameraChange(zoomCamera(camera, 1 / ZOOM_STEP))}
-        />
-      </Box>
+      <ActionButtons actions={actions} />
+      <ZoomButtons canZoomIn={camera.scale < MAX_SCALE} canZoomOut={camera.scale > MIN_SCALE} onZoom={handleZoom} />
     </>
   );
 }

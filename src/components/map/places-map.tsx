@@ -1,9 +1,7 @@
-import Layers from 'lucide-react-native/icons/layers';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Maximize from 'lucide-react-native/icons/maximize';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { UserPosition } from '@/hooks/use-user-position';
 import type { Size } from '@domain/map/bounds';
@@ -18,11 +16,12 @@ import { createFilterViews } from './filter-views';
 import { GoogleScene } from './google/google-scene';
 import { useGoogleMapState } from './google/use-google-map-state';
 import { GridMap } from './grid/grid-map';
-import { getControlBounds, type MapAction, MapControls } from './map-controls';
+import { getControlBounds, MapControls } from './map-controls';
 import type { MapScene } from './map-scene';
 import { MapViewport } from './map-viewport';
 import type { PlaceFilter } from './place-filter';
 import { type MapCommunity, usePins } from './use-pins';
+import { usePlacesActions } from './use-places-actions';
 import { usePlacesCamera } from './use-places-camera';
 
 interface PlacesMapProps {
@@ -59,34 +58,25 @@ function MeasuredPlacesMap({
   );
   const [listedCluster, setListedCluster] = useState<Cluster | null>(null);
 
-  function handlePressCluster(cluster: Cluster): void {
+  const handlePressCluster = useLatestCallback((cluster: Cluster) => {
     if (cluster.pins.length === 1) return onSelect(cluster.place.id);
     const expansionCamera = getExpansionCamera(cluster, camera, viewport);
     if (expansionCamera) setCamera(expansionCamera);
     else setListedCluster(cluster);
-  }
+  });
 
   async function centreOnUser(): Promise<void> {
     const currentPosition = position ?? (await requestPosition());
     if (currentPosition) setCamera(focusCamera(camera, projectCoordinates(origin, currentPosition)));
   }
 
-  const actions: MapAction[] = [
-    {
-      icon: Maximize,
-      label: t('map.controls.fit'),
-      onPress: () => setCamera(fitCommunityPoints(view.points, viewport)),
-    },
-    { icon: LocateFixed, label: t('map.controls.locate'), isLoading: status === 'locating', onPress: centreOnUser },
-  ];
-  if (google.apiKey) {
-    actions.unshift({
-      icon: Layers,
-      label: t(google.status === 'off' ? 'map.controls.useGoogle' : 'map.controls.useGrid'),
-      isLoading: google.status === 'loading',
-      onPress: google.toggleMap,
-    });
-  }
+  const actions = usePlacesActions({
+    google,
+    isLocating: status === 'locating',
+    onFit: () => setCamera(fitCommunityPoints(view.points, viewport)),
+    onLocate: centreOnUser,
+  });
+  const controlBounds = useMemo(() => getControlBounds(viewport, actions.length), [viewport, actions.length]);
 
   const scene: MapScene = {
     label: t('map.canvas', { community: community.name }),
@@ -110,9 +100,7 @@ function MeasuredPlacesMap({
           <GoogleScene scene={scene} apiKey={google.apiKey} onLoaded={google.markLoaded} />
         </View>
       ) : null}
-      {google.status === 'loaded' ? null : (
-        <GridMap scene={scene} outline={outline} controlBounds={getControlBounds(viewport, actions.length)} />
-      )}
+      {google.status === 'loaded' ? null : <GridMap scene={scene} outline={outline} controlBounds={controlBounds} />}
       <MapControls scene={scene} actions={actions} />
       {listedCluster ? (
         <ClusterSheet cluster={listedCluster} onSelect={onSelect} onClose={() => setListedCluster(null)} />

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useIsWideScreen } from '@/hooks/use-is-wide-screen';
 
 import { Box } from './box';
-import { Chip, type ChipContent } from './chip';
+import { Chip, type ChipOption } from './chip';
 import { ScrollBox } from './scroll-box';
-
-export interface ChipOption<Value> extends ChipContent {
-  value: Value;
-}
 
 export interface ChipGroupProps<Value> {
   label: string;
@@ -28,14 +25,10 @@ export function ChipGroup<Value extends string | number>({
   layout = 'scroll',
 }: ChipGroupProps<Value>): ReactElement {
   const isWideScreen = useIsWideScreen();
+  const handleSelect = useLatestCallback(onChange);
 
-  const chips = options.map(({ value: optionValue, ...contentProps }) => (
-    <Chip
-      key={optionValue}
-      {...contentProps}
-      isSelected={optionValue === value}
-      onPress={() => onChange(optionValue)}
-    />
+  const chips = options.map((option) => (
+    <Chip key={option.value} {...option} isSelected={option.value === value} onSelect={handleSelect} />
   ));
 
   // A mouse cannot easily scroll sideways.

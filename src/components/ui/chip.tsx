@@ -11,44 +11,40 @@ import { Text } from './text';
 const SELECTED_CLASSES = 'border-primary bg-primary active:bg-primary-hover';
 const UNSELECTED_CLASSES = 'border-divider bg-card active:bg-divider web:hover:border-outline';
 
-export interface ChipContent {
+export interface ChipOption<Value> {
+  value: Value;
   label: string;
   count?: number;
   icon?: LucideIcon;
 }
 
-interface ChipLabelProps extends ChipContent {
+interface ChipProps<Value> extends ChipOption<Value> {
   isSelected: boolean;
+  onSelect: (value: Value) => void;
 }
 
-/** Memoised, because a new selection changes only two of a group's chips. */
-const ChipLabel = memo(function ChipLabel({ label, count, icon, isSelected }: ChipLabelProps): ReactElement {
+function BaseChip<Value>({ value, label, count, icon, isSelected, onSelect }: ChipProps<Value>): ReactElement {
   const { t } = useTranslation();
   const text = useMemo(
     () => (count === undefined ? label : t('common.chipWithCount', { label, total: count })),
     [label, count, t]
   );
   const leadingIcon = isSelected ? Check : icon;
+  const colorClasses = isSelected ? SELECTED_CLASSES : UNSELECTED_CLASSES;
   return (
-    <>
+    <Checkable
+      role="radio"
+      isChecked={isSelected}
+      onPress={() => onSelect(value)}
+      className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full border px-4 py-1 ${colorClasses}`}
+    >
       {leadingIcon ? <Icon as={leadingIcon} color={isSelected ? 'on-primary' : 'body'} size={18} /> : null}
       <Text variant="caption" className={`shrink ${isSelected ? 'text-on-primary' : 'text-body'}`}>
         {text}
       </Text>
-    </>
-  );
-});
-
-export function Chip({ onPress, ...labelProps }: ChipLabelProps & { onPress: () => void }): ReactElement {
-  const colorClasses = labelProps.isSelected ? SELECTED_CLASSES : UNSELECTED_CLASSES;
-  return (
-    <Checkable
-      role="radio"
-      isChecked={labelProps.isSelected}
-      onPress={onPress}
-      className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full border px-4 py-1 ${colorClasses}`}
-    >
-      <ChipLabel {...labelProps} />
     </Checkable>
   );
 }
+
+/** Memoised, because a new selection changes only two of a group's chips. `memo` drops the type parameter. */
+export const Chip = memo(BaseChip) as typeof BaseChip;

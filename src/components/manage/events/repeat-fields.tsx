@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type ChipOption } from '@/components/ui/chip-group';
+import type { ChipOption } from '@/components/ui/chip';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { i18n } from '@/lib/i18n';

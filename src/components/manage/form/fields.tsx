@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 
-import { type ChipOption } from '@/components/ui/chip-group';
+import type { ChipOption } from '@/components/ui/chip';
 import { type FormFieldProps } from '@/components/ui/form-field';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 

@@ -1,5 +1,5 @@
 import { PLACE_CATEGORY_APPEARANCE } from '@/components/places/place-appearance';
-import type { ChipOption } from '@/components/ui/chip-group';
+import type { ChipOption } from '@/components/ui/chip';
 import { i18n } from '@/lib/i18n';
 import { PLACE_CATEGORIES, type PlaceCategory } from '@domain/places/schema';
 

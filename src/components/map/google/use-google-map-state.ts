@@ -13,7 +13,7 @@ const useMapPreferenceStore = createPersistedStore('map', z.object({ prefersGrid
   prefersGrid: false,
 });
 
-interface GoogleMapState {
+export interface GoogleMapState {
   /** Undefined when the build has no key or the device is offline. Android crashes if Google mounts with no key. */
   apiKey: string | undefined;
   /** The grid stays on screen unless this is `loaded`. */

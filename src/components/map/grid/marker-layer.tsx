@@ -2,21 +2,29 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Bounds, Size } from '@domain/map/bounds';
 import { toScreenPoint } from '@domain/map/camera';
 
 import { FilterPanel } from '../../ui/filter-panel';
+import type { MapScene } from '../map-scene';
 import { SELECTION_SIZE, SelectionGlyph, UserGlyph } from '../marker-glyphs';
-import { ClusterMarkers, type MarkerLayout } from './cluster-markers';
+import { ClusterMarkers } from './cluster-markers';
 import { getMarkerStyle } from './marker-style';
 
-export function MarkerLayer(props: MarkerLayout): ReactElement {
-  const { scene, layerSize } = props;
-  const { camera, filters, selection, userPoint } = scene;
+interface MarkerLayerProps {
+  scene: MapScene;
+  layerSize: Size;
+  controlBounds: Bounds[];
+}
+
+export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProps): ReactElement {
+  const { camera, clusters, viewport, filters, selection, userPoint, onPressCluster } = scene;
   const { t } = useTranslation();
 
   // A new scale replaces most markers, so those outside the viewport wait for a later render.
   const isScaleNew = useDeferredValue(camera.scale, 0) !== camera.scale;
-  const markers = <ClusterMarkers {...props} fillsLayer={!isScaleNew} />;
+  const sharedProps = { viewport, controlBounds, selectedPlaceId: selection?.place?.id, onPressCluster };
+  const markers = <ClusterMarkers {...sharedProps} camera={camera} clusters={clusters} fillsLayer={!isScaleNew} />;
 
   return (
     <>
@@ -26,7 +34,7 @@ export function MarkerLayer(props: MarkerLayout): ReactElement {
               {key === filters.selectedKey ? (
                 markers
               ) : (
-                <ClusterMarkers {...props} scene={{ ...scene, ...view }} fillsLayer={false} />
+                <ClusterMarkers {...sharedProps} camera={view.camera} clusters={view.clusters} fillsLayer={false} />
               )}
             </FilterPanel>
           ))
