@@ -25,8 +25,8 @@ export const STREET_SCALE = 0.9;
 const EMPTY_MAP_SCALE = 0.3;
 /** Keeps a fitted pin clear of the edges, and of the controls along the top. */
 const FIT_PADDING = { x: 40, y: 84 };
-/** This much more padding, on either axis alone, keeps it clear of the zoom buttons in the bottom corner. */
-const CORNER_PADDING = { x: 48, y: 64 };
+/** On either axis alone, this keeps it clear of the zoom buttons in the bottom corner. */
+const CORNER_PADDING = { x: 88, y: 148 };
 /** A point beyond this is not framed, since the view would show nothing useful. */
 const MAX_FIT_METRES = 100_000;
 /** The opening view omits outlying places, so that the village itself is legible. */
@@ -77,22 +77,25 @@ export function focusCamera(camera: Camera, point: Point): Camera {
   return { ...point, scale: Math.max(camera.scale, STREET_SCALE) };
 }
 
-function calculateFitScale(extent: Size, viewport: Size, extraPadding = { x: 0, y: 0 }): number {
-  const width = Math.max(viewport.width - 2 * FIT_PADDING.x, viewport.width / 2) - 2 * extraPadding.x;
-  const height = Math.max(viewport.height - 2 * FIT_PADDING.y, viewport.height / 2) - 2 * extraPadding.y;
-  if (width <= 0 || height <= 0) return MIN_SCALE;
-  return clampScale(Math.min(width / extent.width, height / extent.height));
+/** The centred areas that no control covers: one beside the zoom buttons and, if there is room, one above them. */
+function listFitAreas({ width, height }: Size): Size[] {
+  const narrowArea = {
+    width: Math.max(width - 2 * CORNER_PADDING.x, width / 4),
+    height: Math.max(height - 2 * FIT_PADDING.y, height / 2),
+  };
+  const shortArea = { width: width - 2 * FIT_PADDING.x, height: height - 2 * CORNER_PADDING.y };
+  return shortArea.height > 0 ? [narrowArea, shortArea] : [narrowArea];
+}
+
+function calculateFitScale(extent: Size, viewport: Size): number {
+  const scales = listFitAreas(viewport).map((area) => Math.min(area.width / extent.width, area.height / extent.height));
+  return clampScale(Math.max(...scales));
 }
 
 /** `points` must not be empty. */
 export function fitCamera(points: readonly Point[], viewport: Size, maxScale = STREET_SCALE): Camera {
   const bounds = calculateBounds(points);
-  const extent = getBoundsSize(bounds);
-  const scale = Math.max(
-    calculateFitScale(extent, viewport, { ...CORNER_PADDING, y: 0 }),
-    calculateFitScale(extent, viewport, { ...CORNER_PADDING, x: 0 })
-  );
-  return { ...getBoundsCentre(bounds), scale: Math.min(maxScale, scale) };
+  return { ...getBoundsCentre(bounds), scale: Math.min(maxScale, calculateFitScale(getBoundsSize(bounds), viewport)) };
 }
 
 function isNearCommunity({ x, y }: Point): boolean {
