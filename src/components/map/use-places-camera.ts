@@ -11,12 +11,12 @@ export function usePlacesCamera(
   filter: PlaceFilter,
   selection: Pin | undefined
 ): [Camera, (camera: Camera) => void] {
-  const [lastMove, setLastMove] = useState<{ camera: Camera; filter: PlaceFilter } | null>(null);
-  if (lastMove && lastMove.filter !== filter) setLastMove(null);
-  const camera = lastMove?.camera ?? defaultCamera;
+  const [cameraOverride, setCameraOverride] = useState<{ camera: Camera; filter: PlaceFilter } | null>(null);
+  if (cameraOverride && cameraOverride.filter !== filter) setCameraOverride(null);
+  const camera = cameraOverride?.camera ?? defaultCamera;
 
   function moveCamera(nextCamera: Camera): void {
-    setLastMove({ camera: nextCamera, filter });
+    setCameraOverride({ camera: nextCamera, filter });
   }
 
   const [previousSelectedId, setPreviousSelectedId] = useState<string>();

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
 
 import type { FilterPanelProps } from './filter-panel';
@@ -9,17 +10,22 @@ import type { FilterPanelProps } from './filter-panel';
 export function FilterPanel({ isSelected, className = '', children }: FilterPanelProps): ReactElement {
   const panelRef = useRef<HTMLDivElement>(null);
   const deferredChildren = useDeferredValue(children, null);
-  const isRendered = deferredChildren !== null;
+  // A screen loses its layout while another is stacked over it.
+  const isScreenFocused = useIsFocused();
 
   useEffect(() => {
-    if (!isRendered) return;
+    if (!isScreenFocused) return;
     // A browser lays out hidden content only when it is measured. The timer gives each panel a task of its own.
     const timer = setTimeout(() => panelRef.current?.firstElementChild?.getBoundingClientRect());
     return () => clearTimeout(timer);
-  }, [isRendered]);
+  }, [deferredChildren, isScreenFocused]);
 
   return (
-    <div ref={panelRef} className={`dom-panel ${isSelected ? '' : 'dom-panel-hidden'} ${className}`}>
+    <div
+      ref={panelRef}
+      aria-hidden={!isSelected}
+      className={`dom-panel ${isSelected ? '' : 'dom-panel-hidden'} ${className}`}
+    >
       {isSelected ? children : deferredChildren}
     </div>
   );

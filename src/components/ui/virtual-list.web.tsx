@@ -37,7 +37,7 @@ function countFittingRows<Item>(items: Item[], height: number, estimateRowHeight
 function isMovingToEnd({ key, shiftKey, target, currentTarget }: KeyboardEvent): boolean {
   if (key === 'End') return !(target instanceof HTMLInputElement);
   if (key !== 'Tab' || shiftKey) return false;
-  return target === [...currentTarget.querySelectorAll(':is(a, button, input):not(.dom-panel-hidden *)')].at(-1);
+  return target === [...currentTarget.querySelectorAll(':is(a, button, input):not([aria-hidden=true] *)')].at(-1);
 }
 
 /** A component, so that the rows of an unselected filter are created in a background render. */
@@ -124,8 +124,8 @@ export function VirtualList<Item>({
       {header}
       {/* In their own stacking context, the rows are not repainted when a chip in the header is pressed. */}
       <div ref={rowsRef} className="isolate">
-        {itemsByFilter
-          ? Object.entries(itemsByFilter).map(([key, filterItems]) => (
+        {itemsByFilter && filterKey !== undefined
+          ? Object.entries({ ...itemsByFilter, [filterKey]: items }).map(([key, filterItems]) => (
               <FilterPanel key={key} isSelected={key === filterKey}>
                 {renderRows(filterItems, key === filterKey ? mounted.height : windowHeight)}
               </FilterPanel>

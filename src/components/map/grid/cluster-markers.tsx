@@ -11,7 +11,7 @@ import type { MapScene } from '../map-scene';
 import { ClusterGlyph } from '../marker-glyphs';
 import { describeCluster } from '../marker-text';
 import { calculateLayerSize } from './gesture-surface';
-import { getMarkerStyle } from './marker-style';
+import { calculateMarkerStyle } from './marker-style';
 
 interface ClusterMarkersProps extends Pick<MapScene, 'camera' | 'clusters' | 'viewport' | 'onPressCluster'> {
   controlBounds: Bounds[];
@@ -36,7 +36,7 @@ export const ClusterMarkers = memo(function ClusterMarkers({
   function renderCluster(cluster: Cluster): ReactElement {
     const { place, point, pins } = cluster;
     const screenPoint = toScreenPoint(camera, point);
-    const style = getMarkerStyle(screenPoint, layerSize);
+    const style = calculateMarkerStyle(screenPoint, layerSize);
     if (!onPressCluster) {
       return (
         <View key={place.id} className="pointer-events-none absolute opacity-60" style={style}>

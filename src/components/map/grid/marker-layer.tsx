@@ -9,7 +9,7 @@ import { FilterPanel } from '../../ui/filter-panel';
 import type { MapScene } from '../map-scene';
 import { SELECTION_SIZE, SelectionGlyph, UserGlyph } from '../marker-glyphs';
 import { ClusterMarkers } from './cluster-markers';
-import { getMarkerStyle } from './marker-style';
+import { calculateMarkerStyle } from './marker-style';
 
 interface MarkerLayerProps {
   scene: MapScene;
@@ -45,7 +45,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
           role="img"
           aria-label={t('map.position.marker')}
           className="pointer-events-none absolute"
-          style={getMarkerStyle(toScreenPoint(camera, userPoint), layerSize)}
+          style={calculateMarkerStyle(toScreenPoint(camera, userPoint), layerSize)}
         >
           <UserGlyph />
         </View>
@@ -56,7 +56,7 @@ export function MarkerLayer({ scene, layerSize, controlBounds }: MarkerLayerProp
           role="img"
           aria-label={selection.place?.name ?? t('map.picker.marker')}
           className="pointer-events-none absolute"
-          style={getMarkerStyle(toScreenPoint(camera, selection.point), layerSize, SELECTION_SIZE.height)}
+          style={calculateMarkerStyle(toScreenPoint(camera, selection.point), layerSize, SELECTION_SIZE.height)}
         >
           <SelectionGlyph place={selection.place} />
         </View>
