@@ -89,7 +89,6 @@ test('a filter shows a status that changed before it was chosen', async ({ page,
 
 test('All frames the places again after a zoom and a filter', async ({ page, village }) => {
   await publishPlaces(village);
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openAsFollower(page, [village.community], '/map');
   const expectedCentre = await getCentre(getHallPin(page));
   await page.getByLabel('Zoom in').click();
@@ -102,6 +101,7 @@ test('All frames the places again after a zoom and a filter', async ({ page, vil
 
 test('the map is as sharp after zooming in and out as before', async ({ page, village }) => {
   await publishPlaces(village);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openAsFollower(page, [village.community], '/map');
   const map = page.getByRole('group', { name: 'Map of Test Village' });
   await map.press('Shift');
