@@ -4,17 +4,10 @@ import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
 
 import { checkSentryExclusion } from './check-sentry';
-import { exportApp } from './export-app';
+import { exportApp, WEB_ENVIRONMENT } from './export-app';
 import { writeServiceWorker } from './write-service-worker';
 
 const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|ico|js|json|svg|wasm|webmanifest)$/;
-
-// Tree shaking is for the web only: in a phone bundle it discards NativeWind's stylesheet.
-const WEB_ENVIRONMENT = {
-  BUILD_TARGET: 'web',
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
-};
 
 /** Writes the .gz and .br files that the server sends as they are. */
 async function compressFiles(outputDirectory: string): Promise<void> {
