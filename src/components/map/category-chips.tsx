@@ -6,7 +6,7 @@ import { type Place, PLACE_CATEGORIES } from '@domain/places/schema';
 import { PLACE_CATEGORY_APPEARANCE } from '../places/place-appearance';
 import type { ChipOption } from '../ui/chip';
 import { ChipGroup } from '../ui/chip-group';
-import type { PlaceFilter } from './place-filter';
+import { matchesFilter, type PlaceFilter } from './place-filter';
 
 interface CategoryChipsProps {
   places: Place[];
@@ -23,7 +23,7 @@ export function CategoryChips({ places, value, onChange }: CategoryChipsProps): 
         value: category,
         label: t(`map.filter.${category}`),
         icon: PLACE_CATEGORY_APPEARANCE[category].icon,
-        count: places.filter((place) => place.category === category).length,
+        count: places.filter((place) => matchesFilter(place, category)).length,
       })),
     ],
     [places, t]

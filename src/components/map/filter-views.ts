@@ -8,7 +8,7 @@ import type { MapView } from './map-scene';
 import { matchesFilter, PLACE_FILTERS, type PlaceFilter } from './place-filter';
 
 /** The view that a filter opens with. */
-export interface FilterView extends MapView {
+interface FilterView extends MapView {
   pins: Pin[];
   points: Point[];
 }
